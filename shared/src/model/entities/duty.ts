@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { declareEntity } from '../declaration';
+import { TEXT_LIMITS } from '../limits';
+import { dutyKind, instant, occurrenceKey, requiredText, rowId } from '../values';
+
+/** Who takes, collects or stays with a child. A row for one date stands in for the series' row. */
+export const duty = declareEntity({
+  fields: {
+    eventId: rowId,
+    occurrenceKey,
+    kind: dutyKind,
+    cover: z.enum(['nobody', 'adult', 'helper', 'alone']),
+    /** The adult who holds it, was asked or declined. */
+    memberId: rowId.nullable().default(null),
+    helperName: requiredText(TEXT_LIMITS.name, 'Add their name.').nullable().default(null),
+    state: z.enum(['asked', 'agreed', 'declined']).default('agreed'),
+    askedBy: rowId.nullable().default(null),
+    /** The times of the event or occurrence when this was agreed, to tell that it has moved since. */
+    agreedFor: z.object({ start: instant, end: instant }).nullable().default(null),
+    /** The holder that the writer knew of, so that the second of two offline claims can be refused. */
+    replaces: rowId.nullable().default(null),
+    /** When the ask was made. It has been seen once `seenAsk` is the same. */
+    askedAt: instant.nullable().default(null),
+    seenAsk: instant.nullable().default(null),
+  },
+  together: [['cover', 'memberId', 'helperName', 'state', 'askedBy', 'askedAt', 'agreedFor', 'replaces']],
+  problem({ cover, memberId, helperName }) {
+    if (cover === 'adult' && memberId === null) return { field: 'memberId', message: 'Choose an adult.' };
+    return cover === 'helper' && helperName === null
+      ? { field: 'helperName', message: 'Add their name.' }
+      : null;
+  },
+});

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { declareEntity } from '../declaration';
+import { TEXT_LIMITS } from '../limits';
+import { TIMING_FIELDS, timingFields, timingProblem } from '../timing';
+import { dateRange, drainScore, flag, itemTitle, rowId, stopFields, textUpTo } from '../values';
+
+const dateRanges = z.array(dateRange).max(100).default([]);
+
+/** A one-off, or a whole series. */
+export const event = declareEntity({
+  fields: {
+    /** The owner. A synced event follows its calendar's member, so that assigning a calendar is one edit. */
+    memberId: rowId,
+    /** Who else attends. */
+    attendeeIds: z.array(rowId).max(30).default([]),
+    /** Set on a synced event, null on a local one. */
+    calendarId: rowId.nullable().default(null),
+    title: itemTitle,
+    notes: textUpTo(TEXT_LIMITS.notes).default(''),
+    ...timingFields,
+    ...stopFields,
+    /** An all-day event blocks time only when it is busy. */
+    busy: flag,
+    /** Declined or marked free at its source. */
+    context: flag,
+    /** Null takes the default: 1 for a local event, and its calendar's for a synced one. */
+    drainScore: drainScore.nullable().default(null),
+    private: flag,
+    /** A local series' RFC 5545 rule, without the "RRULE:". */
+    repeat: textUpTo(500).nullable().default(null),
+    /** A synced series: its `occurrence` rows are its only occurrences. */
+    listsOccurrences: flag,
+    /** Dates on which a local series does not take place. */
+    pauses: dateRanges,
+    /** Dates on which nobody needs to take or collect. */
+    dutyPauses: dateRanges,
+    /** The template that the checklist came from, which may since have been deleted. */
+    checklistId: rowId.nullable().default(null),
+    /** The viewer gets the times alone. */
+    redacted: flag,
+  },
+  together: [TIMING_FIELDS],
+  problem: timingProblem,
+});

@@ -1,0 +1,5 @@
+export * from './householdRows';
+export * from './householdView';
+export * from './listedRows';
+export * from './reach';
+export * from './withEdits';

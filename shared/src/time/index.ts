@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './units';
+export * from './wallClock';
+export * from './zone';
