@@ -30,5 +30,6 @@ export interface HouseholdRows {
 }
 
 export function parentIdOf<Entity extends ChildEntity>(entity: Entity, row: Row<Entity>): string | null {
-  return row[PARENT_FIELDS[entity] as keyof Row<Entity>] as string | null;
+  const field: string = PARENT_FIELDS[entity];
+  return row[field as keyof Row<Entity>] as string | null;
 }
