@@ -1,0 +1,4 @@
+export * from './context';
+export * from './draft';
+export * from './readRequests';
+export * from './taskKind';
