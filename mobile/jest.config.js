@@ -1,0 +1,11 @@
+const preset = require('jest-expo/jest-preset');
+
+const [untransformed, ...otherPatterns] = preset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './src/testing/setup.ts'],
+  testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
+  transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(nativewind|@formatjs|'), ...otherPatterns],
+};

@@ -1,0 +1,33 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { QuestionHost, ToastHost } from './components';
+import { RootStack } from './navigation/RootStack';
+import { KeyboardProvider } from './platform/keyboard';
+import { ThemeRoot } from './theme';
+
+// The API client says "Needs a connection" itself, so calls are never paused or silently repeated.
+const serverCalls = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
+});
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={serverCalls}>
+            <ThemeRoot>
+              <StatusBar style="auto" />
+              <RootStack stage="ready" />
+              <ToastHost />
+              <QuestionHost />
+            </ThemeRoot>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

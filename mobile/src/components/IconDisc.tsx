@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { SOFT_GROUNDS, type Mood } from './tones';
+
+interface Props {
+  icon: IconName;
+  tone?: Mood;
+  size?: number;
+}
+
+export function IconDisc({ icon, tone = 'accent', size = 44 }: Props): ReactElement {
+  return (
+    <View
+      className={`items-center justify-center rounded-full ${SOFT_GROUNDS[tone]}`}
+      style={{ width: size, height: size }}
+    >
+      <Icon name={icon} tone={tone} size={Math.round(size / 2)} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
+
+interface Props {
+  label: string;
+  error?: string;
+  /** One or two pickers: a date and a time, or the two ends of a window. */
+  children: ReactNode;
+}
+
+/** A label with pickers at its right, which drop to a second line when the row is too narrow. */
+export function PickerRow({ label, error, children }: Props): ReactElement {
+  return (
+    <View className="px-3.5 py-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <AppText variant="row" className="shrink grow py-2.5">
+          {label}
+        </AppText>
+        <View className="shrink flex-row flex-wrap items-center justify-end gap-1.5">{children}</View>
+      </View>
+      <ErrorText className="py-1.5">{error}</ErrorText>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from './AppText';
+import type { Option } from './option';
+
+export interface SegmentsProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-well">
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 p-[3px] active:opacity-60"
+          >
+            <View
+              className={`grow items-center justify-center rounded-[9px] px-1 ${chosen ? 'bg-accent' : ''}`}
+            >
+              <AppText variant="label" tone={chosen ? 'on-accent' : 'ink'} className="text-center">
+                {option.label}
+              </AppText>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { tintOf, useScheme } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { SOFT_GROUNDS, type Mood } from './tones';
+
+interface Props {
+  label: string;
+  tone?: Mood;
+  /** A member's colour, in place of a tone. */
+  colour?: string;
+  icon?: IconName;
+}
+
+/** A role or a state, in a small tinted pill. In a column, wrap it in a `flex-row`. */
+export function Tag({ label, tone = 'muted', colour, icon }: Props): ReactElement {
+  const scheme = useScheme();
+  const tint = colour ? tintOf(colour, scheme) : undefined;
+  return (
+    <View
+      className={`shrink flex-row items-center gap-1 rounded-full px-2 py-[3px] ${SOFT_GROUNDS[tone]}`}
+      style={tint && { backgroundColor: tint.fill }}
+    >
+      {icon && <Icon name={icon} size={12} tone={tone} colour={tint?.text} />}
+      <AppText variant="tag" tone={tone} colour={tint?.text} numberOfLines={1} className="shrink">
+        {label}
+      </AppText>
+    </View>
+  );
+}

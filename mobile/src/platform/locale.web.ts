@@ -1,0 +1,9 @@
+import type * as Phone from './locale';
+
+export const deviceDateFormat: typeof Phone.deviceDateFormat = (options) =>
+  new Intl.DateTimeFormat(undefined, options);
+
+export const deviceZone: typeof Phone.deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export const deviceCountry: typeof Phone.deviceCountry = () =>
+  new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).maximize().region ?? null;

@@ -1,0 +1,2 @@
+// Browsers ship their own time zone data.
+export {};

@@ -1,0 +1,16 @@
+import type { Config } from 'tailwindcss';
+import { PALETTES, TYPE_SIZES } from './src/theme/tokens';
+
+const colours = Object.keys(PALETTES.light).map((role) => [role, `rgb(var(--${role}) / <alpha-value>)`]);
+const sizes = Object.entries(TYPE_SIZES).map(([name, size]) => [name, `${size}px`]);
+
+export default {
+  content: ['./src/**/*.{ts,tsx}', '!./src/**/__tests__/**'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // Replaced, not extended: a colour or size outside the theme has no class.
+    colors: { transparent: 'transparent', ...Object.fromEntries(colours) },
+    fontSize: Object.fromEntries(sizes),
+  },
+} satisfies Config;
