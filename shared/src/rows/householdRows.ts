@@ -33,3 +33,11 @@ export function parentIdOf<Entity extends ChildEntity>(entity: Entity, row: Row<
   const field: string = PARENT_FIELDS[entity];
   return row[field as keyof Row<Entity>] as string | null;
 }
+
+export function isDatedEntity(entity: EntityName): entity is DatedEntity {
+  return (DATED_ENTITIES as readonly EntityName[]).includes(entity);
+}
+
+export function isChildEntity(entity: EntityName): entity is ChildEntity {
+  return entity in PARENT_FIELDS;
+}
