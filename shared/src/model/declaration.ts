@@ -19,6 +19,8 @@ export interface Declaration<Fields extends FieldSchemas> {
   together?: readonly (readonly (keyof Fields & string)[])[];
   /** A rule that spans fields. */
   problem?(row: RowOf<Fields>): RowProblem | null;
+  /** Fields that the device fills in on every save, whatever the screen gave. */
+  derived?(before: RowOf<Fields> | undefined, after: RowOf<Fields>): Partial<RowOf<Fields>>;
 }
 
 export function declareEntity<Fields extends FieldSchemas>(

@@ -8,7 +8,12 @@ export function wholeNumber(least: number, most: number, unit = ''): z.ZodInt {
 }
 
 export function textUpTo(most: number): z.ZodString {
-  return z.string().trim().max(most, `Keep this to ${most} characters.`);
+  // Pasted text can hold a NUL, which PostgreSQL cannot store.
+  return z
+    .string()
+    .overwrite((text) => text.replace(/\0/g, ''))
+    .trim()
+    .max(most, `Keep this to ${most} characters.`);
 }
 
 export function requiredText(most: number, whenEmpty: string): z.ZodString {

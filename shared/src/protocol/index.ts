@@ -3,3 +3,4 @@ export * from './billing';
 export * from './errors';
 export * from './holidays';
 export * from './households';
+export * from './sync';

@@ -3,6 +3,17 @@ import { declareEntity } from '../declaration';
 import { TEXT_LIMITS } from '../limits';
 import { dutyKind, instant, occurrenceKey, requiredText, rowId } from '../values';
 
+/** Who has it or has been asked: an adult's id, or the kind of other cover. Null when it is open. */
+export function dutyHolder(row: {
+  deleted: boolean;
+  cover: string;
+  state: string;
+  memberId: string | null;
+}): string | null {
+  if (row.deleted || row.cover === 'nobody' || row.state === 'declined') return null;
+  return row.cover === 'adult' ? row.memberId : row.cover;
+}
+
 /** Who takes, collects or stays with a child. A row for one date stands in for the series' row. */
 export const duty = declareEntity({
   fields: {
@@ -24,6 +35,10 @@ export const duty = declareEntity({
     seenAsk: instant.nullable().default(null),
   },
   together: [['cover', 'memberId', 'helperName', 'state', 'askedBy', 'askedAt', 'agreedFor', 'replaces']],
+  derived(before, after) {
+    const known = before ? dutyHolder(before) : null;
+    return { replaces: known === dutyHolder(after) ? (before?.replaces ?? null) : known };
+  },
   problem({ cover, memberId, helperName }) {
     if (cover === 'adult' && memberId === null) return { field: 'memberId', message: 'Choose an adult.' };
     return cover === 'helper' && helperName === null

@@ -1,10 +1,17 @@
 import * as z from 'zod';
+import { repeatProblem } from '../../repeat';
 import { declareEntity } from '../declaration';
 import { TEXT_LIMITS } from '../limits';
 import { TIMING_FIELDS, timingFields, timingProblem } from '../timing';
 import { dateRange, drainScore, flag, itemTitle, rowId, stopFields, textUpTo } from '../values';
 
 const dateRanges = z.array(dateRange).max(100).default([]);
+const repeatRule = textUpTo(500).pipe(
+  z.string().superRefine((rule, context) => {
+    const message = repeatProblem(rule);
+    if (message !== null) context.addIssue({ code: 'custom', message });
+  }),
+);
 
 /** A one-off, or a whole series. */
 export const event = declareEntity({
@@ -27,7 +34,7 @@ export const event = declareEntity({
     drainScore: drainScore.nullable().default(null),
     private: flag,
     /** A local series' RFC 5545 rule, without the "RRULE:". */
-    repeat: textUpTo(500).nullable().default(null),
+    repeat: repeatRule.nullable().default(null),
     /** A synced series: its `occurrence` rows are its only occurrences. */
     listsOccurrences: flag,
     /** Dates on which a local series does not take place. */
