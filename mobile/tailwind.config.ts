@@ -1,3 +1,4 @@
+import nativeWindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import { PALETTES, TYPE_SIZES } from './src/theme/tokens';
 
@@ -6,7 +7,7 @@ const sizes = Object.entries(TYPE_SIZES).map(([name, size]) => [name, `${size}px
 
 export default {
   content: ['./src/**/*.{ts,tsx}', '!./src/**/__tests__/**'],
-  presets: [require('nativewind/preset')],
+  presets: [nativeWindPreset],
   darkMode: 'class',
   theme: {
     // Replaced, not extended: a colour or size outside the theme has no class.

@@ -2,7 +2,7 @@ const light = {
   page: '#F2F2F7',
   card: '#FFFFFF',
   floating: '#FFFFFF',
-  well: '#E6E6EC',
+  well: '#E8E8EE',
   line: '#DCDCE2',
   rim: '#D1D1D8',
   ink: '#1C1C1E',
