@@ -12,8 +12,8 @@ function oneEditPerRow(edits: readonly RowEdit[]): RowEdit[] {
   for (const { entity, id, fields } of edits) {
     const key = `${entity} ${id}`;
     const given = Object.entries(fields).filter(([name, value]) => name !== 'id' && value !== undefined);
-    const fields = { ...byRow.get(key)?.fields, ...Object.fromEntries(given) };
-    byRow.set(key, { entity, id, fields } as RowEdit);
+    const merged = { ...byRow.get(key)?.fields, ...Object.fromEntries(given) };
+    byRow.set(key, { entity, id, fields: merged } as RowEdit);
   }
   return [...byRow.values()];
 }
