@@ -10,8 +10,12 @@ const cursor = z.object({ since: count, era: z.string().max(64) });
 export type SyncCursor = z.infer<typeof cursor>;
 export const FIRST_CURSOR: SyncCursor = { since: 0, era: '' };
 
+/** The household that the device believes it is in. Any other is answered with `noHousehold`. */
+const expectedHousehold = rowId.optional();
+
 /** `GET /sync` */
 export const pullQuery = z.object({
+  householdId: expectedHousehold,
   since: z.coerce.number().pipe(count).default(0),
   era: cursor.shape.era.default(''),
 });
@@ -26,6 +30,7 @@ export const changeBody = z.object({
 
 /** `POST /sync`: a push and a pull in one. */
 export const pushRequest = z.object({
+  householdId: expectedHousehold,
   queueId: rowId,
   /** The device has stored the outcomes up to this number, so the server may forget them. */
   acknowledged: count.default(0),
@@ -33,7 +38,12 @@ export const pushRequest = z.object({
   era: cursor.shape.era.default(''),
   changes: z.array(z.looseObject({ seq: z.int().min(1) })).max(SYNC_LIMITS.edits, tooMany),
 });
-export type PushRequest = SyncCursor & { queueId: string; acknowledged: number; changes: Change[] };
+export type PushRequest = SyncCursor & {
+  householdId?: string;
+  queueId: string;
+  acknowledged: number;
+  changes: Change[];
+};
 
 export const REFUSAL_STATUS = {
   invalid: 400,

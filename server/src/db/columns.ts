@@ -1,0 +1,92 @@
+import { ENTITIES, type EntityName, type Row } from '@family-calendar/shared/model';
+import { DATED_ENTITIES, reachOf, type DatedEntity } from '@family-calendar/shared/rows';
+import type { AnyRow, StampedRow, Stamps } from '@family-calendar/shared/sync';
+import * as z from 'zod';
+
+export type Cell = string | number | null;
+export type StoredRecord = Record<string, Cell>;
+
+export const SQL_TYPES = {
+  text: 'text',
+  json: 'text',
+  flag: 'integer',
+  whole: 'bigint',
+  fraction: 'double precision',
+} as const;
+
+export interface Column {
+  name: string;
+  kind: keyof typeof SQL_TYPES;
+}
+
+function kindOf(schema: z.core.$ZodType): Column['kind'] {
+  if (schema instanceof z.ZodDefault || schema instanceof z.ZodNullable) return kindOf(schema.unwrap());
+  if (schema instanceof z.ZodPipe) return kindOf(schema.out);
+  if (schema instanceof z.ZodNumberFormat) return 'whole';
+  const { type } = schema._zod.def;
+  if (type === 'number') return 'fraction';
+  if (type === 'boolean') return 'flag';
+  return type === 'string' || type === 'enum' ? 'text' : 'json';
+}
+
+const columnsByEntity = new Map<EntityName, Column[]>();
+
+/** A column for each declared field. */
+export function fieldColumns(entity: EntityName): readonly Column[] {
+  let columns = columnsByEntity.get(entity);
+  if (!columns) {
+    const declared = Object.entries(ENTITIES[entity].fields);
+    columns = [
+      { name: 'deleted', kind: 'flag' },
+      ...declared.map(([name, schema]): Column => ({ name, kind: kindOf(schema) })),
+    ];
+    columnsByEntity.set(entity, columns);
+  }
+  return columns;
+}
+
+export function isDated(entity: EntityName): entity is DatedEntity {
+  return (DATED_ENTITIES as readonly EntityName[]).includes(entity);
+}
+
+const REACH_COLUMNS: readonly Column[] = [
+  { name: 'reachStart', kind: 'whole' },
+  { name: 'reachEnd', kind: 'whole' },
+];
+
+/** Every column but the key. */
+export function valueColumns(entity: EntityName): readonly Column[] {
+  return [
+    { name: 'stamps', kind: 'json' },
+    ...fieldColumns(entity),
+    ...(isDated(entity) ? REACH_COLUMNS : []),
+  ];
+}
+
+export function toCell({ kind }: Column, value: unknown): Cell {
+  if (value === null || value === undefined) return null;
+  if (kind === 'json') return JSON.stringify(value);
+  return kind === 'flag' ? Number(value) : (value as Cell);
+}
+
+function fromCell({ kind }: Column, cell: Cell): unknown {
+  if (cell === null) return null;
+  if (kind === 'json') return JSON.parse(String(cell));
+  return kind === 'flag' ? cell === 1 : cell;
+}
+
+export function toRecord(entity: EntityName, householdId: string, { row, stamps }: StampedRow): StoredRecord {
+  const record: StoredRecord = { householdId, id: row.id, stamps: JSON.stringify(stamps) };
+  for (const column of fieldColumns(entity)) record[column.name] = toCell(column, row[column.name]);
+  if (isDated(entity)) {
+    const { start, end } = reachOf(entity, row as Row<DatedEntity>);
+    Object.assign(record, { reachStart: start, reachEnd: end });
+  }
+  return record;
+}
+
+export function fromRecord(entity: EntityName, record: StoredRecord): StampedRow {
+  const row: Record<string, unknown> = { id: record.id };
+  for (const column of fieldColumns(entity)) row[column.name] = fromCell(column, record[column.name] ?? null);
+  return { row: row as AnyRow, stamps: JSON.parse(String(record.stamps)) as Stamps };
+}
