@@ -17,6 +17,8 @@ export const taskDraft = z.object({
   limits: z.array(slotLimit),
   /** Something in the request that cannot be used as it is, in words for the user. */
   problem: z.string().nullable(),
+  /** Something that was read otherwise than the user may expect. It does not stop the task being saved. */
+  note: z.string().nullable(),
 });
 export type TaskDraft = z.infer<typeof taskDraft>;
 
@@ -33,4 +35,5 @@ export const EMPTY_DRAFT: TaskDraft = {
   anywhere: false,
   limits: [],
   problem: null,
+  note: null,
 };

@@ -1,15 +1,76 @@
+import { ESTIMATE_MIN, estimateMinutes, TEXT_LIMITS } from '../model';
 import type { ReadingContext } from './context';
 import { EMPTY_DRAFT, type TaskDraft } from './draft';
+import { takeEstimate } from './duration';
+import { takeEnergy } from './energy';
+import { takeAdvanceNotice, takeBackground, takeLeadIns } from './leadIns';
+import { takeLocation } from './place';
+import { Sentence } from './sentence';
 import { canBeDoneAnywhere, isErrand } from './taskKind';
+import { takeAsides, takeRepeat, titleOf } from './title';
+import { takeItemLimits, takeRoutineLimits } from './when/afterItems';
+import { takeTiming } from './when/takeTiming';
 
-export function readLimits(text: string, _context: ReadingContext): TaskDraft {
-  return { ...EMPTY_DRAFT, title: text.trim() };
+export const REQUEST_TOO_LONG = 'That is over 2,000 characters. Shorten it, or add it in two goes.';
+const ESTIMATE_OUT_OF_RANGE = `A task takes from ${ESTIMATE_MIN.least} to ${ESTIMATE_MIN.most} minutes. Change the time, or split a big job in two.`;
+const TITLE_TOO_LONG = `Keep the title to ${TEXT_LIMITS.title} characters. Put each task on its own line.`;
+const MOST_LIMITS = 20;
+
+function noteOn(stranger: string | null, repeats: boolean, isPast: boolean): string | null {
+  if (isPast) return 'That time has already passed.';
+  if (stranger) return `${stranger} is not in your household, so this task is yours.`;
+  return repeats ? 'This plans it once. For something that repeats, add an event.' : null;
 }
 
+function readLine(line: string, context: ReadingContext, hoursOnAnyDay: boolean): TaskDraft {
+  const sentence = new Sentence(line);
+  const isReminder = takeBackground(sentence);
+  const itemLimits = takeItemLimits(sentence, context.itemTitles);
+  const { repeats, isPast, ...timing } = takeTiming(sentence, context, {
+    forMeansWhen: isReminder,
+    hoursOnAnyDay,
+  });
+  if (isReminder) takeAdvanceNotice(sentence);
+  const minutes = takeEstimate(sentence);
+  const energy = takeEnergy(sentence);
+  const routineLimits = takeRoutineLimits(sentence);
+  const repeatsOften = takeRepeat(sentence);
+  takeAsides(sentence);
+  const { memberId, stranger } = takeLeadIns(sentence, context.members);
+  const location = takeLocation(sentence, context.places);
+  const title = titleOf(sentence);
+
+  const estimateMin = estimateMinutes.safeParse(minutes).data ?? null;
+  const estimateProblem = minutes !== null && estimateMin === null ? ESTIMATE_OUT_OF_RANGE : null;
+  return {
+    ...timing,
+    title,
+    estimateMin,
+    energy,
+    location,
+    memberId,
+    errand: location !== null || isErrand(title),
+    anywhere: location === null && canBeDoneAnywhere(title),
+    limits: [...timing.limits, ...itemLimits, ...routineLimits].slice(0, MOST_LIMITS),
+    problem: title.length > TEXT_LIMITS.title ? TITLE_TOO_LONG : estimateProblem,
+    note: noteOn(stranger, repeats || repeatsOften, isPast),
+  };
+}
+
+/**
+ * One draft for each line that holds a task. Text that is too long gives a single draft
+ * with no title and a `problem`.
+ */
 export function readRequests(text: string, context: ReadingContext): TaskDraft[] {
+  if (text.length > TEXT_LIMITS.request) return [{ ...EMPTY_DRAFT, problem: REQUEST_TOO_LONG }];
   return text
-    .split('\n')
-    .map((line) => readLimits(line, context))
-    .filter(({ title }) => title !== '')
-    .map((draft) => ({ ...draft, errand: isErrand(draft.title), anywhere: canBeDoneAnywhere(draft.title) }));
+    .split(/[\r\n\u2028\u2029]+/)
+    .map((line) => readLine(line, context, false))
+    .filter(({ title }) => title !== '');
+}
+
+/** Reads a reply to "None fit", such as "not Wednesday, mornings only". The title holds the words that were not understood. */
+export function readLimits(text: string, context: ReadingContext): TaskDraft {
+  if (text.length > TEXT_LIMITS.request) return { ...EMPTY_DRAFT, problem: REQUEST_TOO_LONG };
+  return readLine(text.replace(/[\r\n]+/g, ', '), context, true);
 }

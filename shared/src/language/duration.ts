@@ -1,0 +1,98 @@
+import { MINUTES_PER_DAY } from '../time';
+import { applyRules, CLAUSE_END, phrase, phraseAnywhere, type Rule, type Sentence } from './sentence';
+
+const NUMBER = '\\d{1,6}(?:\\.\\d+)?|\\.\\d+';
+const UP_TO = `(?:(?:${NUMBER})(?: ?- ?| to | or ))?`;
+const HOURS = ' ?(?:hours?|hrs?|h)';
+const MINUTES = ' ?(?:minutes?|mins?|mns?|m)';
+const FRACTIONS: Record<string, number> = { half: 30, '1/2': 30, '½': 30, quarter: 15, '1/4': 15 };
+const FRACTION = '(half|quarter|1/2|1/4|½)';
+
+function hours(count = ''): number {
+  return (
+    60 * (/^[\d.]/.test(count) ? Number(count) : count.includes('couple') ? 2 : count.includes('few') ? 3 : 1)
+  );
+}
+
+const RULES: readonly Rule<number, null>[] = [
+  [phrase('(?:3 quarters|3/4)(?: of)?(?: an)? (?:hour|hr)'), () => 45],
+  [
+    phrase(`(\\d+) ?(?:and (?:a )?)?${FRACTION}${HOURS}`),
+    ([count, part = '']) => hours(count) + (FRACTIONS[part] ?? 0),
+  ],
+  [phrase(`(?:an? )?${FRACTION}(?: of)?(?: an?)?${HOURS}`), ([part = '']) => FRACTIONS[part] ?? null],
+  [
+    phrase(`(?:(\\d+|an?) ?)?hours? and (?:a )?${FRACTION}`),
+    ([count, part = '']) => hours(count) + (FRACTIONS[part] ?? 0),
+  ],
+  [
+    phrase(`(\\d+|an)${HOURS}(?:(?: and| ,)? ?(\\d\\d?)${MINUTES}|(\\d\\d)| ([0-5][05])${CLAUSE_END})`),
+    ([count, ...minutes]) => hours(count) + Number(minutes.find((value) => value !== undefined)),
+  ],
+  [phrase(`(\\d):([0-5]\\d)${HOURS}`), ([count, minutes]) => hours(count) + Number(minutes)],
+  [phrase('(?:an|1) hour or 2'), () => 120],
+  [phrase(`${UP_TO}(${NUMBER})${HOURS}`), ([count]) => hours(count)],
+  [
+    phrase('(an?(?: good| full| whole| solid)?|(?:a )?couple(?: of)?|(?:a )?few) (?:hours?|hrs?)'),
+    ([count]) => hours(count),
+  ],
+  [phrase(`(?:a|1) hundred(?: and)?(?: (\\d\\d?))?${MINUTES}`), ([rest = '0']) => 100 + Number(rest)],
+  [phrase(`${UP_TO}(-?(?:${NUMBER}))${MINUTES}`), ([count]) => Number(count)],
+  [phrase('(?:a )?(?:few|couple(?: of)?) (?:minutes|mins)'), () => 5],
+  [phrase('half (?:a|the) day'), () => 240],
+];
+
+/** "An hour and a half", "1h30", "20-30 min": a range counts as its longer end. */
+export function readLength(sentence: Sentence, from: number): { meaning: number; to: number } | null {
+  const length = applyRules(RULES, sentence, from, null);
+  return length && { meaning: Math.round(length.meaning), to: length.to };
+}
+
+const HEDGE =
+  '(?:about|around|maybe|perhaps|probably|prob|like|say|only|just|at least|at most|up to|under|less than|no more than|another|a good|max|i think|i reckon|i guess)';
+const SUBJECT = "(?:(?:and |but )?(?:it|this|that|which|i|it'll|that'll|i'll|itll|it's) )?";
+const TAKES = `${SUBJECT}(?:(?:will|should|shouldn't|would|might|may|could|can|usually|going to|gonna|${HEDGE}) )*(?:takes?|taking|needs?|lasts?|lasting|be done in|be)(?: me| us)?(?: more than)?`;
+const ALLOW =
+  '(?:allow(?:ing)?|give (?:it|me|myself)|spend(?:ing)?|estimated?(?: time)?|est|duration|time|make it|call it)(?: [:.])?';
+const LEAD_WORDS = new RegExp(`(?:(${TAKES}|${ALLOW}|for) )?(?:${HEDGE} )*(?:an? (?=\\d))?`, 'y');
+const TAIL = phrase(
+  '(?: ?(?:or so|or less|tops|max|at most|ish|long|job|task|total|in total|should do(?: it)?|(?:is|should be|will be) (?:enough|fine|plenty)|needed|of work|i think|i reckon|i guess|maybe|probably))+',
+);
+const GOES_ON = phrase(
+  '[^a-z ][^ ]*|to|for|on|at|in|by|before|after|due|until|within|and|but|or|of|it|i|this|next|not|please|today|tomorrow|tonight|high|low|medium|easy|hard|sometime|\\w+days?|\\w+ing',
+);
+const IN_DAYS = phraseAnywhere(
+  `${TAKES} (?:${HEDGE} )*(?:(\\d{1,3}) (day|week)s?|(?:all|a (?:whole|full)|the whole|a) day)`,
+);
+const DESCRIBED = /^(?:the|a|an|my|our|every|each)$/;
+
+/** Takes the words that say how long the task is, and gives its minutes, which may be out of range. */
+export function takeEstimate(sentence: Sentence): number | null {
+  const days = sentence.takeFirst(IN_DAYS);
+  if (days) {
+    const [count, unit] = days.groups;
+    return count === undefined ? 480 : Number(count) * MINUTES_PER_DAY * (unit === 'week' ? 7 : 1);
+  }
+  let inTitle: number | null = null;
+  const said: { from: number; to: number; minutes: number }[] = [];
+  for (let from = 0; from < sentence.plain.length; from = sentence.wordAfter(from)) {
+    const lead = sentence.matchAt(LEAD_WORDS, from);
+    const length = lead && readLength(sentence, lead.to);
+    if (!length) continue;
+    const to = sentence.matchAt(TAIL, length.to)?.to ?? length.to;
+    const before = sentence.wordBefore(from);
+    const nounFollows = to === length.to && to < sentence.plain.length && !sentence.matchAt(GOES_ON, to);
+    const opensRequest = from === 0 && lead.groups[0] === undefined;
+    const plural = /s $/.test(sentence.plain.slice(from, to));
+    const metres =
+      /\dm $/.test(sentence.plain.slice(from, to)) && (nounFollows || sentence.plain.startsWith('of ', to));
+    // In "go for a 30 minute run" the length is part of the title, and in "the 24 hour chemist" it is no estimate.
+    if (DESCRIBED.test(before) || metres || (nounFollows && !opensRequest && !plural)) {
+      if (!metres && length.meaning >= 5 && length.meaning <= 180) inTitle ??= length.meaning;
+    } else said.push({ from, to, minutes: length.meaning });
+    from = to - 1;
+  }
+  const last = said[said.length - 1];
+  if (last) sentence.take(last);
+  return last?.minutes ?? inTitle;
+}
