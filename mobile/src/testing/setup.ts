@@ -11,3 +11,4 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('../store/appStore', () => jest.requireActual('./appStoreInMemory'));

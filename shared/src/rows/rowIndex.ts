@@ -52,6 +52,10 @@ export class RowIndex {
   ) as Record<EntityName, Table>;
   private reader: HouseholdRows | null = null;
 
+  get(entity: EntityName, id: string): AnyRow | undefined {
+    return this.tables[entity].rows.byId.get(id);
+  }
+
   /** Adds or replaces a row. A deleted row is taken out. */
   put<Entity extends EntityName>(entity: Entity, row: Row<Entity>): void {
     this.remove(entity, row.id);

@@ -1,0 +1,10 @@
+export type { MyHousehold } from '../store/state';
+export type { RefusedSave } from '../store/queue/refusedSaves';
+export { useDeviceValue } from './useDeviceValue';
+export { useHistory } from './useHistory';
+export { useHousehold } from './useHousehold';
+export { useNow, useToday } from './useNow';
+export { useProGate } from './useProGate';
+export { newId, useSave, type Save } from './useSave';
+export { useSession } from './useSession';
+export { useSyncStatus } from './useSyncStatus';

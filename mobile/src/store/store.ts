@@ -1,0 +1,221 @@
+import type { RowEdit } from '@family-calendar/shared/model';
+import type { AccountReply, Credentials, Membership, SessionReply } from '@family-calendar/shared/protocol';
+import type { Span } from '@family-calendar/shared/time';
+import { fetchAccount, postLogIn, postLogOut, postSignUp } from '../api/auth';
+import type { ApiClient } from '../api/client';
+import type { Unsubscribe } from '../platform/ports';
+import { takeTurns } from '../platform/turns';
+import type { Device } from './device';
+import { loadDeviceId } from './deviceId';
+import { DeviceValues } from './deviceValues';
+import { Replica } from './replica';
+import { Session } from './session';
+import type { StoreState } from './state';
+import { keysUnder, removeKeys, userPrefix } from './stored';
+import { SyncLoop } from './sync/syncLoop';
+
+/** The device's side of the data. Its functions need no `this`. */
+export interface Store {
+  /** Resolves once the session and the local copy have been read. It does not wait for the server. */
+  started: Promise<void>;
+  getState(): StoreState;
+  subscribe(listener: () => void): Unsubscribe;
+  /** For calls that do not go through the queue. */
+  api: ApiClient;
+  values: Pick<DeviceValues, 'get' | 'set'>;
+  newId(): string;
+  /** The same for as long as the app is installed. Known once `started` has resolved. */
+  deviceId(): string;
+
+  signUp(credentials: Credentials): Promise<void>;
+  logIn(credentials: Credentials): Promise<void>;
+  adoptSession(reply: SessionReply): Promise<void>;
+  /** Call it after making, joining or deleting a household. */
+  adoptAccount(account: AccountReply): Promise<void>;
+  /** Removes all that this device keeps for the user, unsent changes too. */
+  signOut(): Promise<void>;
+
+  /** Resolves once all the edits are in the queue. Rejects, with words for the user, if none is. */
+  save(edits: readonly RowEdit[]): Promise<{ undo: RowEdit[] }>;
+  loadHistory(span: Pick<Span, 'start'>): Promise<void>;
+  /** Never rejects: `online` tells how it went. */
+  syncNow(): Promise<void>;
+  /** Saves a refused save's edits again, as new ones. */
+  retryRefused(id: string): Promise<void>;
+  discardRefused(id: string): Promise<void>;
+  /** Stops all work, as closing the app does. */
+  stop(): Promise<void>;
+}
+
+const NO_REFUSALS: StoreState['refused'] = [];
+
+export function createStore(device: Device): Store {
+  const listeners = new Set<() => void>();
+  const inTurn = takeTurns();
+  const session = new Session(device, () => void follow());
+  const values = new DeviceValues(device.storage, () => listeners.forEach((listener) => listener()));
+  const api: ApiClient = { call: (call) => session.clientOf(session.current?.account.userId).call(call) };
+  /** Undefined until the stored session has been read. */
+  let account: AccountReply | null | undefined;
+  let open: { replica: Replica; loop: SyncLoop } | null = null;
+  let deviceId: string | null = null;
+  let isStopped = false;
+  let state = readState();
+
+  function readState(): StoreState {
+    const view = open?.replica.view() ?? null;
+    const isLoading = account === undefined || account?.membership;
+    return {
+      status: view ? 'ready' : isLoading ? 'loading' : account ? 'needsHousehold' : 'signedOut',
+      account: account ?? null,
+      expired: session.expired && !account,
+      view,
+      loadedFrom: open?.replica.copy?.loadedFrom ?? -Infinity,
+      online: open?.loop.online ?? true,
+      waiting: open?.replica.queue.waiting.filter(({ seq, lastSeq }) => seq === lastSeq).length ?? 0,
+      refused: open?.replica.queue.refused ?? NO_REFUSALS,
+    };
+  }
+
+  function publish(): void {
+    const next = readState();
+    if ((Object.keys(next) as (keyof StoreState)[]).every((field) => next[field] === state[field])) return;
+    state = next;
+    listeners.forEach((listener) => listener());
+  }
+
+  const diskOf = (userId: string): ReturnType<Device['openRowDisk']> => device.openRowDisk(`rows-${userId}`);
+
+  async function openHousehold(userId: string, membership: Membership): Promise<void> {
+    const client = session.clientOf(userId);
+    const replica = new Replica({ device, disk: diskOf(userId), ...membership }, userId, {
+      onChange: publish,
+      onWork: () => void open?.loop.sync(),
+    });
+    const loop = new SyncLoop(replica, {
+      api: client,
+      accessToken: () => session.current?.accessToken ?? '',
+      onNoHousehold: async () => adoptAccount(await fetchAccount(client)),
+      onChange: publish,
+    });
+    await replica.open();
+    open = { replica, loop };
+    loop.start();
+  }
+
+  async function closeHousehold(): Promise<Replica | undefined> {
+    const closing = open;
+    open = null;
+    closing?.loop.stop();
+    await closing?.replica.close();
+    return closing?.replica;
+  }
+
+  /** Opens the data of whoever the session now says is signed in. */
+  function follow(): Promise<void> {
+    return inTurn(async () => {
+      const [was, now] = [account, session.current?.account ?? null];
+      if (isStopped || JSON.stringify(was) === JSON.stringify(now)) return;
+      const closed = await closeHousehold();
+      if (now && closed && now.userId === was?.userId && now.membership?.memberId !== closed.place.memberId) {
+        await closed.leave().catch(device.warn);
+      } else if (now && !now.membership) await diskOf(now.userId).erase().catch(device.warn);
+      await Promise.all([
+        values.load(now?.userId ?? null).catch(device.warn),
+        now?.membership && openHousehold(now.userId, now.membership),
+      ]);
+      account = now;
+      publish();
+    });
+  }
+
+  async function adoptSession(reply: SessionReply | null): Promise<void> {
+    await started;
+    await session.adopt(reply);
+    await follow();
+  }
+
+  async function adoptAccount(reply: AccountReply): Promise<void> {
+    await session.adoptAccount(reply);
+    await follow();
+  }
+
+  async function signOut(): Promise<void> {
+    const ending = session.current;
+    if (!ending) return;
+    const { userId } = ending.account;
+    const disk = open?.replica.place.disk ?? diskOf(userId);
+    await adoptSession(null);
+    // Offline, the server's session is left to expire: no copy of its tokens remains.
+    postLogOut(api, ending.refreshToken).catch(device.warn);
+    await inTurn(async () => {
+      await Promise.all([
+        disk.erase(),
+        removeKeys(device.storage, await keysUnder(device.storage, userPrefix(userId))),
+      ]);
+    });
+  }
+
+  async function catchUpWithOtherTabs(): Promise<void> {
+    await started;
+    await session.reread();
+    await inTurn(async () => {
+      await Promise.all([open?.replica.rescan(), values.load(account?.userId ?? null)]);
+    });
+    listeners.forEach((listener) => listener());
+  }
+
+  function openReplica(): Replica {
+    if (!open) throw new Error('Not saved. Please sign in again.');
+    return open.replica;
+  }
+
+  async function discardRefused(id: string): Promise<void> {
+    const refused = state.refused.find((save) => save.id === id);
+    if (refused) await openReplica().discard(refused.keys);
+  }
+
+  const started = Promise.all([loadDeviceId(device), session.reread()]).then(([id]) => {
+    deviceId = id;
+    return follow();
+  });
+  const subscriptions = [
+    device.surroundings.onStorageChange(() => void catchUpWithOtherTabs().catch(device.warn)),
+    // The keychain cannot be read when the system starts the app before the phone's first unlock.
+    device.surroundings.onForegroundChange(() => void session.reread()),
+  ];
+
+  return {
+    started,
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    api,
+    values,
+    newId: () => device.newId(),
+    deviceId() {
+      if (deviceId === null) throw new Error('The store has not started.');
+      return deviceId;
+    },
+    signUp: async (credentials) => adoptSession(await postSignUp(api, credentials)),
+    logIn: async (credentials) => adoptSession(await postLogIn(api, credentials)),
+    adoptSession,
+    adoptAccount,
+    signOut,
+    save: async (edits) => ({ undo: await openReplica().save(edits) }),
+    loadHistory: async ({ start }) => open?.replica.loadHistory(start),
+    syncNow: () => started.then(() => open?.loop.sync()),
+    async retryRefused(id) {
+      await openReplica().save(state.refused.find((save) => save.id === id)?.edits ?? []);
+      await discardRefused(id);
+    },
+    discardRefused,
+    async stop() {
+      isStopped = true;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      await inTurn(closeHousehold);
+    },
+  };
+}

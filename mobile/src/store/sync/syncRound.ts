@@ -1,0 +1,109 @@
+import type { PullReply, PushReply } from '@family-calendar/shared/protocol';
+import { ALL_TIME } from '@family-calendar/shared/rows';
+import { inBatches, isSealed, nextPush } from '@family-calendar/shared/sync';
+import { CallError, failedWith } from '../../api/callError';
+import type { ApiClient } from '../../api/client';
+import { pullRows, pushChanges, recoverRows } from '../../api/sync';
+import { LocalCopy } from '../copy/localCopy';
+import type { QueuedChange } from '../queue/queueFormat';
+import type { Replica } from '../replica';
+
+/** A copy that cannot be kept is rebuilt this often in one round, and then after a pause. */
+const MOST_REBUILDS = 3;
+
+/** The changes at the head of the queue that can go in one push. */
+function nextChanges(waiting: readonly QueuedChange[]): QueuedChange[] {
+  const otherQueue = waiting.findIndex(({ queueId }) => queueId !== waiting[0]?.queueId);
+  return nextPush(otherQueue < 0 ? waiting : waiting.slice(0, otherQueue));
+}
+
+/** Pushes all that waits and pulls all that is new. It throws when the server cannot be reached. */
+export async function syncRound(replica: Replica, api: ApiClient): Promise<void> {
+  const { place, queue } = replica;
+  const { householdId } = place;
+  const pull = (copy: LocalCopy): Promise<PullReply> => pullRows(api, { ...copy.cursor, householdId });
+
+  function checked<Reply extends PullReply>(reply: Reply): Reply {
+    if (reply.memberId === place.memberId && !replica.isClosed) return reply;
+    throw new CallError('noHousehold', 'You are no longer in this household.');
+  }
+
+  /** Gives a server that has lost history every row that this device holds. */
+  async function giveBack(copy: LocalCopy): Promise<void> {
+    await replica.loadHistory(ALL_TIME.start).catch(place.device.warn);
+    const held = copy.rows.all().map(({ wire }) => wire);
+    for (const rows of inBatches(held.filter(isSealed))) await recoverRows(api, householdId, rows);
+    replica.needsRebuild = true;
+  }
+
+  async function rebuild(): Promise<void> {
+    const copy = new LocalCopy(place);
+    for (let more = true; more;) {
+      const reply = checked(await pull(copy));
+      if (reply.restored) return;
+      await copy.absorb(reply, place.device.timers.now());
+      more = reply.more;
+    }
+    await replica.replaceCopy(copy);
+  }
+
+  /** False if the copy has to be rebuilt first. */
+  async function readToEnd(copy: LocalCopy, first: PullReply): Promise<boolean> {
+    for (let reply = checked(first); ; reply = checked(await pull(copy))) {
+      if (reply.restored) await giveBack(copy);
+      if (reply.restored || !(await replica.absorb(reply))) return false;
+      if (!reply.more) return true;
+    }
+  }
+
+  function send(
+    copy: LocalCopy,
+    queueId: string,
+    handled: number,
+    changes: QueuedChange[],
+  ): Promise<PushReply> {
+    return pushChanges(api, {
+      ...copy.cursor,
+      householdId,
+      queueId,
+      acknowledged: queue.acknowledged(queueId, handled),
+      changes: changes.map(({ seq, stamp, edits }) => ({ seq, stamp, edits })),
+    });
+  }
+
+  async function push(copy: LocalCopy, changes: QueuedChange[]): Promise<void> {
+    const [first] = changes;
+    if (!first) return;
+    const { queueId, seq } = first;
+    let reply: PushReply;
+    try {
+      reply = await send(copy, queueId, seq - 1, changes);
+    } catch (error) {
+      // Such as a proxy's limit on size. What can never get through must not hold up the rest.
+      if (!failedWith(error, 'tooLarge', 'invalid')) throw error;
+      if (changes.length > 1) return push(copy, [first]);
+      const { message } = error as CallError;
+      return replica.settle(queueId, seq, [
+        { seq, status: 400, code: 'invalid', message, editIndexes: null },
+      ]);
+    }
+    if (!(await readToEnd(copy, reply))) return;
+    await replica.settle(queueId, reply.handled, reply.refusals);
+    if (reply.refusals.length > 0 && !queue.waiting.some((change) => change.queueId === queueId)) {
+      // No later push of this queue may come to say that its refusals have been stored.
+      await replica.commit();
+      await send(copy, queueId, reply.handled, []);
+    }
+  }
+
+  let rebuilds = 0;
+  do {
+    const { copy } = replica;
+    if (!copy || replica.needsRebuild) {
+      if (++rebuilds > MOST_REBUILDS) throw new Error('The local copy cannot be rebuilt.');
+      await rebuild();
+    } else if (queue.waiting.length > 0) await push(copy, nextChanges(queue.waiting));
+    else await readToEnd(copy, await pull(copy));
+    await replica.commit();
+  } while (!replica.isClosed && (replica.needsRebuild || queue.waiting.length > 0));
+}
