@@ -17,11 +17,4 @@ export {
   type Rule,
   type Until,
 } from './rule';
-export {
-  daysOfRule,
-  repeatDays,
-  ruleContinuingFrom,
-  ruleEndingBefore,
-  seriesStartOf,
-  type SeriesStart,
-} from './series';
+export { repeatDays, ruleContinuingFrom, ruleEndingBefore, seriesStartOf, type SeriesStart } from './series';

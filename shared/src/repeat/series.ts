@@ -69,7 +69,7 @@ function lastDayByCount(rule: Rule, count: number, firstDay: DayNumber, to: DayN
 }
 
 /** The days in [from, to) on which a series occurs. Its first day is always its first occurrence. */
-export function daysOfRule(rule: Rule, start: SeriesStart, from: DayNumber, to: DayNumber): DayNumber[] {
+function daysOfRule(rule: Rule, start: SeriesStart, from: DayNumber, to: DayNumber): DayNumber[] {
   let end = rule.until === null ? to : Math.min(to, lastDayAllowedBy(rule.until, start) + 1);
   if (end <= from || end <= start.day) return [];
   if (rule.count !== null) end = Math.min(end, lastDayByCount(rule, rule.count, start.day, end) + 1);

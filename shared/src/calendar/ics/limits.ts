@@ -1,0 +1,41 @@
+import { RuleError } from '../../repeat';
+
+export const FILE_LIMITS = {
+  megabytes: 20,
+  /** In the range that is read. */
+  occurrences: 50_000,
+  occurrencesOfSeries: 5000,
+  timesADay: 96,
+  /** Days and times looked at while expanding the whole file's rules. */
+  expansionSteps: 10_000_000,
+} as const;
+
+/** The file as a whole cannot be used. */
+export class CalendarFileError extends Error {}
+
+/** One event cannot be used; the rest of the file can. */
+export class BadEventError extends Error {}
+
+export function isBadEvent(error: unknown): error is Error {
+  return error instanceof BadEventError || error instanceof RuleError;
+}
+
+export function refuseOversizeFile(bytes: number): void {
+  if (bytes <= FILE_LIMITS.megabytes * 2 ** 20) return;
+  throw new CalendarFileError(
+    `This file is over ${FILE_LIMITS.megabytes} MB. Export a shorter range of dates.`,
+  );
+}
+
+export type Spend = (steps: number) => void;
+
+export function expansionBudget(): Spend {
+  let left: number = FILE_LIMITS.expansionSteps;
+  return (steps) => {
+    left -= steps;
+    if (left < 0)
+      throw new CalendarFileError(
+        'This calendar has too many repeats to work out. Export a shorter range of dates.',
+      );
+  };
+}

@@ -1,0 +1,3 @@
+export * from './checklist';
+export { keywordsOf, templatesInOrder } from './matching';
+export * from './templates';
