@@ -1,5 +1,14 @@
+import { ESTIMATE_MIN } from '../model';
 import { MINUTES_PER_DAY } from '../time';
-import { applyRules, CLAUSE_END, phrase, phraseAnywhere, type Rule, type Sentence } from './sentence';
+import {
+  applyRules,
+  CLAUSE_END,
+  phrase,
+  phraseAnywhere,
+  type Rule,
+  type Sentence,
+  type Stretch,
+} from './sentence';
 
 const NUMBER = '\\d{1,6}(?:\\.\\d+)?|\\.\\d+';
 const UP_TO = `(?:(?:${NUMBER})(?: ?- ?| to | or ))?`;
@@ -64,35 +73,54 @@ const GOES_ON = phrase(
 const IN_DAYS = phraseAnywhere(
   `${TAKES} (?:${HEDGE} )*(?:(\\d{1,3}) (day|week)s?|(?:all|a (?:whole|full)|the whole|a) day)`,
 );
+const CLAUSE_ENDS = phrase('[^a-z ][^ ]*|to|for');
 const DESCRIBED = /^(?:the|a|an|my|our|every|each)$/;
+
+const LONGEST_DESCRIBED_MIN = 180;
+
+interface Length extends Stretch {
+  minutes: number;
+  /** In "go for a 30 minute run" the length is part of the title. */
+  describes: boolean;
+}
+
+function lengthAt(sentence: Sentence, from: number): Length | null {
+  const lead = sentence.matchAt(LEAD_WORDS, from);
+  const length = lead && readLength(sentence, lead.to);
+  if (!length) return null;
+  const to = sentence.matchAt(TAIL, length.to)?.to ?? length.to;
+  const words = sentence.plain.slice(from, to);
+  const last = to === sentence.plain.length || to > length.to;
+  const nounFollows = !last && !sentence.matchAt(GOES_ON, to);
+  const isMetres = /\d ?m $/.test(words) && (nounFollows || sentence.plain.startsWith('of ', to));
+  const isAdjective = !last && /(?:^| )an? \d/.test(words) && !sentence.matchAt(CLAUSE_ENDS, to);
+  const opensRequest = from === 0 && lead.groups[0] === undefined;
+  const describes =
+    DESCRIBED.test(sentence.wordBefore(from)) ||
+    (!opensRequest && (isAdjective || (nounFollows && !words.endsWith('s '))));
+  return isMetres ? null : { from, to, minutes: length.meaning, describes };
+}
 
 /** Takes the words that say how long the task is, and gives its minutes, which may be out of range. */
 export function takeEstimate(sentence: Sentence): number | null {
   const days = sentence.takeFirst(IN_DAYS);
   if (days) {
     const [count, unit] = days.groups;
-    return count === undefined ? 480 : Number(count) * MINUTES_PER_DAY * (unit === 'week' ? 7 : 1);
+    return count === undefined
+      ? ESTIMATE_MIN.most
+      : Number(count) * MINUTES_PER_DAY * (unit === 'week' ? 7 : 1);
   }
-  let inTitle: number | null = null;
-  const said: { from: number; to: number; minutes: number }[] = [];
-  for (let from = 0; from < sentence.plain.length; from = sentence.wordAfter(from)) {
-    const lead = sentence.matchAt(LEAD_WORDS, from);
-    const length = lead && readLength(sentence, lead.to);
-    if (!length) continue;
-    const to = sentence.matchAt(TAIL, length.to)?.to ?? length.to;
-    const before = sentence.wordBefore(from);
-    const nounFollows = to === length.to && to < sentence.plain.length && !sentence.matchAt(GOES_ON, to);
-    const opensRequest = from === 0 && lead.groups[0] === undefined;
-    const plural = /s $/.test(sentence.plain.slice(from, to));
-    const metres =
-      /\dm $/.test(sentence.plain.slice(from, to)) && (nounFollows || sentence.plain.startsWith('of ', to));
-    // In "go for a 30 minute run" the length is part of the title, and in "the 24 hour chemist" it is no estimate.
-    if (DESCRIBED.test(before) || metres || (nounFollows && !opensRequest && !plural)) {
-      if (!metres && length.meaning >= 5 && length.meaning <= 180) inTitle ??= length.meaning;
-    } else said.push({ from, to, minutes: length.meaning });
-    from = to - 1;
+  const lengths: Length[] = [];
+  for (let from = 0; from < sentence.plain.length;) {
+    const length = lengthAt(sentence, from);
+    if (length) lengths.push(length);
+    from = length?.to ?? sentence.wordAfter(from);
   }
-  const last = said[said.length - 1];
-  if (last) sentence.take(last);
-  return last?.minutes ?? inTitle;
+  const said = lengths.filter(({ describes }) => !describes).pop();
+  if (said) sentence.take(said);
+  // "The 24 hour chemist" is no estimate.
+  return (
+    (said ?? lengths.find(({ minutes }) => minutes >= ESTIMATE_MIN.least && minutes <= LONGEST_DESCRIBED_MIN))
+      ?.minutes ?? null
+  );
 }

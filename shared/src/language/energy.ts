@@ -40,6 +40,9 @@ const LEVELS: readonly (readonly [Energy, RegExp])[] = [
   ],
 ];
 
+/** When a request says it twice ("big job, high energy"), both are taken and the first counts. */
 export function takeEnergy(sentence: Sentence): Energy | null {
-  return LEVELS.find(([, words]) => sentence.takeFirst(words))?.[0] ?? null;
+  const said = LEVELS.flatMap(([level, words]) => sentence.all(words).map((found) => ({ level, found })));
+  said.forEach(({ found }) => sentence.take(found));
+  return said.sort((a, b) => a.found.from - b.found.from)[0]?.level ?? null;
 }

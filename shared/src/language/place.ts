@@ -8,6 +8,7 @@ const NAME_WORD =
   '(?!(?:for|to|and|with|about|on|in|at|when|while|before|after|so|if|because|by|from|please|then|that|i|it|is) )[^ §,;:.!?()-][^ ]*';
 const NAME = phrase(`${NAME_WORD}(?: ${NAME_WORD}){0,4}`);
 const ENDS_CLAUSE = /$|[§,;:.!?()-]|please /y;
+const COLLECTS = /(?:^| )(?:collect|pick|fetch) /;
 const AT_HOME = phraseAnywhere(`(?:at|from) home${CLAUSE_END}`);
 const NO_PLACE =
   /^(?:least|most|all|once|last|1th|some|any|home|house|moment|same|end|start|top|bottom|back|front|latest|earliest|ready|night|half|full|desk|table|his|her|their|your|him|them|me|us|this|that|an?|zoom|teams|\d\S*$|[$£€]|https?:)\b|^[$£€]|\.com|@/;
@@ -51,8 +52,14 @@ function placeAfter(
   if (saved && (preposition === 'at' || saved.to >= (name?.to ?? 0))) return saved;
   const words = name && sentence.plain.slice(name.from, name.to - 1);
   if (!name || !words || NO_PLACE.test(words)) return null;
+  const collects = preposition === 'from' && COLLECTS.test(doing) && /^[A-Z]/.test(sentence.typed(name));
+  // With no comma, nothing says where the place ends in "at the shop buy nappies".
+  const runsOn = cue.from === 0 && !/[a-z]/.test(sentence.plain.slice(name.to));
+  if (runsOn) return null;
   const isPlace =
-    preposition === 'at' || (PUBLIC_PLACE.test(words) && (preposition !== 'in' || words === 'town'));
+    collects ||
+    preposition === 'at' ||
+    (PUBLIC_PLACE.test(words) && (preposition !== 'in' || /town|library/.test(words)));
   return isPlace ? { name: sentence.typed(name).slice(0, TEXT_LIMITS.location), to: name.to } : null;
 }
 

@@ -3,6 +3,8 @@ import { compoundNumber, plainForm, repairTranscript } from './spelling';
 /** Stands in `plain` for words that have been read, so that later patterns cannot match them. */
 export const READ = '§+';
 export const PUNCTUATION = '[-,;:.!?()…|]';
+/** Passes over marks and words that have been read. */
+export const SKIP = `(?:(?:${READ}|${PUNCTUATION}) )*`;
 /** Looks ahead to the end of a clause, from the end of a word. */
 export const CLAUSE_END = `(?= (?:$|§|${PUNCTUATION} ))`;
 /** Looks back to the start of a clause, from the start of a word. */
@@ -108,6 +110,11 @@ export class Sentence {
     const found = this.first(pattern);
     if (found) this.take(found);
     return found;
+  }
+
+  /** Takes the first match for as long as there is one. */
+  takeEvery(pattern: RegExp): void {
+    while (this.takeFirst(pattern));
   }
 
   /** The unread words of a stretch, as they were typed. */

@@ -32,7 +32,7 @@ export function takeAsides(sentence: Sentence): void {
 /** What is left once everything else is read, without the marks and joining words that held it. */
 export function titleOf(sentence: Sentence): string {
   takeAsides(sentence);
-  while (sentence.takeFirst(LOOSE_ENDS));
+  sentence.takeEvery(LOOSE_ENDS);
   const title = sentence.typed().replace(/^["“]([^"“”]*)["”]$/, '$1');
   return /[^\s!-/:-@[-`{-~¡-¿–-…]/.test(title) ? title : '';
 }

@@ -40,7 +40,7 @@ export function chronoDay(words: string, { today, country }: Today): DayNumber |
   const noon = new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 12);
   // Chrono's British reader takes "March 20" for the year 2020, so it gets only the dates in figures.
   const reader = /^[\d./-]+$/.test(words) && !MONTH_FIRST.has(country) ? GB : casual;
-  const start = reader.parse(words, noon)[0]?.start;
+  const start = reader.parse(words.replace(/\./g, '/'), noon)[0]?.start;
   if (!start) return null;
   const year = start.get('year') ?? 0;
   const dayIn = (inYear: number): DayNumber =>

@@ -112,7 +112,7 @@ const RULES: readonly Rule<Days, Today>[] = [
   ],
   [
     phrase(
-      `(?:(?:${WEEKDAY}) (?:, )?(?:the )?(?=\\d+th)|(the )|(?=\\d+th))(\\d\\d?)(th)?(?: (?:day )?of (this|the|next) month)?`,
+      `(?:(?:${WEEKDAY}) (?:, )?(?:the )?(?=\\d+th)|(the )|(?=\\d+th))(\\d\\d?)(th)?(?! thing)(?: (?:day )?of (this|the|next) month)?`,
     ),
     ([article, number, ordinal, which], { today }) =>
       oneDay(nextDayOfMonth(today, Number(number), stepsAhead(which)), { needsCue: !!article && !ordinal }),
