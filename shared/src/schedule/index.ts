@@ -1,0 +1,13 @@
+export { CONTEXT_REACH, agendaOf, agendasOf, commitmentOf, itemOf, widened } from './agenda';
+export { clashOf } from './clashes';
+export { coverOf, type Cover, type DutyCover } from './cover';
+export { drainAmong, drainOf, drainsOf, type DayDrain } from './drain';
+export { dutySpan } from './duties';
+export { checkEvent, type EventCheck, type EventProblem } from './eventCheck';
+export { gapsIn, type Gap } from './gaps';
+export { ItemReader, inItemOrder } from './items';
+export { HIDDEN_HOME_KEY, isHome, nameKey, stopLocation } from './locations';
+export { fallsIn, occurrenceOf, occurrencesIn } from './occurrences';
+export { MINUTES_FIELD, PlaceBook, placeFor, savedMinutes } from './places';
+export { influenceMin, newlyShort, travelAmong } from './trips';
+export type * from './types';
