@@ -1,4 +1,4 @@
-import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, unwrap, type DBSchema, type IDBPDatabase } from 'idb';
 import type { DiskRecord } from './ports';
 import type * as Phone from './rowDisk';
 
@@ -53,11 +53,16 @@ export const openRowDisk: typeof Phone.openRowDisk = (name) => {
       const store = transaction.objectStore('records');
       const put = async (): Promise<boolean> => {
         if (!allows((await heads.get(HEAD)) ?? null)) return false;
-        await Promise.all([
-          replaceAll && store.clear(),
-          ...records.map((record) => store.put(record)),
-          heads.put(head, HEAD),
-        ]);
+        // Not awaited one by one: a failed request aborts the transaction, and `done` says so.
+        const requests = unwrap(store);
+        try {
+          if (replaceAll) requests.clear();
+          for (const record of records) requests.put(record);
+        } catch (error) {
+          transaction.abort();
+          throw error;
+        }
+        await heads.put(head, HEAD);
         return true;
       };
       const [written] = await Promise.all([put(), transaction.done]);
