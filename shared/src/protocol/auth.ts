@@ -14,6 +14,7 @@ export const emailAddress = z
   .string(NOT_AN_ADDRESS)
   .trim()
   .toLowerCase()
+  .normalize()
   .max(EMAIL_LENGTH, NOT_AN_ADDRESS)
   .regex(/^[^\s\p{Cc}@<>()[\]\\,;:"]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u, NOT_AN_ADDRESS);
 

@@ -11,8 +11,27 @@ export const INVITE_LENGTH = 10;
 const { name, timeZone, country, region } = ENTITIES.household.fields;
 const { displayName } = ENTITIES.member.fields;
 
+const { peakStart, peakEnd, lowStart, lowEnd, bufferMin, drainThreshold } = ENTITIES.profile.fields;
+const SAME_TIMES = 'Choose an end that differs from the start.';
+
+/** The part of a profile that onboarding asks for. */
+export const energyProfile = z
+  .object({
+    peakStart: peakStart.unwrap(),
+    peakEnd: peakEnd.unwrap(),
+    lowStart: lowStart.unwrap(),
+    lowEnd: lowEnd.unwrap(),
+    bufferMin: bufferMin.unwrap(),
+    drainThreshold: drainThreshold.unwrap(),
+  })
+  .refine((hours) => hours.peakStart !== hours.peakEnd, { path: ['peakEnd'], error: SAME_TIMES })
+  .refine((hours) => hours.lowStart !== hours.lowEnd, { path: ['lowEnd'], error: SAME_TIMES });
+export type EnergyProfile = z.infer<typeof energyProfile>;
+
+export const newcomer = z.object({ displayName, profile: energyProfile.optional() });
+
 export const householdDetails = z.object({ name, timeZone, country, region });
-export const newHouseholdRequest = householdDetails.extend({ displayName });
+export const newHouseholdRequest = householdDetails.extend(newcomer.shape);
 export type NewHouseholdRequest = z.input<typeof newHouseholdRequest>;
 
 /** Takes a code in any case, with or without its dash or spaces. */
@@ -22,7 +41,10 @@ const typedCode = z
   .overwrite((typed) => typed.toUpperCase().replace(/[^A-Z0-9]/g, ''))
   .length(INVITE_LENGTH, `A code has ${INVITE_LENGTH} letters and digits.`);
 
-export const joinRequest = z.object({ code: typedCode, displayName });
+export const codeRequest = z.object({ code: typedCode });
+export const invitedToReply = z.object({ householdName: z.string() });
+
+export const joinRequest = codeRequest.extend(newcomer.shape);
 export type JoinRequest = z.infer<typeof joinRequest>;
 
 export const newInviteRequest = z.object({

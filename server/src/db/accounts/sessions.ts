@@ -1,0 +1,81 @@
+import type { Row } from '@family-calendar/shared/model';
+import type { Instant } from '@family-calendar/shared/time';
+import { CompiledQuery } from 'kysely';
+import type { Database } from '../database';
+import type { SessionRecord } from './tables';
+
+interface SessionWithMember extends Pick<SessionRecord, 'userId' | 'seenTurn'> {
+  householdId: string | null;
+  memberId: string | null;
+  role: Row<'member'>['role'] | null;
+}
+
+const lookUpTexts = new WeakMap<Database, string>();
+
+/** Every signed-in request runs this, so its text is built once. */
+export async function sessionWithMember(db: Database, id: string): Promise<SessionWithMember | undefined> {
+  const text =
+    lookUpTexts.get(db) ??
+    db
+      .selectFrom('session')
+      .leftJoin('member', (join) =>
+        join
+          .onRef('member.userId', '=', 'session.userId')
+          .on((row) => row('member.deleted', '=', row.lit(0))),
+      )
+      .select([
+        'session.userId',
+        'session.seenTurn',
+        'member.householdId',
+        'member.id as memberId',
+        'member.role',
+      ])
+      .where('session.id', '=', id)
+      .compile().sql;
+  lookUpTexts.set(db, text);
+  return (await db.executeQuery<SessionWithMember>(CompiledQuery.raw(text, [id]))).rows[0];
+}
+
+export async function insertSession(db: Database, session: SessionRecord): Promise<void> {
+  await db.insertInto('session').values(session).execute();
+}
+
+export function sessionById(db: Database, id: string): Promise<SessionRecord | undefined> {
+  return db.selectFrom('session').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function raiseTurn(db: Database, id: string, turn: number, refreshedAt: Instant): Promise<void> {
+  await db
+    .updateTable('session')
+    .set({ turn, refreshedAt })
+    .where('id', '=', id)
+    .where('turn', '<', turn)
+    .execute();
+}
+
+export async function markTurnSeen(db: Database, id: string, seenTurn: number): Promise<void> {
+  await db
+    .updateTable('session')
+    .set({ seenTurn })
+    .where('id', '=', id)
+    .where('seenTurn', '<', seenTurn)
+    .execute();
+}
+
+/** False when the session has ended. */
+export async function spendLinkProof(db: Database, id: string): Promise<boolean> {
+  const result = await db
+    .updateTable('session')
+    .set({ linkUsedAt: null })
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return result.numUpdatedRows > 0n;
+}
+
+export async function deleteSession(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('session').where('id', '=', id).execute();
+}
+
+export async function deleteSessionsOf(db: Database, userId: string, exceptId = ''): Promise<void> {
+  await db.deleteFrom('session').where('userId', '=', userId).where('id', '!=', exceptId).execute();
+}

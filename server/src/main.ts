@@ -1,0 +1,3 @@
+import { reportFailure, serveUntilStopped } from './serve';
+
+await serveUntilStopped(process.env).catch(reportFailure);

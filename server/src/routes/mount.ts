@@ -1,0 +1,54 @@
+import express, { type Express, type RequestHandler } from 'express';
+import type * as z from 'zod';
+import { rateLimiters } from '../middleware/rateLimits';
+import { callerIn, requireAccess } from '../middleware/session';
+import { ApiError } from '../services/apiError';
+import type { ServerContext } from '../services/context';
+import { successStatusOf, type Endpoint } from './endpoint';
+
+const USUAL_BODY_BYTES = 16 * 1024;
+
+/** Of the shapes that a union allows, the one that the input came closest to names the cause best. */
+function causeOf(issue: z.core.$ZodIssue): z.core.$ZodIssue {
+  const [closest] = issue.code === 'invalid_union' ? (issue.errors[0] ?? []) : [];
+  return closest ? { ...closest, path: [...issue.path, ...closest.path] } : issue;
+}
+
+function parse(schema: z.ZodType | undefined, input: unknown): unknown {
+  const result = schema?.safeParse(input);
+  const [issue] = result?.error?.issues ?? [];
+  if (!issue) return result?.data;
+  const { message, path } = causeOf(issue);
+  throw new ApiError('invalid', message, path.join('.') || undefined);
+}
+
+function answer(endpoint: Endpoint): RequestHandler {
+  const status = successStatusOf(endpoint);
+  return async (request, response) => {
+    const reply = await endpoint.handle({
+      caller: callerIn(request),
+      params: parse(endpoint.params, request.params),
+      query: endpoint.query && parse(endpoint.query, request.query),
+      body: parse(endpoint.body, request.body ?? {}),
+      request,
+      response,
+    });
+    response.status(status).set('Cache-Control', 'no-store');
+    if (typeof reply === 'string') response.type(endpoint.replyType ?? 'json').send(reply);
+    else if (reply === undefined) response.end();
+    else response.json(reply);
+  };
+}
+
+/** Nothing of a body is read before its sender is known to be allowed. */
+export function mountEndpoint(app: Express, context: ServerContext, endpoint: Endpoint): void {
+  const { method, path, access, body, bodyBytes = USUAL_BODY_BYTES, rateLimits = [], upload } = endpoint;
+  app[method](
+    path,
+    requireAccess(context, access),
+    ...(body ? [express.json({ limit: bodyBytes })] : []),
+    ...rateLimits.flatMap((name) => rateLimiters(context, name)),
+    ...(upload ? [upload.read] : []),
+    answer(endpoint),
+  );
+}
