@@ -1,3 +1,14 @@
+import { WelcomeScreen } from '../../screens/onboarding/WelcomeScreen';
 import type { Area } from '../area';
 
-export const onboardingArea: Area = {};
+export const onboardingArea: Area = {
+  routes: {
+    Welcome: {
+      screen: () => WelcomeScreen,
+      title: 'Welcome',
+      path: 'welcome',
+      headerless: true,
+      stages: ['needsHousehold'],
+    },
+  },
+};

@@ -1,3 +1,17 @@
+import { MAGIC_LINK_PATH } from '@family-calendar/shared/protocol';
+import { LinkFollowUp } from '../../screens/signIn/LinkFollowUp';
+import { SignInScreen } from '../../screens/signIn/SignInScreen';
 import type { Area } from '../area';
 
-export const signInArea: Area = {};
+export const signInArea: Area = {
+  routes: {
+    SignIn: {
+      screen: () => SignInScreen,
+      title: 'Sign in',
+      path: MAGIC_LINK_PATH,
+      headerless: true,
+      stages: ['signedOut'],
+    },
+  },
+  background: () => LinkFollowUp,
+};

@@ -1,0 +1,4 @@
+import { localBilling } from '../../platform/billing';
+import { appStore } from '../../store/appStore';
+
+export const billing = localBilling(appStore.api);
