@@ -1,2 +1,4 @@
 export * from './amounts';
 export * from './moments';
+export * from './weeks';
+export * from './wording';

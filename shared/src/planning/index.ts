@@ -1,0 +1,11 @@
+export { describeBlocker, describeEventProblem } from './blockerWords';
+export { describeLimit } from './limitWords';
+export { NARROWINGS, narrowed, withLimits, type Narrowing } from './narrowing';
+export { UNPLACED_WORDS, planEdits, planTasks, type TaskPlan } from './planTasks';
+export type { Placement } from './layout';
+export { dueRepairs, freshTime, smallerEstimate, type FreshTime, type Repair } from './repairs';
+export { scheduleSteps } from './scheduleSteps';
+export { shortageOf, type Shortage, type WayOut } from './shortage';
+export { isStillFree, suggestTimes, type Suggestion } from './suggestions';
+export { whyNotAt, whyNotOn, whyRefused, type WhyNot } from './whyNot';
+export { capitalised, type Wording } from './wording';

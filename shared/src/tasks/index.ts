@@ -1,0 +1,6 @@
+export * from './blockEdits';
+export * from './fromDraft';
+export * from './groups';
+export * from './status';
+export * from './stepEdits';
+export * from './taskEdits';
