@@ -1,5 +1,6 @@
 export * from './colours';
 export * from './declaration';
+export { dutyHolder } from './entities/duty';
 export * from './ids';
 export * from './limits';
 export * from './plans';

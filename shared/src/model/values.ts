@@ -72,7 +72,11 @@ export const occurrenceKey = z
  * Sent in place of a location that the viewer may not read, so that trips can still be drawn.
  * Two of one member's stops have the same key when they are at the same place.
  */
-export const hiddenStop = z.object({ key: z.string().max(64), minutes: z.int().nullable() });
+export const hiddenStop = z.object({
+  key: z.string().max(64),
+  minutes: z.int().nullable(),
+  parkMin: z.int().optional(),
+});
 export type HiddenStop = z.infer<typeof hiddenStop>;
 
 /** The fields that make an event or task a stop. */

@@ -6,7 +6,7 @@ const count = z.int().min(0);
 const tooMany = `Send at most ${SYNC_LIMITS.edits} edits at a time.`;
 
 /** How far a device has read. `era` tells one history of the household from another after a restore. */
-const cursor = z.object({ since: count, era: z.string().max(64) });
+const cursor = z.object({ since: count, era: z.string().regex(/^[\w-]{0,64}$/, 'That is not a valid era.') });
 export type SyncCursor = z.infer<typeof cursor>;
 export const FIRST_CURSOR: SyncCursor = { since: 0, era: '' };
 
@@ -93,7 +93,10 @@ export const pushReply = pullReply.extend({
 export type PushReply = PullReply & { handled: number; refusals: ChangeRefusal[] };
 
 /** `POST /sync/recover`. Sending a row twice, or in any order, does no harm. */
-export const recoverRequest = z.object({ rows: z.array(z.unknown()).max(SYNC_LIMITS.edits, tooMany) });
+export const recoverRequest = z.object({
+  householdId: expectedHousehold,
+  rows: z.array(z.unknown()).max(SYNC_LIMITS.edits, tooMany),
+});
 export const recoverReply = z.object({ recovered: count });
 export type RecoverReply = z.infer<typeof recoverReply>;
 

@@ -26,10 +26,11 @@ function rowAfter(before: AnyRow | undefined, { entity, id, fields }: CheckedEdi
 }
 
 function changedFields(entity: EntityName, before: AnyRow | undefined, after: AnyRow): FieldValues {
-  const { names, groups, defaults } = shapeOf(entity);
+  const { names, groups, defaults, declaration } = shapeOf(entity);
   // A new row says so, in case another device has made and deleted it meanwhile.
   const fields: Record<string, unknown> = before ? {} : { deleted: after.deleted };
   for (const name of names) {
+    if (declaration.serverOnly?.includes(name)) continue;
     if (isSameValue(after[name], (before ?? defaults)[name])) continue;
     for (const field of groups.get(name) ?? []) fields[field] = after[field];
   }

@@ -54,5 +54,8 @@ export function missingField(entity: EntityName, fields: FieldValues): string | 
 export function rowProblem(entity: EntityName, row: AnyRow): RowProblem | null {
   const missing = missingField(entity, row);
   if (missing) return { field: missing, message: 'This belongs to something that was not saved.' };
-  return shapeOf(entity).declaration.problem?.(row) ?? null;
+  const { idOf, problem } = shapeOf(entity).declaration;
+  if (idOf && idOf(row) !== row.id)
+    return { field: 'id', message: 'This id does not match what it is about.' };
+  return problem?.(row) ?? null;
 }

@@ -1,4 +1,5 @@
 import { declareEntity } from '../declaration';
+import { itemIdOf } from '../ids';
 import { instant, rowId, tripMode } from '../values';
 import { itemRefFields } from './itemRefFields';
 
@@ -19,4 +20,8 @@ export const arrival = declareEntity({
     placeId: rowId.nullable().default(null),
     mode: tripMode.nullable().default(null),
   },
+  idOf: itemIdOf,
+  points: { memberId: ['member'], sourceId: ['event', 'block'], placeId: ['place'] },
+  writtenBy: 'itsMember',
+  seenBy: 'itsMember',
 });

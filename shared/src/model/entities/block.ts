@@ -15,4 +15,8 @@ export const block = declareEntity({
   together: [['start', 'end', 'acceptedAt']],
   problem: ({ start, end }) =>
     end <= start ? { field: 'end', message: 'The end is before the start.' } : null,
+  points: { taskId: ['task'], memberId: ['member'] },
+  fixed: ['taskId', 'memberId'],
+  writtenBy: 'blockRule',
+  seenBy: 'everyone',
 });

@@ -1,4 +1,5 @@
 import { declareEntity } from '../declaration';
+import { dayPlanIdOf } from '../ids';
 import { flag, localDate, rowId, wallHours } from '../values';
 
 /** How one date differs from a member's usual week. */
@@ -12,4 +13,8 @@ export const dayPlan = declareEntity({
     lowEnergy: flag,
   },
   together: [['window', 'away']],
+  idOf: ({ memberId, date }) => dayPlanIdOf(memberId, date),
+  points: { memberId: ['member'] },
+  writtenBy: 'itsMemberOrCarer',
+  seenBy: 'everyone',
 });

@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { declareEntity } from '../declaration';
+import { dutyIdOf } from '../ids';
 import { TEXT_LIMITS } from '../limits';
 import { dutyKind, instant, occurrenceKey, requiredText, rowId } from '../values';
+
+const COVER_FIELDS = ['cover', 'memberId', 'helperName', 'state', 'askedBy', 'askedAt', 'agreedFor'] as const;
 
 /** Who has it or has been asked: an adult's id, or the kind of other cover. Null when it is open. */
 export function dutyHolder(row: {
@@ -33,11 +36,16 @@ export const duty = declareEntity({
     /** When the ask was made. It has been seen once `seenAsk` is the same. */
     askedAt: instant.nullable().default(null),
     seenAsk: instant.nullable().default(null),
+    /** Who changed the cover last and what it was before, so that they alone can put that back. */
+    undoKey: z.string().nullable().default(null),
   },
-  together: [['cover', 'memberId', 'helperName', 'state', 'askedBy', 'askedAt', 'agreedFor', 'replaces']],
+  together: [[...COVER_FIELDS, 'replaces']],
   derived(before, after) {
-    const known = before ? dutyHolder(before) : null;
-    return { replaces: known === dutyHolder(after) ? (before?.replaces ?? null) : known };
+    if (!before) return { replaces: null };
+    const isUntouched =
+      before.deleted === after.deleted &&
+      COVER_FIELDS.every((field) => JSON.stringify(before[field]) === JSON.stringify(after[field]));
+    return { replaces: isUntouched ? before.replaces : dutyHolder(before) };
   },
   problem({ cover, memberId, helperName }) {
     if (cover === 'adult' && memberId === null) return { field: 'memberId', message: 'Choose an adult.' };
@@ -45,4 +53,9 @@ export const duty = declareEntity({
       ? { field: 'helperName', message: 'Add their name.' }
       : null;
   },
+  idOf: ({ eventId, occurrenceKey: key, kind }) => dutyIdOf(eventId, key, kind),
+  points: { eventId: ['event'], memberId: ['member'] },
+  serverOnly: ['undoKey'],
+  writtenBy: 'dutyRule',
+  seenBy: 'everyone',
 });

@@ -9,4 +9,6 @@ export const entitlement = declareEntity({
     expiresAt: instant.nullable().default(null),
   },
   together: [['isPro', 'planId', 'expiresAt']],
+  writtenBy: 'server',
+  seenBy: 'everyone',
 });

@@ -14,4 +14,7 @@ export const household = declareEntity({
     createdAt: instant,
   },
   together: [['country', 'region']],
+  fixed: ['createdAt'],
+  writtenBy: 'householdRule',
+  seenBy: 'everyone',
 });

@@ -14,4 +14,8 @@ export const member = declareEntity({
     label: textUpTo(TEXT_LIMITS.name).nullable().default(null),
     createdAt: instant,
   },
+  fixed: ['createdAt'],
+  serverOnly: ['userId'],
+  writtenBy: 'memberRule',
+  seenBy: 'everyone',
 });

@@ -1,4 +1,5 @@
 import { declareEntity } from '../declaration';
+import { occurrenceIdOf } from '../ids';
 import { TIMING_FIELDS, hasTiming, timingFields, timingProblem } from '../timing';
 import { drainScore, flag, itemTitle, occurrenceKey, rowId, stopFields } from '../values';
 
@@ -20,4 +21,19 @@ export const occurrence = declareEntity({
   },
   together: [TIMING_FIELDS],
   problem: (row) => (hasTiming(row) ? timingProblem(row) : null),
+  idOf: ({ eventId, occurrenceKey: key }) => occurrenceIdOf(eventId, key),
+  points: { eventId: ['event'], placeId: ['place'] },
+  serverOnly: ['hiddenStop'],
+  writtenBy: 'occurrenceRule',
+  seenBy: 'eventViewers',
+  othersSee: [
+    ...TIMING_FIELDS,
+    'eventId',
+    'occurrenceKey',
+    'cancelled',
+    'travelMin',
+    'busy',
+    'context',
+    'drainScore',
+  ],
 });

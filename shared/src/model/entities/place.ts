@@ -21,9 +21,15 @@ export const place = declareEntity({
     parkMin: wholeNumber(0, 60, 'minutes').default(0),
     /** Set while the place is known only from this member's private items. */
     privateTo: rowId.nullable().default(null),
+    /** Who else has those items, while it is private. */
+    sharedWith: z.array(rowId).default([]),
     /** Added on the Places screen, so known to the household whatever its items are. */
     savedByHand: flag,
     /** Timings up to this moment have been asked about. */
     timingsAskedAt: instant.nullable().default(null),
   },
+  serverOnly: ['privateTo', 'sharedWith'],
+  writtenBy: 'anyAdult',
+  pro: 'deepTravel',
+  seenBy: 'placeRule',
 });

@@ -37,4 +37,16 @@ export const profile = declareEntity({
     ['peakStart', 'peakEnd'],
     ['lowStart', 'lowEnd'],
   ],
+  writtenBy: 'profileRule',
+  seenBy: 'profileRule',
+  othersSee: [
+    'peakStart',
+    'peakEnd',
+    'lowStart',
+    'lowEnd',
+    'bufferMin',
+    'drainThreshold',
+    'windows',
+    'dailyTaskCapMin',
+  ],
 });

@@ -13,4 +13,9 @@ export const proposal = declareEntity({
     state: z.enum(['offered', 'accepted', 'dismissed']),
   },
   together: [['start', 'end']],
+  points: { taskId: ['task'], memberId: ['member'] },
+  fixed: ['taskId', 'memberId'],
+  writtenBy: 'itsMember',
+  pro: 'slots',
+  seenBy: 'itsMember',
 });

@@ -13,4 +13,7 @@ export const template = declareEntity({
     items: z.array(itemTitle).max(100, 'Keep to 100 items.').default([]),
     order: z.number().default(0),
   },
+  writtenBy: 'anyAdult',
+  pro: 'checklists',
+  seenBy: 'everyone',
 });

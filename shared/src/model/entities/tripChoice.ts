@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { declareEntity } from '../declaration';
+import { itemIdOf } from '../ids';
 import { travelMinutes, tripMode } from '../values';
 import { itemRefFields } from './itemRefFields';
 
@@ -13,4 +14,9 @@ export const tripChoice = declareEntity({
     /** The member leaves this item that much before its end, to make the next trip. */
     leaveEarlyMin: travelMinutes.nullable().default(null),
   },
+  idOf: itemIdOf,
+  points: { memberId: ['member'], sourceId: ['event', 'block'] },
+  writtenBy: 'itsMemberOrCarer',
+  pro: 'deepTravel',
+  seenBy: 'everyone',
 });

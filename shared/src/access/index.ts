@@ -1,0 +1,5 @@
+export * from './audiences';
+export { undoKeyOf } from './dutyRule';
+export * from './roles';
+export { nameOf, type Denial, type Write } from './write';
+export * from './writeRules';
