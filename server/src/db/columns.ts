@@ -1,5 +1,5 @@
 import { ENTITIES, type EntityName, type Row } from '@family-calendar/shared/model';
-import { DATED_ENTITIES, reachOf, type DatedEntity } from '@family-calendar/shared/rows';
+import { isDatedEntity, reachOf, type DatedEntity } from '@family-calendar/shared/rows';
 import type { AnyRow, StampedRow, Stamps } from '@family-calendar/shared/sync';
 import * as z from 'zod';
 
@@ -45,10 +45,6 @@ export function fieldColumns(entity: EntityName): readonly Column[] {
   return columns;
 }
 
-export function isDated(entity: EntityName): entity is DatedEntity {
-  return (DATED_ENTITIES as readonly EntityName[]).includes(entity);
-}
-
 const REACH_COLUMNS: readonly Column[] = [
   { name: 'reachStart', kind: 'whole' },
   { name: 'reachEnd', kind: 'whole' },
@@ -59,7 +55,7 @@ export function valueColumns(entity: EntityName): readonly Column[] {
   return [
     { name: 'stamps', kind: 'json' },
     ...fieldColumns(entity),
-    ...(isDated(entity) ? REACH_COLUMNS : []),
+    ...(isDatedEntity(entity) ? REACH_COLUMNS : []),
   ];
 }
 
@@ -78,7 +74,7 @@ function fromCell({ kind }: Column, cell: Cell): unknown {
 export function toRecord(entity: EntityName, householdId: string, { row, stamps }: StampedRow): StoredRecord {
   const record: StoredRecord = { householdId, id: row.id, stamps: JSON.stringify(stamps) };
   for (const column of fieldColumns(entity)) record[column.name] = toCell(column, row[column.name]);
-  if (isDated(entity)) {
+  if (isDatedEntity(entity)) {
     const { start, end } = reachOf(entity, row as Row<DatedEntity>);
     Object.assign(record, { reachStart: start, reachEnd: end });
   }

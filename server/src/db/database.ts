@@ -17,10 +17,13 @@ export function sqlitePathIn(dataDir: string): string {
   return join(dataDir, 'calendar.sqlite');
 }
 
+export function datedFileIn(dataDir: string, name: string): string {
+  return join(dataDir, `${name}-${new Date().toISOString().replace(/[:.]/g, '-')}.sqlite`);
+}
+
 async function copyBeforeUpgrade({ engine, db }: Connection, dataDir: string): Promise<void> {
   if (engine !== 'sqlite') return;
-  const time = new Date().toISOString().replace(/[:.]/g, '-');
-  await sql`vacuum into ${join(dataDir, `before-upgrade-${time}.sqlite`)}`.execute(db);
+  await sql`vacuum into ${datedFileIn(dataDir, 'before-upgrade')}`.execute(db);
 }
 
 /** Connects to PostgreSQL if there is an address for it and to SQLite if not, and brings the tables up to date. */

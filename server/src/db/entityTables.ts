@@ -1,13 +1,13 @@
 import type { EntityName } from '@family-calendar/shared/model';
-import { PARENT_FIELDS } from '@family-calendar/shared/rows';
+import { PARENT_FIELDS, isChildEntity, isDatedEntity } from '@family-calendar/shared/rows';
 import { shapeOf } from '@family-calendar/shared/sync';
 import { sql, type ColumnDefinitionBuilder } from 'kysely';
-import { SQL_TYPES, isDated, toCell, valueColumns, type Column } from './columns';
+import { SQL_TYPES, toCell, valueColumns, type Column } from './columns';
 import type { Database } from './connection';
 
 async function createIndexes({ schema }: Database, entity: EntityName): Promise<void> {
-  const parentField = (PARENT_FIELDS as Partial<Record<EntityName, string>>)[entity];
-  if (parentField) {
+  if (isChildEntity(entity)) {
+    const parentField = PARENT_FIELDS[entity];
     await schema
       .createIndex(`${entity}ByParent`)
       .on(entity)
@@ -15,7 +15,7 @@ async function createIndexes({ schema }: Database, entity: EntityName): Promise<
       .where(parentField, 'is not', null)
       .execute();
   }
-  if (isDated(entity)) {
+  if (isDatedEntity(entity)) {
     await schema.createIndex(`${entity}ByTime`).on(entity).columns(['householdId', 'reachEnd']).execute();
   }
   if (entity === 'member') await schema.createIndex('memberByUser').on(entity).column('userId').execute();

@@ -17,8 +17,10 @@ const MIGRATIONS: readonly Step[] = [
   },
 ];
 
-function newerData(): Error {
-  return new Error('This data was saved by a newer version. Update the server; nothing was changed.');
+export class NewerDataError extends Error {
+  constructor() {
+    super('This data was saved by a newer version. Update the server; nothing was changed.');
+  }
 }
 
 async function formatVersionOf(db: Database, tables: Map<string, string[]>): Promise<number> {
@@ -33,7 +35,7 @@ function entitySteps(tables: Map<string, string[]>): Step[] {
     if (!present) return [(db) => createEntityTable(db, entity)];
     const columns = valueColumns(entity);
     const known = ['householdId', 'id', ...columns.map(({ name }) => name)];
-    if (present.some((name) => !known.includes(name))) throw newerData();
+    if (present.some((name) => !known.includes(name))) throw new NewerDataError();
     return columns
       .filter(({ name }) => !present.includes(name))
       .map((column) => (db) => addEntityColumn(db, entity, column));
@@ -43,7 +45,7 @@ function entitySteps(tables: Map<string, string[]>): Step[] {
 async function isBehind(connection: Connection, db: Database): Promise<boolean> {
   const tables = await connection.listColumns(db);
   const version = await formatVersionOf(db, tables);
-  if (version > MIGRATIONS.length) throw newerData();
+  if (version > MIGRATIONS.length) throw new NewerDataError();
   return version > 0 && (version < MIGRATIONS.length || entitySteps(tables).length > 0);
 }
 

@@ -25,6 +25,10 @@ function reusingStatements(file: Sqlite.Database): SqliteDatabase {
   };
 }
 
+export function meansDamage(error: unknown): boolean {
+  return error instanceof Sqlite.SqliteError && /^SQLITE_(NOTADB|CORRUPT)/.test(error.code);
+}
+
 export function connectSqlite(path: string): Connection {
   // Made here so that only its owner can read it.
   closeSync(openSync(path, 'a', 0o600));

@@ -22,8 +22,8 @@ export interface SyncHead {
   coreMark: string;
   /** Seals the household's rows and disguises its private places. */
   secret: string;
-  /** When Pro last ended other than by expiring. */
-  proEndedAt: Instant;
+  /** The household had Pro until at least this moment, whatever its rows say now. */
+  proHeldUntil: Instant;
 }
 
 /** What a pull sends of one row, worked out when the row or its privacy last changed. */

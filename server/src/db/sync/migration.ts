@@ -12,7 +12,7 @@ export async function createSyncTables({ schema }: Database): Promise<void> {
     .addColumn('latestStamp', 'bigint', notNull)
     .addColumn('coreMark', 'text', notNull)
     .addColumn('secret', 'text', notNull)
-    .addColumn('proEndedAt', 'bigint', notNull)
+    .addColumn('proHeldUntil', 'bigint', notNull)
     .execute();
   await schema
     .createTable('syncEra')

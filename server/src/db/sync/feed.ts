@@ -1,0 +1,109 @@
+import type { EntityName } from '@family-calendar/shared/model';
+import { sql } from 'kysely';
+import type { Database } from '../connection';
+import { chunksOf, excluded, prepared, slotsFor } from '../prepared';
+import type { FeedEntry } from '../tables';
+
+const KEY = ['householdId', 'entity', 'id'] as const;
+const VALUES = ['version', 'audience', 'stopKey', 'whole', 'others'] as const;
+
+const selectOne = prepared<Pick<FeedEntry, (typeof KEY)[number]>, FeedEntry>((db, slot) =>
+  db
+    .selectFrom('syncFeed')
+    .selectAll()
+    .where((entry) => entry.and(slotsFor(slot, KEY))),
+);
+
+const upsertOne = prepared<FeedEntry>((db, slot) =>
+  db
+    .insertInto('syncFeed')
+    .values(slotsFor(slot, [...KEY, ...VALUES]))
+    .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(excluded(VALUES))),
+);
+
+interface FeedRange {
+  householdId: string;
+  memberId: string;
+  after: number;
+  upTo: number;
+  limit: number;
+}
+
+export interface FeedLine {
+  version: number;
+  /** A wire row as JSON, or null if this member is not to know of it. */
+  text: string | null;
+}
+
+const selectRange = prepared<FeedRange & { pattern: string }, FeedLine>((db, slot) =>
+  db
+    .selectFrom('syncFeed')
+    .select([
+      'version',
+      sql<string | null>`case
+        when audience is null or replace(audience, ${slot('pattern')}, '') <> audience then whole
+        else others end`.as('text'),
+    ])
+    .where('householdId', '=', slot('householdId'))
+    .where('version', '>', slot('after'))
+    .where('version', '<=', slot('upTo'))
+    .orderBy('version')
+    .limit(slot('limit')),
+);
+
+/** The feed as one member may see it, oldest first. */
+export function readFeed(db: Database, range: FeedRange): Promise<FeedLine[]> {
+  // `like` would take an id's "_" for a wildcard, and ignores case on SQLite.
+  return selectRange(db, { ...range, pattern: JSON.stringify(range.memberId) });
+}
+
+export async function readEntries(
+  db: Database,
+  householdId: string,
+  entity: EntityName,
+  ids: readonly string[],
+): Promise<FeedEntry[]> {
+  const [id] = ids;
+  if (id !== undefined && ids.length === 1) return selectOne(db, { householdId, entity, id });
+  const entries: FeedEntry[] = [];
+  for (const chunk of chunksOf(ids)) {
+    const query = db.selectFrom('syncFeed').selectAll().where('householdId', '=', householdId);
+    entries.push(...(await query.where('entity', '=', entity).where('id', 'in', chunk).execute()));
+  }
+  return entries;
+}
+
+export async function saveEntries(trx: Database, entries: readonly FeedEntry[]): Promise<void> {
+  for (const entry of entries) await upsertOne(trx, entry);
+}
+
+export async function hasSharedItemAt(
+  db: Database,
+  householdId: string,
+  stopKeys: string[],
+): Promise<boolean> {
+  const found = await db
+    .selectFrom('syncFeed')
+    .select('stopKey')
+    .where('householdId', '=', householdId)
+    .where('stopKey', 'in', stopKeys)
+    .where('audience', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return found !== undefined;
+}
+
+export function privateItemsAt(
+  db: Database,
+  householdId: string,
+  stopKeys: string[],
+): Promise<{ entity: EntityName; id: string; audience: string }[]> {
+  return db
+    .selectFrom('syncFeed')
+    .select(['entity', 'id', 'audience'])
+    .where('householdId', '=', householdId)
+    .where('stopKey', 'in', stopKeys)
+    .where('audience', 'is not', null)
+    .$narrowType<{ audience: string }>()
+    .execute();
+}
