@@ -3,10 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { QuestionHost, ToastHost } from './components';
-import { RootStack } from './navigation/RootStack';
+import { QuestionHost, showProblem, ToastHost } from './components';
+import { RootGate } from './navigation/RootGate';
 import { KeyboardProvider } from './platform/keyboard';
-import { ThemeRoot } from './theme';
+import { restoreAppearance, ThemeRoot } from './theme';
+
+restoreAppearance().catch(showProblem);
 
 // The API client says "Needs a connection" itself, so calls are never paused or silently repeated.
 const serverCalls = new QueryClient({
@@ -21,7 +23,7 @@ export function App(): ReactElement {
           <QueryClientProvider client={serverCalls}>
             <ThemeRoot>
               <StatusBar style="auto" />
-              <RootStack stage="ready" />
+              <RootGate />
               <ToastHost />
               <QuestionHost />
             </ThemeRoot>

@@ -36,6 +36,7 @@ export { Swatches } from './Swatches';
 export { TabHeading } from './TabHeading';
 export { Tag } from './Tag';
 export { TextBox } from './TextBox';
+export { MiniTimeline } from './timeline/MiniTimeline';
 export { TimeRow } from './TimeRow';
 export { showProblem, showToast, ToastHost } from './ToastHost';
 export { ToggleRow } from './ToggleRow';

@@ -17,9 +17,7 @@ declare global {
   }
 
   // React Navigation types useNavigation() through this namespace.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends AppRoutes {}
   }
 }

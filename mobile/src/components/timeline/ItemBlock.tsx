@@ -1,0 +1,99 @@
+import type { HouseholdView } from '@family-calendar/shared/rows';
+import type { Item } from '@family-calendar/shared/schedule';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatTimeRange } from '../../lib/format';
+import { usePalette, useTint } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import type { Piece } from './dayLayout';
+import { boxOf, colourOfItem, iconOfItem, spokenItem, stateOfItem } from './itemLook';
+
+/** The heights at which a block has room for more lines. */
+const ROOM_FOR = { time: 38, place: 54, secondTitleLine: 76 };
+const NARROW_LINE = 13;
+const THUMB = 44;
+
+export interface PieceProps {
+  view: HouseholdView;
+  piece: Piece;
+  /** For one of several columns side by side: the name of its day. */
+  narrowDay?: string;
+  onOpen?: (item: Item) => void;
+}
+
+export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): ReactElement {
+  const { item, height } = piece;
+  const palette = usePalette();
+  const tint = useTint(colourOfItem(view, item));
+  const isContext = item.occurrence?.context === true;
+  const colour = isContext || item.done ? palette.muted : tint.text;
+  const icon = iconOfItem(item);
+  const state = item.kind === 'task' ? null : stateOfItem(item);
+  const struck = item.done ? 'line-through' : '';
+  const ground = isContext
+    ? { backgroundColor: palette.card, borderLeftColor: palette.rim }
+    : {
+        backgroundColor: item.done ? tint.faint : tint.fill,
+        borderLeftColor: item.done ? tint.faintBar : tint.solid,
+      };
+
+  const content = narrowDay ? (
+    <AppText
+      variant="tiny"
+      fixed
+      colour={colour}
+      numberOfLines={Math.max(1, Math.floor((height - 4) / NARROW_LINE))}
+      className={`leading-[13px] ${struck}`}
+    >
+      {item.title}
+    </AppText>
+  ) : (
+    <>
+      <View className="flex-row gap-1">
+        {icon && <Icon name={icon} size={14} colour={colour} />}
+        <AppText
+          variant="label"
+          fixed
+          colour={colour}
+          numberOfLines={height < ROOM_FOR.secondTitleLine ? 1 : 2}
+          className={`shrink leading-4 ${struck}`}
+        >
+          {item.title}
+        </AppText>
+      </View>
+      {height >= ROOM_FOR.time && (
+        <AppText variant="caption" fixed colour={colour} numberOfLines={1}>
+          {formatTimeRange(view.zone, item) + (state ? ` · ${state}` : '')}
+        </AppText>
+      )}
+      {height >= ROOM_FOR.place && item.location ? (
+        <AppText variant="caption" fixed colour={colour} numberOfLines={1}>
+          {item.location}
+        </AppText>
+      ) : null}
+    </>
+  );
+
+  // The page-coloured edges are the gaps between neighbours.
+  const frame = `absolute overflow-hidden border-b border-r border-b-page border-r-page ${narrowDay ? 'rounded border-l-2 pl-0.5 pt-0.5' : 'rounded-lg border-l-[3px] px-1.5 pt-1'}`;
+  if (!onOpen)
+    return (
+      <View className={frame} style={[boxOf(piece), ground]}>
+        {content}
+      </View>
+    );
+  const reach = Math.max(0, (THUMB - height) / 2);
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenItem(view.zone, item) + (narrowDay ? `, ${narrowDay}` : '')}
+      hitSlop={{ top: reach, bottom: reach }}
+      onPress={() => onOpen(item)}
+      className={`${frame} active:opacity-70`}
+      style={[boxOf(piece), ground]}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Trip } from '@family-calendar/shared/schedule';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { usePalette, useTint } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import type { PieceProps } from './ItemBlock';
+import { boxOf, colourOfItem, wordsOfTrip } from './itemLook';
+
+const ROOM_FOR_LABEL = 10;
+
+export function TripBand({
+  view,
+  piece,
+  trip,
+  narrowDay,
+  onOpen,
+}: PieceProps & { trip: Trip }): ReactElement {
+  const palette = usePalette();
+  const tint = useTint(colourOfItem(view, trip.item));
+  const isShort = trip.shortMin > 0;
+  const colour = isShort ? palette.warning : tint.text;
+  const words = wordsOfTrip(view.zone, trip);
+  const hasRoom = piece.height >= ROOM_FOR_LABEL;
+  const band = {
+    role: 'img' as const,
+    'aria-label': words,
+    accessible: true,
+    className: `absolute flex-row items-center gap-1 overflow-hidden border-r border-r-page ${trip.leg === 'home' ? 'rounded-b-md' : 'rounded-t-md'} ${narrowDay ? 'justify-center border-l-2' : 'border-l-[3px] px-1.5'}`,
+    style: [
+      boxOf(piece),
+      isShort
+        ? { backgroundColor: palette['warning-soft'], borderLeftColor: palette.warning }
+        : { backgroundColor: tint.faint, borderLeftColor: tint.faintBar },
+    ],
+  };
+  const icon = hasRoom && <Icon name={isShort ? 'alert-circle' : 'headset'} size={10} colour={colour} />;
+  if (narrowDay) return <View {...band}>{icon}</View>;
+  return (
+    // A band is too thin to be a control of its own: it widens the target of its item's block.
+    <Pressable {...band} tabIndex={-1} onPress={() => onOpen?.(trip.item)}>
+      {icon}
+      {hasRoom && (
+        <AppText variant="tiny" fixed colour={colour} numberOfLines={1} className="shrink">
+          {words}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}
