@@ -3,6 +3,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import { errorHandler, refuseUnknownPath } from './middleware/errorHandler';
 import { securityHeaders } from './middleware/securityHeaders';
+import { aiEndpoints } from './routes/ai';
 import { authEndpoints } from './routes/auth';
 import { billingEndpoints } from './routes/billing';
 import { browserApp } from './routes/browserApp';
@@ -13,6 +14,7 @@ import { householdEndpoints } from './routes/households';
 import { accountEndpoints } from './routes/account';
 import { mountEndpoint } from './routes/mount';
 import { withOpenApi } from './routes/openApi';
+import { syncEndpoints } from './routes/sync';
 import type { ServerContext } from './services/context';
 
 function allEndpoints(context: ServerContext): Endpoint[] {
@@ -21,7 +23,9 @@ function allEndpoints(context: ServerContext): Endpoint[] {
     ...authEndpoints(context),
     ...accountEndpoints(context),
     ...householdEndpoints(context),
+    ...syncEndpoints(context),
     ...billingEndpoints(context),
+    ...aiEndpoints(context),
     ...holidayEndpoints,
   ]);
 }

@@ -48,8 +48,14 @@ async function run(): Promise<void> {
     throw new Error(`There is no command "${command}". See --help.`);
   if (!file || extra.length > 0) throw new Error(`Name one file: adhd-family-calendar ${command} <file>`);
 
-  await (command === 'backup' ? backUp : restore)(readSettings(variables), resolve(file));
-  console.log(`${command === 'backup' ? 'Saved a backup as' : 'Restored the data from'} ${resolve(file)}`);
+  const settings = readSettings(variables);
+  if (command === 'backup') {
+    await backUp(settings, file);
+    console.log(`Saved a backup as ${resolve(file)}`);
+  } else {
+    const replaced = await restore(settings, file);
+    console.log(`Restored ${resolve(file)}. What it replaced is kept as ${replaced}`);
+  }
 }
 
 await run().catch(reportFailure);

@@ -2,12 +2,14 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { pino, type Logger } from 'pino';
 import { folderMailer, smtpMailer, type Mailer } from './adapters/mail';
+import { createTranscriber } from './adapters/speech/transcriber';
 import { createApp } from './app';
 import { openDatabase } from './db/database';
 import { listenOn, stopListening } from './listening';
 import { loadSigningKey } from './services/accounts/sessions';
 import { keepTidy } from './services/accounts/tidying';
 import type { ServerContext } from './services/context';
+import { serveHints } from './services/sync';
 import type { Settings } from './settings';
 
 export interface RunningServer {
@@ -34,20 +36,34 @@ export async function startServer(settings: Settings, standIns: StandIns = {}): 
   const mailer = standIns.mailer ?? mailerFor(settings, logger);
   const connection = await openDatabase(settings);
   const { db } = connection;
+  const transcriber = createTranscriber({ weightsFolder: settings.SPEECH_MODEL_DIR });
   const http = createServer();
   try {
     const signingKey = await loadSigningKey(db, settings.SESSION_SECRET);
     const url = await listenOn(http, settings.HOST, settings.PORT);
     const publicUrl = settings.PUBLIC_URL ?? url;
-    const context: ServerContext = { connection, db, clock, logger, mailer, settings, signingKey, publicUrl };
+    const context: ServerContext = {
+      connection,
+      db,
+      clock,
+      logger,
+      mailer,
+      transcriber,
+      settings,
+      signingKey,
+      publicUrl,
+    };
     http.on('request', createApp(context));
+    const stopHints = serveHints(http, context);
     const stopTidying = keepTidy(context);
     return {
       url,
       context,
       async stop() {
         stopTidying();
+        stopHints();
         await stopListening(http);
+        await transcriber.stop();
         await connection.close();
       },
     };

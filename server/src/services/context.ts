@@ -4,6 +4,7 @@ import type { Membership } from '@family-calendar/shared/protocol';
 import type { Instant } from '@family-calendar/shared/time';
 import type { Logger } from 'pino';
 import type { Mailer } from '../adapters/mail';
+import type { Transcriber } from '../adapters/speech/transcriber';
 import type { Connection, Database } from '../db/database';
 import type { Settings } from '../settings';
 import { ApiError } from './apiError';
@@ -16,6 +17,7 @@ export interface ServerContext {
   clock(): Instant;
   logger: Logger;
   mailer: Mailer;
+  transcriber: Transcriber;
   settings: Settings;
   signingKey: KeyObject;
   /** Where links in mail point. It comes from the settings, never from a request. */

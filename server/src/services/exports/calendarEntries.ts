@@ -32,18 +32,18 @@ export function* calendarEntries(lists: RowLists, memberId: string, now: Instant
   const view = viewOf(rows, now);
   const isIncluded = (id: string): boolean => id === memberId || isChild(rows.get('member', id));
   const datesBySeries = new Map<string, Row<'occurrence'>[]>();
-  for (const date of rows.all('occurrence')) {
+  for (const date of lists.occurrence ?? []) {
     datesBySeries.set(date.eventId, [...(datesBySeries.get(date.eventId) ?? []), date]);
   }
 
-  for (const event of rows.all('event')) {
+  for (const event of lists.event ?? []) {
     if (![ownerIdOf(rows, event), ...event.attendeeIds].some(isIncluded)) continue;
     const alone = listedRows({ ...lists, event: [event], occurrence: datesBySeries.get(event.id) });
     const span =
       event.repeat === null ? ALL_TIME : { start: now - REPEATS_REACH.back, end: now + REPEATS_REACH.ahead };
     yield* occurrencesIn({ ...view, rows: alone }, span).map(entryOf);
   }
-  for (const { id, taskId, memberId: holder, start, end } of rows.all('block')) {
+  for (const { id, taskId, memberId: holder, start, end } of lists.block ?? []) {
     const task = rows.get('task', taskId);
     if (task?.memberId !== holder || !isIncluded(holder)) continue;
     yield {
