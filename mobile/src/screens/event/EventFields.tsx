@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { includesChild } from '@family-calendar/shared/events';
+import { membersInOrder } from '@family-calendar/shared/rows';
+import { stopLocation } from '@family-calendar/shared/schedule';
+import { FormNumber, FormSegments, FormText, FormToggle, RowGroup } from '../../components';
+import { useHousehold } from '../../hooks';
+import { DRAIN_OPTIONS } from './drainOptions';
+import type { FormPartProps } from './formParts';
+import { PeopleField } from './PeopleField';
+import { RepeatFields } from './RepeatFields';
+import { TimeFields } from './TimeFields';
+
+export function EventFields({ form, isNew }: FormPartProps & { isNew: boolean }): ReactElement {
+  const { rows, zone } = useHousehold();
+  const { control } = form;
+  const [location, allDay, memberIds] = useWatch({ control, name: ['location', 'allDay', 'memberIds'] });
+  const members = membersInOrder(rows);
+  return (
+    <>
+      <RowGroup>
+        <FormText control={control} name="title" label="Title" autoFocus={isNew} />
+        <FormText control={control} name="location" label="Location" />
+        {!allDay && stopLocation(location) !== null && (
+          <FormNumber control={control} name="travelMin" label="Travel time" unit="min" />
+        )}
+      </RowGroup>
+      <TimeFields form={form} />
+      <RepeatFields form={form} zone={zone} />
+      <RowGroup>
+        {members.length > 1 && <PeopleField form={form} members={members} />}
+        <FormSegments
+          control={control}
+          name="drainScore"
+          label="How draining is it?"
+          subtitle="Errands stay off the afternoon of a heavy day."
+          options={DRAIN_OPTIONS}
+        />
+        {!includesChild(rows, memberIds) && (
+          <FormToggle
+            control={control}
+            name="private"
+            label="Private"
+            subtitle="The family sees only that you are busy."
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        <FormText control={control} name="notes" label="Notes" multiline />
+      </RowGroup>
+    </>
+  );
+}

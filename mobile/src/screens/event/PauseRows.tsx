@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { DateRange } from '@family-calendar/shared/model';
+import { shiftDate, type LocalDate } from '@family-calendar/shared/time';
+import { AppText, DatePicker, IconButton, ItemRow, PickerRow } from '../../components';
+
+const USUAL_DAYS = 7;
+
+interface Props {
+  pauses: readonly DateRange[];
+  /** A new pause begins the week after this date. */
+  from: LocalDate;
+  onChange: (pauses: DateRange[]) => void;
+}
+
+export function PauseRows({ pauses, from, onChange }: Props): ReactElement {
+  const replace = (index: number, ...next: DateRange[]): void =>
+    onChange(pauses.flatMap((pause, position) => (position === index ? next : [pause])));
+  const added = { from: shiftDate(from, USUAL_DAYS), to: shiftDate(from, 2 * USUAL_DAYS - 1) };
+  return (
+    <View>
+      {pauses.map((pause, index) => (
+        <PickerRow key={index} label="Paused">
+          <DatePicker
+            label="Paused from"
+            value={pause.from}
+            onChange={(date) => replace(index, { from: date, to: date > pause.to ? date : pause.to })}
+          />
+          <AppText variant="note">to</AppText>
+          <DatePicker
+            label="Paused until"
+            value={pause.to}
+            min={pause.from}
+            onChange={(date) => replace(index, { from: date < pause.from ? date : pause.from, to: date })}
+          />
+          <IconButton icon="close" label="Remove this pause" tone="muted" onPress={() => replace(index)} />
+        </PickerRow>
+      ))}
+      <ItemRow title="Pause for some dates" tone="accent" onPress={() => onChange([...pauses, added])} />
+    </View>
+  );
+}
