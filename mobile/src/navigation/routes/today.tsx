@@ -1,3 +1,4 @@
+import { TodayScreen } from '../../screens/today/TodayScreen';
 import type { Area } from '../area';
 
-export const todayArea: Area = {};
+export const todayArea: Area = { tabs: { Today: { screen: () => TodayScreen } } };

@@ -1,0 +1,21 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { LABELS_WIDTH } from '../../components/timeline';
+
+/** Lies over one of a grid's columns, and lets touches through. */
+export function ColumnOverlay({
+  index,
+  count,
+  children,
+}: PropsWithChildren<{ index: number; count: number }>): ReactElement {
+  return (
+    <View pointerEvents="none" className="absolute inset-y-0 right-0" style={{ left: LABELS_WIDTH }}>
+      <View
+        className="absolute inset-y-0"
+        style={{ left: `${(index / count) * 100}%`, width: `${100 / count}%` }}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}

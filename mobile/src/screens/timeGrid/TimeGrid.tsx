@@ -1,0 +1,85 @@
+import type { Item } from '@family-calendar/shared/schedule';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { AgendaColumn, LABELS_WIDTH, type HourMark } from '../../components/timeline';
+import type { MyHousehold } from '../../hooks';
+import { formatDay } from '../../lib/format';
+import type { Column } from './column';
+import { DragSurface } from './DragSurface';
+import { RuledHours } from './RuledHours';
+import { usePullToRefresh } from './usePullToRefresh';
+
+const CLICK_AFTER_GESTURE_MS = 150;
+
+interface Props {
+  view: MyHousehold;
+  columns: readonly Column[];
+  marks: readonly HourMark[];
+  /** Where to scroll to, given the height in view. Asked again whenever `openingKey` changes. */
+  openingTop: (heightInView: number) => number;
+  openingKey?: string;
+  onSwipe: (pages: number) => void;
+}
+
+/** The scrolling hours of Today and Week. */
+export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe }: Props): ReactElement {
+  const navigation = useNavigation();
+  const refresh = usePullToRefresh();
+  const scroller = useRef<ScrollView>(null);
+  const [heightInView, setHeightInView] = useState(0);
+  const isMeasured = heightInView > 0;
+  const scrollToOpening = useEffectEvent(() =>
+    scroller.current?.scrollTo({ y: Math.max(0, openingTop(heightInView)), animated: false }),
+  );
+  useEffect(() => {
+    if (isMeasured) scrollToOpening();
+  }, [isMeasured, openingKey]);
+
+  const gestureEndedAt = useRef(0);
+  const open = useCallback(
+    (item: Item) => {
+      if (Date.now() - gestureEndedAt.current > CLICK_AFTER_GESTURE_MS)
+        navigation.navigate('ItemDetail', item.ref);
+    },
+    [navigation],
+  );
+
+  const isWeek = columns.length > 1;
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      role="group"
+      aria-label="Timeline"
+      className="flex-1 border-t border-line"
+      contentContainerClassName={`pb-24 pt-3 ${isWeek ? '' : 'pr-2'}`}
+      showsVerticalScrollIndicator={!isWeek}
+      refreshControl={Platform.OS === 'web' ? undefined : <RefreshControl {...refresh} />}
+      // A browser reports no height while another screen covers this one.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeightInView(layout.height)}
+    >
+      <DragSurface
+        view={view}
+        columns={columns}
+        onSwipe={onSwipe}
+        onGestureEnd={() => (gestureEndedAt.current = Date.now())}
+      >
+        <RuledHours zone={view.zone} marks={marks} columns={columns}>
+          <View className="flex-1 flex-row" style={{ paddingLeft: LABELS_WIDTH }}>
+            {columns.map(({ date, layout }, index) => (
+              <View key={index} className={`flex-1 ${isWeek ? 'border-l border-line' : ''}`}>
+                <AgendaColumn
+                  view={view}
+                  layout={layout}
+                  narrowDay={isWeek ? formatDay(date, 'long') : undefined}
+                  onOpen={open}
+                />
+              </View>
+            ))}
+          </View>
+        </RuledHours>
+      </DragSurface>
+    </ScrollView>
+  );
+}

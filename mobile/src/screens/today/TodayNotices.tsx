@@ -1,0 +1,13 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+/** Up Next and whatever else needs a look. They scroll before they crowd the timeline out. */
+export const TodayNotices = memo(function TodayNotices(): ReactElement {
+  return (
+    <ScrollView
+      className="max-h-[36%] shrink-0 grow-0"
+      contentContainerClassName="gap-1.5 px-4 pb-1.5 pt-1"
+      alwaysBounceVertical={false}
+    ></ScrollView>
+  );
+});

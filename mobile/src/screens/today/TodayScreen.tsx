@@ -1,0 +1,109 @@
+import { agendaOf, drainsOf } from '@family-calendar/shared/schedule';
+import { daysFromTo, instantOn, shiftDate, spanOfDates } from '@family-calendar/shared/time';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { AppText, IconButton, Page, PAGE_COLUMN, TabHeading } from '../../components';
+import { elapsedScale, hourMarksOf, layOutAgenda } from '../../components/timeline';
+import { useHistory, useHousehold, useProGate } from '../../hooks';
+import { useHolidays } from '../../hooks/useHolidays';
+import { formatDay, formatRelativeDay, weekOpeningOf } from '../../lib/format';
+import { SyncStatus } from '../review/SyncStatus';
+import type { TabProps } from '../routeTypes';
+import { AllDayBars } from '../timeGrid/AllDayBars';
+import { DayHeads } from '../timeGrid/DayHeads';
+import { DayNotes } from '../timeGrid/DayNotes';
+import { GridButtons } from '../timeGrid/GridButtons';
+import { HoverPill } from '../timeGrid/HoverPill';
+import { pagesSwiped, sidewaysPan } from '../timeGrid/swipe';
+import { TimeGrid } from '../timeGrid/TimeGrid';
+import { useShownDate } from '../timeGrid/useShownDate';
+import { TodayNotices } from './TodayNotices';
+
+const HOUR_POINTS = 60;
+const NOW_FROM_TOP = 0.3;
+const EMPTY_DAY_OPENS_AT = 8 * 60;
+
+export function TodayScreen(props: TabProps<'Today'>): ReactElement {
+  const { navigation } = props;
+  const view = useHousehold();
+  const { zone, me } = view;
+  const mayUse = useProGate();
+  const { today, date, show } = useShownDate(props);
+  const holidays = useHolidays(date);
+  const first = weekOpeningOf(date, view.household.country);
+  const isLoaded = useHistory(spanOfDates(zone, shiftDate(first, -1)));
+  const days = useMemo(() => drainsOf(view, me.id, first, 7), [view, me.id, first]);
+  const { items, columns, marks } = useMemo(() => {
+    const scale = elapsedScale(spanOfDates(zone, date), HOUR_POINTS);
+    const agenda = agendaOf(view, me.id, scale.span);
+    const column = { date, scale, layout: layOutAgenda(agenda, scale) };
+    return { items: agenda.items, columns: [column] as const, marks: hourMarksOf(zone, scale) };
+  }, [view, zone, me.id, date]);
+
+  const [{ scale, layout }] = columns;
+  const openingTop = (heightInView: number): number => {
+    if (date === today) return scale.topOf(Date.now()) - heightInView * NOW_FROM_TOP;
+    const firstOfDay = layout.pieces.find(({ top }) => top > 0)?.top;
+    return (firstOfDay ?? scale.topOf(instantOn(zone, date, EMPTY_DAY_OPENS_AT))) - HOUR_POINTS / 2;
+  };
+  const step = (count: number): void => show(shiftDate(date, count));
+  const isNear = Math.abs(daysFromTo(today, date)) <= 1;
+
+  return (
+    <Page scroll={false}>
+      <View className={`${PAGE_COLUMN} flex-1`}>
+        <TabHeading
+          title={isNear ? formatRelativeDay(date, today) : formatDay(date, 'weekday')}
+          overline={formatDay(date, isNear ? 'long' : 'withYear')}
+        >
+          <SyncStatus />
+          <IconButton icon="chevron-back" label="Previous day" onPress={() => step(-1)} />
+          <IconButton icon="chevron-forward" label="Next day" onPress={() => step(1)} />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </TabHeading>
+        <TodayNotices />
+        <GestureDetector gesture={sidewaysPan().onEnd((event) => step(7 * pagesSwiped(event)))}>
+          <View collapsable={false} style={{ paddingHorizontal: 8 }}>
+            <DayHeads days={days} holidays={holidays} today={today} chosen={date} onChoose={show} />
+          </View>
+        </GestureDetector>
+        <DayNotes zone={zone} days={days.filter((day) => day.date === date)} holidays={holidays} />
+        <AllDayBars view={view} items={items} columns={columns} />
+        {isLoaded && items.length === 0 && (
+          <AppText variant="note" className="px-4 pb-2 text-center">
+            Nothing planned. Tap + or hold a time to add something.
+          </AppText>
+        )}
+        <TimeGrid
+          view={view}
+          columns={columns}
+          marks={marks}
+          openingKey={`${date} ${isLoaded}`}
+          openingTop={openingTop}
+          onSwipe={step}
+        />
+        <GridButtons
+          date={date}
+          left={date !== today && <HoverPill label="Today" onPress={() => show(today)} />}
+        >
+          <HoverPill
+            label="Suggest slots"
+            icon={date === today ? 'sparkles' : undefined}
+            onPress={() => mayUse('slots') && navigation.navigate('Suggest', {})}
+          />
+          <HoverPill
+            round
+            label="Add by voice"
+            icon="mic"
+            onPress={() => mayUse('voice') && navigation.navigate('Voice')}
+          />
+        </GridButtons>
+      </View>
+    </Page>
+  );
+}
