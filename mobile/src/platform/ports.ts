@@ -67,6 +67,8 @@ export interface Surroundings {
 export interface Timers {
   now(): Instant;
   after(ms: number, run: () => void): Unsubscribe;
+  /** From 0 to 1, to spread retries. */
+  jitter(): number;
   /** Lets the screen answer in the middle of long work. */
   breathe(): Promise<void>;
 }

@@ -7,5 +7,6 @@ export const timers: Timers = {
     const timer = setTimeout(run, ms);
     return () => clearTimeout(timer);
   },
+  jitter: Math.random,
   breathe: nextTask,
 };

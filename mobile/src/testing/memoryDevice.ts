@@ -112,7 +112,7 @@ export function memoryDevice(
     openRowDisk: (name) => memoryDisk(memory, name, before),
     transport: noConnection,
     surroundings: { onForegroundChange: never, onConnectionChange: never, onStorageChange: never },
-    timers: { now: () => Date.now(), after: never, breathe: async () => {} },
+    timers: { now: () => Date.now(), after: never, jitter: () => 0, breathe: async () => {} },
     newId: () => `${idPrefix}-${++ids}`,
     warn() {},
     ...parts,

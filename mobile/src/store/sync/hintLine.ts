@@ -43,7 +43,8 @@ export class HintLine {
   private reopenLater(): void {
     this.socket = null;
     if (this.failures++ === 0) return void this.pull();
-    this.cancelRetry = this.device.timers.after(backOffMs(this.failures - 1), () => {
+    const { timers } = this.device;
+    this.cancelRetry = timers.after(backOffMs(timers, this.failures - 1), () => {
       this.cancelRetry = null;
       void this.pull();
     });

@@ -99,7 +99,7 @@ export class SyncLoop {
     if (this.online) this.hints.open();
     this.cancelTimer?.();
     this.cancelTimer = timers.after(
-      this.online ? QUIET_PULL_MS : backOffMs(this.failures),
+      this.online ? QUIET_PULL_MS : backOffMs(timers, this.failures),
       () => void this.sync(),
     );
   }

@@ -34,6 +34,8 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
     const held = copy.rows.all().map(({ wire }) => wire);
     for (const rows of inBatches(held.filter(isSealed))) await recoverRows(api, householdId, rows);
     replica.needsRebuild = true;
+    // Its cursor points into history that is gone, and would pass for being ahead of the new copy's.
+    await place.disk.erase().catch(place.device.warn);
   }
 
   async function rebuild(): Promise<void> {
@@ -88,6 +90,7 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
       ]);
     }
     if (!(await readToEnd(copy, reply))) return;
+    if (reply.handled < seq) throw new Error('The server takes no more until its refusals are stored.');
     await replica.settle(queueId, reply.handled, reply.refusals);
     if (reply.refusals.length > 0 && !queue.waiting.some((change) => change.queueId === queueId)) {
       // No later push of this queue may come to say that its refusals have been stored.
