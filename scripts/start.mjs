@@ -6,10 +6,9 @@ import { ROOT } from './setup/run.mjs';
 ensureDependencies();
 ensureBrowserApp();
 
-const isDemo = process.argv.includes('--demo');
 process.env.DATA_DIR ||= join(ROOT, '.data');
 
 // The server runs in this process, so that a signal meant for it reaches it.
 const { register } = await import('tsx/esm/api');
 register();
-await import(isDemo ? './demo/main.ts' : '../server/src/main.ts');
+await import(process.argv.includes('--demo') ? './demo/main.ts' : '../server/src/main.ts');

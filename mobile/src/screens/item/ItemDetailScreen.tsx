@@ -4,6 +4,7 @@ import { isSynced } from '@family-calendar/shared/events';
 import { ActionButton, MiniTimeline, Page } from '../../components';
 import { useHousehold } from '../../hooks';
 import { whyFixed } from '../../lib/moving/planMove';
+import { ChecklistPanel } from '../checklists/ChecklistPanel';
 import type { ScreenProps } from '../routeTypes';
 import { DeleteEvent } from './DeleteEvent';
 import { EventFacts } from './EventFacts';
@@ -32,6 +33,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
     <Page>
       <ItemHeading item={item} />
       {!item.allDay && <MiniTimeline view={view} memberId={item.ref.memberId} focus={item} />}
+      <ChecklistPanel item={item} />
       {occurrence && <EventFacts occurrence={occurrence} />}
       {whyFixed(view, item) === null && (
         <ActionButton
