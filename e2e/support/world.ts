@@ -50,6 +50,11 @@ export async function startWorld(browser: Browser, env: Record<string, string> =
       const device = await browser.newContext({ baseURL: server.url, storageState, ...options });
       devices.push(device);
       device.on('weberror', (failure) => pageErrors.push(String(failure.error().stack)));
+      device.on('console', (line) => {
+        // A crash that the app catches is only logged. A refused or offline request is not one.
+        if (line.type() === 'error' && !/Failed to load resource|WebSocket connection/.test(line.text()))
+          pageErrors.push(line.text());
+      });
       await device.clock.install({ time: now() });
       const page = await device.newPage();
       await page.goto(path);
