@@ -9,7 +9,7 @@ import { travelAmong } from './trips';
 import type { Agenda, Commitment, Item } from './types';
 
 /** Nothing further from a span than this can change what is in it: two longest trips, a wait and buffers. */
-export const CONTEXT_REACH = 21 * HOUR;
+const CONTEXT_REACH = 21 * HOUR;
 
 export function widened({ start, end }: Span, by: number): Span {
   return { start: start - by, end: end + by };

@@ -1,4 +1,4 @@
-export { CONTEXT_REACH, agendaOf, agendasOf, commitmentOf, itemOf, widened } from './agenda';
+export { agendaOf, agendasOf, commitmentOf, itemOf, widened } from './agenda';
 export { clashOf } from './clashes';
 export { coverOf, type Cover, type DutyCover } from './cover';
 export { drainAmong, drainOf, drainsOf, type DayDrain } from './drain';

@@ -8,7 +8,7 @@ const LINK =
 const SERVICE = /^(?:zoom|teams|meet|webex|hangouts?|skype|facetime|online|virtual|phone)$/;
 const AROUND_A_SERVICE =
   /^(?:google|microsoft|ms|cisco|meetings?|call|video|conference|webinar|link|join|via|on|in|by|the|a|or|and|id|passcode|\d+)$/;
-const BETWEEN_PARTS = /([;,|\n()<>]|\s[-–—/]\s|:\s)/;
+const BETWEEN_PARTS = /([;,|\n()<>]|\s[-–—/]\s|:\s(?!\d))/;
 const LOOSE_ENDS = /^[\s;,|:/–—-]+|[\s;,|:/–—-]+$/g;
 
 /** Names match without regard to case or outer spaces. */

@@ -42,6 +42,10 @@ function placesByName(rows: HouseholdRows): Map<string, Place[]> {
   return byName;
 }
 
+function isKnownTo({ privateTo, sharedWith }: Place, memberId: string): boolean {
+  return privateTo === null || privateTo === memberId || sharedWith.includes(memberId);
+}
+
 interface Address {
   text: string;
   key: string;
@@ -79,7 +83,7 @@ export class PlaceBook {
     if (address === null) return null;
     const linked = placeId === null ? undefined : this.rows.get('place', placeId);
     for (const place of linked ? [linked, ...address.places] : address.places) {
-      if (memberId === undefined || place.privateTo === null || place.privateTo === memberId) return place;
+      if (memberId === undefined || isKnownTo(place, memberId)) return place;
     }
     return null;
   }
@@ -99,7 +103,7 @@ export class PlaceBook {
       homeMin: knownMin ?? TRAVEL_MIN.guess,
       guess: knownMin === null,
       ownMin: wishedMin ?? travelMin,
-      parkMin: place && mode === 'drive' ? place.parkMin : 0,
+      parkMin: place && mode === 'drive' ? place.parkMin : (hiddenStop?.parkMin ?? 0),
       mode,
       route: wishes?.route ?? 'auto',
     };

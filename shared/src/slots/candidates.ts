@@ -2,7 +2,7 @@ import { DAY, MINUTE, dayAt, type Instant, type Span } from '../time';
 import type { Diary } from './diary';
 import { inquiryOf, type Inquiry } from './inquiry';
 import { searchedSpan } from './limits';
-import { mostPointsFor, pointsFor, pointsForStart, stretchesOn, type Stretch } from './score';
+import { bestScoreFrom, pointsFor, pointsForStart, stretchesOn, type Stretch } from './score';
 import type { Slot, SlotFacts, SlotOptions, Task } from './types';
 import { isBlocker, verdictOn } from './validity';
 
@@ -116,12 +116,11 @@ function* inTimeOrder(inquiry: Inquiry, starts: Span): Generator<Slot, void> {
  */
 function* byScore(inquiry: Inquiry, starts: Span, nextUseful: NextUseful): Generator<Slot, void> {
   const { diary } = inquiry;
-  const mostPoints = mostPointsFor(inquiry);
   const levels: { points: number; walk: Walk }[] = [];
   let unread = starts.start;
   for (;;) {
     let best: Walk | null = null;
-    let bestRank = unread < starts.end ? mostPoints + pointsForStart(inquiry, unread) : -Infinity;
+    let bestRank = unread < starts.end ? bestScoreFrom(inquiry, unread) : -Infinity;
     for (const { points, walk } of levels) {
       const rank = walk.next === Infinity ? -Infinity : points + pointsForStart(inquiry, walk.next);
       if (rank <= bestRank) continue;

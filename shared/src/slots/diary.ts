@@ -3,7 +3,6 @@ import { profileOf, type HouseholdView } from '../rows';
 import {
   ItemReader,
   drainAmong,
-  fallsIn,
   inItemOrder,
   influenceMin,
   type DayDrain,
@@ -11,6 +10,7 @@ import {
   type TaskItem,
 } from '../schedule';
 import {
+  DAY,
   MINUTE,
   dateOfDay,
   dayAt,
@@ -19,6 +19,7 @@ import {
   type DayNumber,
   type LocalDate,
   type Span,
+  type WallMinutes,
 } from '../time';
 import { hoursOnDay } from './hours';
 import type { Task } from './types';
@@ -30,6 +31,9 @@ export interface DiaryDay extends Span {
   /** The working window that opens on this date; null on a day off or away. */
   window: Span | null;
   away: boolean;
+  /** The peak and low hours that begin on this date. */
+  peak: Span;
+  low: Span;
   /** The blocking items that overlap it, in order. */
   items: readonly Item[];
   drain: DayDrain;
@@ -70,24 +74,32 @@ class StoredDays {
   private read(first: DayNumber, end: DayNumber): void {
     const { zone } = this.view;
     const span = { start: instantOnDay(zone, first, 0), end: instantOnDay(zone, end, 0) };
-    const byDay = Array.from({ length: end - first }, (): Item[] => []);
-    for (const item of this.reader.itemsOf(this.memberId, span)) {
-      if (!item.blocking || (item.task !== null && this.withoutTaskIds.includes(item.task.id))) continue;
-      const from = Math.max(first, dayAt(zone, item.start));
-      const to = Math.min(end - 1, dayAt(zone, Math.max(item.start, item.end - 1)));
-      for (let day = from; day <= to; day++) byDay[day - first]?.push(item);
+    const items = this.reader
+      .itemsOf(this.memberId, span)
+      .filter(({ blocking, task }) => blocking && (task === null || !this.withoutTaskIds.includes(task.id)));
+    let next = 0;
+    let today: Item[] = [];
+    for (let day = first, midnight = span.start; day < end; day++) {
+      today = today.filter((item) => item.end > midnight);
+      midnight = instantOnDay(zone, day + 1, 0);
+      for (let item = items[next]; item && item.start < midnight; item = items[++next]) today.push(item);
+      this.days.set(day, this.dayWith(day, today));
     }
-    byDay.forEach((items, index) => this.days.set(first + index, this.dayWith(first + index, items)));
   }
 
   dayWith(day: DayNumber, items: readonly Item[]): DiaryDay {
-    const { view, memberId } = this;
+    const { view, memberId, profile } = this;
     const date = dateOfDay(day);
     const start = instantOnDay(view.zone, day, 0);
     const end = instantOnDay(view.zone, day + 1, 0);
     const plan = view.rows.get('dayPlan', dayPlanIdOf(memberId, date));
     const away = plan?.away ?? false;
-    const hours = away ? null : (plan?.window ?? this.profile.windows[weekdayOfDay(day)]);
+    const hours = away ? null : (plan?.window ?? profile.windows[weekdayOfDay(day)]);
+    // Within a day of 24 hours, wall time is elapsed time and the zone need not be asked.
+    const spanOf = (from: WallMinutes, to: WallMinutes): Span =>
+      end - start === DAY && from < to
+        ? { start: start + from * MINUTE, end: start + to * MINUTE }
+        : hoursOnDay(view.zone, day, { start: from, end: to });
     let influence = 0;
     for (const { stop } of items)
       if (stop) influence = Math.max(influence, influenceMin(stop, this.reader.places));
@@ -96,8 +108,10 @@ class StoredDays {
       date,
       start,
       end,
-      window: hours ? hoursOnDay(view.zone, day, hours) : null,
+      window: hours ? spanOf(hours.start, hours.end) : null,
       away,
+      peak: spanOf(profile.peakStart, profile.peakEnd),
+      low: spanOf(profile.lowStart, profile.lowEnd),
       items,
       drain: drainAmong(view, memberId, { start, end, date }, items),
       influenceMin: influence,
@@ -126,15 +140,16 @@ export class Diary {
     return this.changed.get(day) ?? this.stored.dayOf(day);
   }
 
-  /** The blocking items that overlap a span, in order, without one task's own blocks. */
-  itemsIn(span: Span, withoutTaskId?: string): Item[] {
+  /** The blocking items that touch a span, in order, without one task's blocks. `near` is a day of the span. */
+  itemsIn(span: Span, near: DiaryDay, withoutTaskId: string): Item[] {
     const found: Item[] = [];
-    let day = this.dayOf(dayAt(this.view.zone, span.start));
+    let day = near;
+    while (day.start > span.start) day = this.dayOf(day.day - 1);
     for (let seenBefore = -Infinity; ; day = this.dayOf(day.day + 1)) {
       for (const item of day.items) {
         if (item.start >= span.end) return found;
-        const isOwn = item.task !== null && item.task.id === withoutTaskId;
-        if (item.start >= seenBefore && !isOwn && fallsIn(item, span)) found.push(item);
+        if (item.end >= span.start && item.start >= seenBefore && item.task?.id !== withoutTaskId)
+          found.push(item);
       }
       if (day.end >= span.end) return found;
       seenBefore = day.end;

@@ -21,6 +21,8 @@ export interface Inquiry {
   limits: readonly SlotLimit[];
   dismissed: readonly Span[];
   wantedStart: Instant | null;
+  /** Without hours that the user stated, nothing outside the window is worth trying. */
+  statesHours: boolean;
 }
 
 /** A slot ends before its due date begins, unless the task has a due time. */
@@ -51,5 +53,8 @@ export function inquiryOf(diary: Diary, task: Task, now: Instant, options: SlotO
     limits,
     dismissed: [...avoid, ...dismissed].sort((a, b) => a.start - b.start || a.end - b.end),
     wantedStart,
+    statesHours: task.limits.some(
+      ({ kind }) => kind === 'period' || kind === 'startAt' || kind === 'inHours',
+    ),
   };
 }

@@ -8,8 +8,9 @@ import type { Blocker } from './types';
 
 /** When "at 9 tonight" is taken, the nearest times may leave the window too, but not for the small hours. */
 const NEAR_A_WANTED_START = 3 * HOUR;
+const MORNING_FROM = 6 * 60;
 
-/** The hours that the user stated, which override the working window. */
+/** The hours that the user stated, which override the working window. Hours with no date open no day off. */
 export function statedHours({ diary, task }: Inquiry, day: DiaryDay, slot: Span): Span[] {
   const length = slot.end - slot.start;
   const stated: Span[] = [];
@@ -18,10 +19,9 @@ export function statedHours({ diary, task }: Inquiry, day: DiaryDay, slot: Span)
     if (limit.kind === 'startAt')
       stated.push(widened({ start: limit.at, end: limit.at + length }, NEAR_A_WANTED_START));
     if (limit.kind === 'inHours' && day.window !== null) {
-      // "Mornings only" narrows the window. It overrides it only where the two leave no room together.
-      const hours = hoursOnDay(diary.view.zone, day.day, limit);
-      const shared = Math.min(hours.end, day.window.end) - Math.max(hours.start, day.window.start);
-      if (shared < length) stated.push(hours);
+      // "Before 11" runs from midnight, but nobody means the small hours by it.
+      const start = limit.start === 0 && limit.end > MORNING_FROM ? MORNING_FROM : limit.start;
+      stated.push(hoursOnDay(diary.view.zone, day.day, { start, end: limit.end }));
     }
   }
   return stated;

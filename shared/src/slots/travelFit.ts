@@ -13,7 +13,7 @@ import type { DiaryDay } from './diary';
 import type { Inquiry } from './inquiry';
 import type { Blocker, Obstacle } from './types';
 
-export const NO_TRIPS: readonly Trip[] = [];
+const NO_TRIPS: readonly Trip[] = [];
 
 /** The blocking items that can bear on the slot's trips, or whose trips can bear on it. */
 function neighboursOf({ diary, task, item, buffer }: Inquiry, day: DiaryDay, slot: Span): Item[] {
@@ -26,7 +26,7 @@ function neighboursOf({ diary, task, item, buffer }: Inquiry, day: DiaryDay, slo
   if (reachMin === 0) return [];
   const span = widened(slot, reachMin * MINUTE + buffer);
   for (;;) {
-    const items = diary.itemsIn(span, task.id);
+    const items = diary.itemsIn(span, day, task.id);
     // A visit travels by the stop that opens it, which may lie further back.
     const opener = items.find(({ stop }) => stop !== null);
     if (opener === undefined || opener.start > span.start) return items;

@@ -36,10 +36,10 @@ function outsideItsHours(inquiry: Inquiry, day: DiaryDay, slot: Span): Blocker |
   return retryAt > slot.start ? { kind: 'allowedHours', hours, retryAt } : null;
 }
 
-function onOrBesideAnItem({ diary, task, buffer }: Inquiry, slot: Span): Blocker | null {
+function onOrBesideAnItem({ diary, task, buffer }: Inquiry, day: DiaryDay, slot: Span): Blocker | null {
   const padded = widened(slot, buffer);
   let squeezed: Blocker | null = null;
-  for (const item of diary.itemsIn(padded, task.id)) {
+  for (const item of diary.itemsIn(padded, day, task.id)) {
     const retryAt = item.allDay ? item.end : item.end + buffer;
     if (overlaps(item, slot)) return { kind: 'item', item, retryAt };
     if (!item.allDay && overlaps(item, padded)) {
@@ -65,10 +65,10 @@ function dismissedEarlier({ dismissed }: Inquiry, slot: Span): Blocker | null {
 /** The one function that decides whether a time is valid for a task. `day` is the day that it starts on. */
 export function verdictOn(inquiry: Inquiry, day: DiaryDay, slot: Span): Verdict {
   if (inquiry.rules === 'clashes')
-    return onOrBesideAnItem(inquiry, slot) ?? fitWithTravel(inquiry, day, slot);
+    return onOrBesideAnItem(inquiry, day, slot) ?? fitWithTravel(inquiry, day, slot);
   return (
     outsideItsHours(inquiry, day, slot) ??
-    onOrBesideAnItem(inquiry, slot) ??
+    onOrBesideAnItem(inquiry, day, slot) ??
     tooDraining(inquiry, day, slot) ??
     dismissedEarlier(inquiry, slot) ??
     fitWithTravel(inquiry, day, slot)
