@@ -1,0 +1,68 @@
+// Runs every check, or those named: `npm test -- lint shared`.
+import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { runAll } from './checks/runAll.mjs';
+import { findPostgres } from './postgres.mjs';
+import { EXPO_ENV, ensureBrowserApp } from './setup/browserApp.mjs';
+import { ensureChromium } from './setup/chromium.mjs';
+import { ensureDependencies } from './setup/dependencies.mjs';
+import { ROOT } from './setup/run.mjs';
+
+/** @param {string[]} folders */
+function nodeTests(...folders) {
+  const files = folders.flatMap((folder) =>
+    readdirSync(join(ROOT, folder), { recursive: true, encoding: 'utf8' }).flatMap((file) =>
+      file.endsWith('.test.ts') ? [join(folder, file)] : [],
+    ),
+  );
+  return `node --import tsx --test --test-concurrency=1 --test-reporter=spec ${files.join(' ')}`;
+}
+
+const serverTests = nodeTests('server/src', 'simulation');
+
+// The longest come first, so that the cores finish together.
+const CHECKS = [
+  {
+    name: 'phones',
+    command: 'cd mobile && npx expo export -p ios -p android --output-dir ../.cache/phones',
+    env: EXPO_ENV,
+  },
+  { name: 'postgres', command: `node scripts/postgres.mjs ${serverTests}` },
+  { name: 'server', command: serverTests },
+  { name: 'mobile', command: 'cd mobile && npx jest --ci --runInBand' },
+  { name: 'shared', command: nodeTests('shared/src', 'scripts') },
+  { name: 'lint', command: 'npm run -s lint' },
+  {
+    name: 'types',
+    command: ['shared', 'server', 'mobile', '.'].map((project) => `npx tsc -p ${project}`).join(' && '),
+  },
+  { name: 'format', command: 'npx prettier --check .' },
+  { name: 'unused', command: 'npx knip' },
+];
+const BROWSER = { name: 'browser', command: 'npx playwright test' };
+
+const known = [...CHECKS, BROWSER].map(({ name }) => name);
+const named = process.argv.slice(2);
+if (named.some((name) => !known.includes(name))) {
+  console.error(`Choose from: ${known.join(', ')}.`);
+  process.exit(2);
+}
+const skipsPostgres = named.length === 0 && !findPostgres();
+const chosen = named.length > 0 ? named : known.filter((name) => !(skipsPostgres && name === 'postgres'));
+
+ensureDependencies();
+const failed = await runAll(
+  CHECKS.filter(({ name }) => chosen.includes(name)),
+  availableParallelism(),
+);
+if (chosen.includes(BROWSER.name)) {
+  ensureChromium();
+  ensureBrowserApp();
+  failed.push(...(await runAll([BROWSER], 1)));
+}
+
+if (skipsPostgres) console.log('PostgreSQL is not installed, so the server was tested on SQLite alone.');
+if (failed.length > 0) console.log(`These checks failed: ${failed.join(', ')}`);
+console.log(`checks: ${chosen.length - failed.length} passed, ${failed.length} failed`);
+process.exitCode = failed.length > 0 ? 1 : 0;
