@@ -8,7 +8,7 @@ import { reasonsFor, type SlotInDay } from './reasons';
 import { searchBounds, storedTimeAhead } from './stepOrder';
 import type { Wording } from './wording';
 
-export interface Suggestion extends Slot, Pick<SlotInDay, 'agenda' | 'day'> {
+export interface Suggestion extends Slot {
   reason: string;
 }
 
@@ -43,11 +43,11 @@ export function dayWithTask(
   now: Instant,
 ): Pick<SlotInDay, 'agenda' | 'day'> {
   const day = spanOfDates(view.zone, dateAt(view.zone, time.start));
-  const placed = viewAfter(view, placeTask(view.rows, task, time, now));
+  const placed = viewAfter(view, time.end > time.start ? placeTask(view.rows, task, time, now) : []);
   return { day, agenda: agendaOf(placed, task.memberId, day) };
 }
 
-/** Up to three times, best first, each with its reason and its day. */
+/** Up to three times, best first, each with its reason. */
 export function suggestTimes(view: HouseholdView, task: Task, now: Instant, words: Wording): Suggestion[] {
   const { slots, earliest } = searchTimes(view, task, now);
   const firstStart = slots.length > 0 ? earliest()?.start : undefined;
@@ -57,12 +57,7 @@ export function suggestTimes(view: HouseholdView, task: Task, now: Instant, word
     isEarliest: slot.start === firstStart,
   }));
   const reasons = reasonsFor(task, inDays, words);
-  return inDays.map(({ slot, day, agenda }, index) => ({
-    ...slot,
-    day,
-    agenda,
-    reason: reasons[index] ?? '',
-  }));
+  return slots.map((slot, index) => ({ ...slot, reason: reasons[index] ?? '' }));
 }
 
 /** The check on accepting a time that was worked out a while ago. */

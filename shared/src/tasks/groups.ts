@@ -1,4 +1,6 @@
-import { isChild, type HouseholdRows, type HouseholdView } from '../rows';
+import { looksAfter } from '../access';
+import type { Row } from '../model';
+import type { HouseholdRows, HouseholdView } from '../rows';
 import { DAY, MINUTES_PER_DAY, dateAt, daysFromTo, type Instant } from '../time';
 import { isTaskDone, partsOf, statusOfTask, type Task } from './status';
 
@@ -12,12 +14,7 @@ export interface TaskGroup {
 
 const DONE_SHOWN_FOR = 7 * DAY;
 
-/** An adult looks after their own tasks and the children's. */
-export function looksAfter(rows: HouseholdRows, viewerId: string, task: Task): boolean {
-  return task.memberId === viewerId || isChild(rows.get('member', task.memberId));
-}
-
-export function byDeadline(a: Task, b: Task): number {
+function byDeadline(a: Task, b: Task): number {
   if (a.deadline !== b.deadline) return a.deadline < b.deadline ? -1 : 1;
   const minutes = (a.dueTime ?? MINUTES_PER_DAY) - (b.dueTime ?? MINUTES_PER_DAY);
   return minutes || a.createdAt - b.createdAt || a.order - b.order || (a.id < b.id ? -1 : 1);
@@ -27,10 +24,10 @@ function finishedAt(rows: HouseholdRows, task: Task): Instant {
   return Math.max(...partsOf(rows, task).map(({ doneAt }) => doneAt ?? 0));
 }
 
-function groupOf(view: HouseholdView, viewerId: string, task: Task, now: Instant): TaskGroupKey | null {
+function groupOf(view: HouseholdView, me: Row<'member'>, task: Task, now: Instant): TaskGroupKey | null {
   const { rows, zone } = view;
-  const isTheirs = looksAfter(rows, viewerId, task);
-  if (!isTheirs && task.givenBy !== viewerId) return null;
+  const isTheirs = looksAfter(rows, me, task.memberId);
+  if (!isTheirs && task.givenBy !== me.id) return null;
   if (isTaskDone(rows, task)) return finishedAt(rows, task) > now - DONE_SHOWN_FOR ? 'done' : null;
   // Another adult's lateness is never shown.
   if (!isTheirs) return 'given';
@@ -41,10 +38,10 @@ function groupOf(view: HouseholdView, viewerId: string, task: Task, now: Instant
 }
 
 /** What the Tasks tab lists, without the empty groups. Steps go with their parent. */
-export function taskGroups(view: HouseholdView, viewerId: string, now: Instant): TaskGroup[] {
+export function taskGroups(view: HouseholdView, me: Row<'member'>, now: Instant): TaskGroup[] {
   const groups = GROUP_KEYS.map((key): TaskGroup => ({ key, tasks: [] }));
   for (const task of view.rows.all('task')) {
-    const key = task.parentId === null && !task.redacted ? groupOf(view, viewerId, task, now) : null;
+    const key = task.parentId === null && !task.redacted ? groupOf(view, me, task, now) : null;
     if (key) groups[GROUP_KEYS.indexOf(key)]?.tasks.push(task);
   }
   const latestFirst = (a: Task, b: Task): number => finishedAt(view.rows, b) - finishedAt(view.rows, a);

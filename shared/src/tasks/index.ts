@@ -4,3 +4,4 @@ export * from './groups';
 export * from './status';
 export * from './stepEdits';
 export * from './taskEdits';
+export * from './taskForm';

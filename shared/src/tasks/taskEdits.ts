@@ -37,8 +37,15 @@ export function changeTask(rows: HouseholdRows, task: Task, fields: TaskChange):
   ];
 }
 
+/** A change of assignee also says who gave the task. What is given to another adult cannot stay private. */
+export function withAssignment(rows: HouseholdRows, viewerId: string, change: TaskChange): TaskChange {
+  if (change.memberId === undefined) return change;
+  const assigned = assignment(rows, viewerId, change.memberId);
+  return { ...change, ...assigned, ...(assigned.givenBy !== null && { private: false }) };
+}
+
 export function giveTask(rows: HouseholdRows, task: Task, viewerId: string, memberId: string): RowEdit[] {
-  return changeTask(rows, task, { ...assignment(rows, viewerId, memberId), private: false });
+  return changeTask(rows, task, withAssignment(rows, viewerId, { memberId }));
 }
 
 /** The adult to whom the assignee can hand the task back. */

@@ -1,5 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { RepairCard } from '../tasks/RepairCard';
+import { PermissionBanner } from '../calendars/PermissionBanner';
+import { PermissionBanner } from '../calendars/PermissionBanner';
 
 /** Up Next and whatever else needs a look. They scroll before they crowd the timeline out. */
 export const TodayNotices = memo(function TodayNotices(): ReactElement {
@@ -8,6 +11,9 @@ export const TodayNotices = memo(function TodayNotices(): ReactElement {
       className="max-h-[36%] shrink-0 grow-0"
       contentContainerClassName="gap-1.5 px-4 pb-1.5 pt-1"
       alwaysBounceVertical={false}
-    ></ScrollView>
+    >
+      <PermissionBanner />
+      <RepairCard />
+    </ScrollView>
   );
 });

@@ -1,0 +1,65 @@
+import type { Suggestion } from '@family-calendar/shared/planning';
+import type { HouseholdView } from '@family-calendar/shared/rows';
+import type { Trip } from '@family-calendar/shared/schedule';
+import type { Task } from '@family-calendar/shared/tasks';
+import { dateAt, type LocalDate, type Zone } from '@family-calendar/shared/time';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Icon, Panel } from '../../components';
+import { formatDuration, formatRelativeDay, formatTime, formatTimeRange } from '../../lib/format';
+import { DayStrip } from './DayStrip';
+
+interface Props {
+  view: HouseholdView;
+  task: Task;
+  suggestion: Suggestion;
+  today: LocalDate;
+  isBest: boolean;
+  onAccept: () => void;
+}
+
+function tripInWords(zone: Zone, { leg, start, end, minutes, guess }: Trip): string {
+  if (leg === 'home') return `Home by ${formatTime(zone, end)}`;
+  return `Leave at ${formatTime(zone, start)} · ${guess ? 'about ' : ''}${formatDuration(minutes)}`;
+}
+
+/** The whole card accepts its time. */
+export function SlotCard({ view, task, suggestion, today, isBest, onAccept }: Props): ReactElement {
+  const { zone } = view;
+  const day = formatRelativeDay(dateAt(zone, suggestion.start), today);
+  const times = formatTimeRange(zone, suggestion);
+  const trips = suggestion.trips.map((trip) => tripInWords(zone, trip)).join(' · ');
+  return (
+    <Panel
+      aria-label={`Accept ${day}, ${times}. ${suggestion.reason} ${trips}`.trim()}
+      onPress={onAccept}
+      className="pb-2.5 pt-3"
+    >
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <AppText variant="heading">{day}</AppText>
+          <AppText variant="body">{times}</AppText>
+        </View>
+        <View
+          className={`min-h-8 justify-center rounded-full px-3.5 ${isBest ? 'bg-accent' : 'bg-accent-soft'}`}
+        >
+          <AppText variant="label" tone={isBest ? 'on-accent' : 'accent'}>
+            Accept
+          </AppText>
+        </View>
+      </View>
+      <AppText variant="note" className="-mt-1">
+        {suggestion.reason}
+      </AppText>
+      {trips ? (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="headset-outline" size={14} tone="accent" />
+          <AppText variant="note" tone="ink" className="flex-1">
+            {trips}
+          </AppText>
+        </View>
+      ) : null}
+      <DayStrip view={view} task={task} time={suggestion} />
+    </Panel>
+  );
+}

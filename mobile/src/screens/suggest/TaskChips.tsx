@@ -1,0 +1,87 @@
+import { rootOf, type Task, type TaskChange } from '@family-calendar/shared/tasks';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, IconButton } from '../../components';
+import { useHousehold, useToday } from '../../hooks';
+import { formatDuration } from '../../lib/format';
+import { DetailChip } from '../tasks/DetailChip';
+import { LimitChips } from '../tasks/LimitChips';
+import { ENERGY_NAMES, dueInWords, hoursInWords, memberName } from '../tasks/taskWords';
+import { CorrectionSheet, type TaskPart } from './CorrectionSheet';
+
+interface Props {
+  task: Task;
+  unsaid?: readonly (keyof Task)[];
+  note?: string | null;
+  onChange: (change: TaskChange) => void;
+  /** More chips. */
+  children?: ReactNode;
+}
+
+/** A task's title, and a chip for each thing that decides its times. */
+export function TaskChips({ task, unsaid = [], note, onChange, children }: Props): ReactElement {
+  const { rows, me } = useHousehold();
+  const today = useToday();
+  const [part, setPart] = useState<TaskPart | null>(null);
+  const more = (): void => setPart('more');
+  const root = rootOf(rows, task);
+  function close(change: TaskChange): void {
+    setPart(null);
+    if (Object.keys(change).length > 0) onChange(change);
+  }
+  return (
+    <View>
+      <View className="-mr-2 flex-row items-center">
+        <View className="flex-1">
+          {root !== task && (
+            <AppText variant="note" numberOfLines={1}>
+              A step of {root.title}
+            </AppText>
+          )}
+          <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+            {task.title}
+          </AppText>
+        </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          kind="disc"
+          label={`Details of ${task.title}`}
+          onPress={more}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-x-1.5">
+        <DetailChip
+          icon="flag-outline"
+          label={`Due ${dueInWords(task, today)}`}
+          isDefault={unsaid.includes('deadline')}
+          onPress={() => setPart('due')}
+        />
+        <DetailChip
+          icon="hourglass-outline"
+          label={formatDuration(task.estimateMin)}
+          isDefault={unsaid.includes('estimateMin')}
+          onPress={() => setPart('length')}
+        />
+        <DetailChip
+          icon="flash-outline"
+          label={`${ENERGY_NAMES[task.energy]} energy`}
+          isDefault={unsaid.includes('energy')}
+          onPress={() => setPart('energy')}
+        />
+        {task.memberId !== me.id && (
+          <DetailChip icon="person-outline" label={memberName(rows, task.memberId)} onPress={more} />
+        )}
+        {task.location ? <DetailChip icon="location-outline" label={task.location} onPress={more} /> : null}
+        {task.errand && <DetailChip icon="bag-handle-outline" label="Errand" onPress={more} />}
+        {task.anywhere && <DetailChip icon="call-outline" label="Anywhere" onPress={more} />}
+        {task.allowedHours && (
+          <DetailChip icon="storefront-outline" label={hoursInWords(task.allowedHours)} onPress={more} />
+        )}
+        <LimitChips limits={task.limits} onChange={(limits) => onChange({ limits })} />
+        {children}
+      </View>
+      {note ? <AppText variant="note">{note}</AppText> : null}
+      {part && <CorrectionSheet task={task} part={part} onClose={close} />}
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+export {};
+
+declare global {
+  interface AppRoutes {
+    Suggest: { taskId?: string; text?: string } | undefined;
+    PlanTasks: undefined;
+  }
+}
