@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { energy, estimateMinutes, localDate, rowId, slotLimit, wallMinutes } from '../model';
 
+export const REQUEST_TOO_LONG = 'That is over 2,000 characters. Shorten it, or add it in two goes.';
+
 /** What a request says about one task. Whatever it does not say is null, so that a default shows as one. */
 export const taskDraft = z.object({
   title: z.string(),

@@ -26,7 +26,7 @@ const LEVELS: readonly (readonly [Energy, RegExp])[] = [
     wordsFor(
       'low|little|no|minimal|not much',
       'easy|easy peasy|simple|mindless|light|low|low key|brainless|no[ -]brainer|effortless|not (?:hard|difficult)',
-      "(?:even )?(?:when|if) (?:i'm|im|i am) tired|(?:it )?(?:doesn't|won't) (?:need|take) much (?:energy|effort|focus|thought)|on autopilot",
+      "(?:even )?(?:when|if) (?:i'm|im|i am) tired|(?:it )?(?:doesn't|won't) (?:need|take) much (?:energy|effort|focus|thought)|on autopilot|nothing (?:too )?(?:taxing|hard|heavy)",
     ),
   ],
   ['medium', wordsFor('medium|med|mid|moderate|normal|average', 'medium|moderate', 'not too (?:hard|bad)')],

@@ -10,6 +10,7 @@ const NEEDS = [
   `(?:i've|ive|we've) ${REALLY}(?:got (?:${READ} )?to|gotta|to)|(?:i'd|id|we'd) (?:like to|better)|(?:i'm|im) (?:going|supposed|meant) to|i'll (?:need|have) to`,
   `(?:${WE} )?${REALLY}(?:must|should|gotta|wanna|needa)(?: really| probably)?`,
   `(?:${WE} )?(?:(?:don'?t|do not|mustn'?t|must not|can'?t|not)(?: let me| want to)? forget|keep forgetting|forgot|remember)(?: to| about| that)?`,
+  `it'?s (?:important|vital) (?:to|that ${WE})|(?:${WE} have|i've got|there is|there's)(?= an? )`,
   `(?:make|be) sure (?:to|(?:that )?${WE})|let'?s|help me(?: to)?|try (?:to|and)|(?:it's )?time to|when (?:can|could|should) ${WE}`,
 ];
 const PLANNING = [

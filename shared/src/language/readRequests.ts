@@ -1,7 +1,7 @@
 import { ESTIMATE_MIN, estimateMinutes, TEXT_LIMITS } from '../model';
 import { memberNamed, takeAssignee } from './assignee';
 import type { ReadingContext } from './context';
-import { EMPTY_DRAFT, type TaskDraft } from './draft';
+import { EMPTY_DRAFT, REQUEST_TOO_LONG, type TaskDraft } from './draft';
 import { takeEstimate } from './duration';
 import { takeEnergy } from './energy';
 import { takeCourtesies, takeLeadIns, takeListRequest } from './leadIns';
@@ -14,7 +14,6 @@ import { takeItemLimits, takeRoutineLimits } from './when/afterItems';
 import { MONTH } from './when/calendarDates';
 import { takeTiming } from './when/takeTiming';
 
-const REQUEST_TOO_LONG = 'That is over 2,000 characters. Shorten it, or add it in two goes.';
 const ESTIMATE_OUT_OF_RANGE = `A task takes from ${ESTIMATE_MIN.least} to ${ESTIMATE_MIN.most} minutes. Change the time, or split a big job in two.`;
 const TITLE_TOO_LONG = `Keep the title to ${TEXT_LIMITS.title} characters. Put each task on its own line.`;
 const MOST_LIMITS = 20;

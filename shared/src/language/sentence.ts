@@ -101,9 +101,10 @@ export class Sentence {
     return position < 2 ? '' : this.plain.slice(this.plain.lastIndexOf(' ', position - 2) + 1, position - 1);
   }
 
+  /** Neighbouring read words become one run, so that no pattern has many of them to step over. */
   take({ from, to }: Stretch): void {
-    if (to > from)
-      this.plain = `${this.plain.slice(0, from)}${'§'.repeat(to - from - 1)} ${this.plain.slice(to)}`;
+    const marked = `${this.plain.slice(0, from)}${'§'.repeat(to - from - 1)} ${this.plain.slice(to)}`;
+    this.plain = marked.replace(/§ (?=§)/g, '§§');
   }
 
   takeFirst(pattern: RegExp): Found | null {

@@ -40,7 +40,7 @@ const FORMS = new Map<string, string>([
 const TRANSCRIPT_REPAIRS: readonly (readonly [RegExp, string])[] = [
   [/[\s\u200B\uFEFF]+/g, ' '],
   [/(^| |, ?)(?:[Uu]+[mh]+|U[MH]|[Ee]rm+|er|[Hh]m+|[Aa]h+)(?:,|\.+|…)?(?= |$)/g, ''],
-  [/([,;.!?…])[,;.!?… ]{3,}/g, '$1 '],
+  [/([-,;:.!?…()|])[-,;:.!?…()| ]{4,}/g, '$1 '],
   [/\b(to)-(morrow|day|night)\b/gi, '$1$2'],
   [/(\d) ?([:/]) (\d)/g, '$1$2$3'],
   [/(\d) \. (\d\d)/g, '$1.$2'],

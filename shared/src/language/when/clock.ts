@@ -94,7 +94,7 @@ function dayPart(name: string, marks: Partial<DayPart>): DayPart | null {
 
 const PART_RULES: readonly Rule<DayPart, null>[] = [
   [
-    phrase('(?:later |early )?(tonight|this (?:morning|afternoon|evening|lunchtime))'),
+    phrase('(?:later )?(tonight|this (?:morning|afternoon|evening|lunchtime))'),
     ([name = '']) => dayPart(name, { today: true }),
   ],
   [
