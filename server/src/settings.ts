@@ -36,7 +36,10 @@ const environment = z.object({
   LLM_URL: webAddress.optional(),
   LLM_MODEL: z.string().optional(),
   LLM_API_KEY: z.string().optional(),
-  SPEECH_MODEL_DIR: z.string().optional(),
+  SPEECH_MODEL_DIR: z
+    .string()
+    .default(() => join(homedir(), '.cache', 'adhd-family-calendar', 'moonshine-tiny'))
+    .transform((path) => resolve(path)),
 });
 
 /** Named as in the environment. docs/settings.md explains each. */
