@@ -10,8 +10,8 @@ export interface Packing {
   stuck: Map<Job, Task>;
 }
 
-/** How many tasks the search for a tighter packing may place in all. It bounds the time that a plan takes. */
-const SEARCH_BUDGET = 400;
+/** Over the square of the task count, this gives the orders tried: 80 for five tasks, 3 for thirty. */
+const SEARCH_BUDGET = 2000;
 
 function packInOrder(ground: Ground, jobs: readonly Job[], preference: Preference): Packing {
   let layout = Layout.on(ground);
@@ -57,7 +57,7 @@ function nextOrder(
 function tightest(ground: Ground, jobs: readonly Job[], toBeat: Packing): Packing {
   const tried = new Set<string>();
   const keyOf = (order: readonly Job[]): string => order.map((job) => jobs.indexOf(job)).join();
-  const rounds = Math.ceil(SEARCH_BUDGET / jobs.flat().length);
+  const rounds = Math.ceil(SEARCH_BUDGET / jobs.flat().length ** 2);
   let best = toBeat;
   let last = toBeat;
   let order = jobs;

@@ -59,7 +59,7 @@ function surroundings(task: Task, { slot, day, agenda }: SlotInDay, words: Wordi
   const isNextClose =
     next !== undefined && next.start > slot.end && next.start - slot.end <= WORTH_NAMING_BEFORE;
   return [
-    wait && `while waiting for ${destination(wait.next)}`,
+    wait && `it uses the wait before ${destination(wait.next)}`,
     isNextClose && beforeNext(slot, next, words),
     previous &&
       previous.end < slot.start &&
@@ -72,7 +72,7 @@ function surroundings(task: Task, { slot, day, agenda }: SlotInDay, words: Wordi
       (spareDays === 1 ? 'done the day before it is due' : `done ${spareDays} days before it is due`),
     slot.end < day.end && wallMinutesAt(words.zone, slot.end) <= NOON && 'out of the way by midday',
     next && !isNextClose && next.start > slot.end && beforeNext(slot, next, words),
-    others.length === 0 && 'with room to run over',
+    others.length === 0 && 'there is room to run over',
   ];
 }
 

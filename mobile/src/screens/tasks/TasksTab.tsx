@@ -20,9 +20,9 @@ import {
 } from '../../components';
 import { useHousehold, useNow, useProGate } from '../../hooks';
 import { formatCount } from '../../lib/format';
+import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
 import { SyncStatus } from '../review/SyncStatus';
 import type { TabProps } from '../routeTypes';
-import { usePullToRefresh } from '../timeGrid/usePullToRefresh';
 import { taskLineOf } from './taskLine';
 import { TaskListRow } from './TaskListRow';
 
@@ -54,7 +54,7 @@ export function TasksTab({ navigation }: TabProps<'Tasks'>): ReactElement {
   const view = useHousehold();
   const now = useNow();
   const mayUse = useProGate();
-  const refresh = usePullToRefresh();
+  const refresh = useRefreshCalendars();
   const [showsDone, setShowsDone] = useState(false);
   const { entries, doneCount, waitingCount } = useMemo(() => {
     const groups = taskGroups(view, view.me, now);
