@@ -71,7 +71,11 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
         screenOptions={{
           headerShadowVisible: false,
           headerTitleAlign: 'center',
-          headerTitleStyle: { fontSize: TYPE_SIZES.base, fontWeight: '700' },
+          headerTitleStyle: {
+            fontFamily: Platform.select({ web: 'System' }),
+            fontSize: TYPE_SIZES.base,
+            fontWeight: '700',
+          },
           headerBackButtonDisplayMode: 'minimal',
           headerBackButtonMenuEnabled: false,
           animation: calm ? 'none' : 'default',

@@ -2,7 +2,7 @@ import type { HouseholdView } from '@family-calendar/shared/rows';
 import type { Item } from '@family-calendar/shared/schedule';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatTimeRange } from '../../lib/format';
+import { formatTime, formatTimeRange } from '../../lib/format';
 import { usePalette, useTint } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -44,13 +44,13 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
       fixed
       colour={colour}
       numberOfLines={Math.max(1, Math.floor((height - 4) / NARROW_LINE))}
-      className={`leading-[13px] ${struck}`}
+      className={`leading-[13px] web:!break-normal ${struck}`}
     >
       {item.title}
     </AppText>
   ) : (
     <>
-      <View className="flex-row gap-1">
+      <View className="flex-row gap-1.5">
         {icon && <Icon name={icon} size={14} colour={colour} />}
         <AppText
           variant="label"
@@ -61,6 +61,11 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
         >
           {item.title}
         </AppText>
+        {height < ROOM_FOR.time && piece.width === 1 && (
+          <AppText variant="caption" fixed colour={colour} className="leading-4">
+            {formatTime(view.zone, item.start)}
+          </AppText>
+        )}
       </View>
       {height >= ROOM_FOR.time && (
         <AppText variant="caption" fixed colour={colour} numberOfLines={1}>

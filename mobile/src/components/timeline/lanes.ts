@@ -13,7 +13,7 @@ export interface Share {
 // Sums of fractional points differ in their last digits, and touching is not overlapping.
 const SLACK = 0.01;
 
-function collide(a: Extent, b: Extent): boolean {
+export function collide(a: Extent, b: Extent): boolean {
   return a.top + SLACK < b.top + b.height && b.top + SLACK < a.top + a.height;
 }
 
@@ -48,18 +48,31 @@ function clustersOf<Piece extends Extent>(pieces: readonly Piece[]): Piece[][] {
   return clusters;
 }
 
-function shareCluster<Piece extends Extent>(cluster: readonly Piece[]): (Piece & Share)[] {
+function shareCluster<Piece extends Extent>(
+  cluster: readonly Piece[],
+  weightOf: (piece: Piece) => number,
+): (Piece & Share)[] {
   const lanes = lanesOf(cluster);
+  const weights = lanes.map((lane) => Math.max(...lane.map(weightOf)));
+  const weightBefore = (index: number): number =>
+    weights.slice(0, index).reduce((sum, weight) => sum + weight, 0);
+  const edgeOf = (index: number): number => weightBefore(index) / weightBefore(lanes.length);
   return lanes.flatMap((lane, first) =>
     lane.map((piece) => {
       const blocked = lanes.findIndex((other, index) => index > first && isTakenBy(other, piece));
-      const end = blocked === -1 ? lanes.length : blocked;
-      return { ...piece, left: first / lanes.length, width: (end - first) / lanes.length };
+      const left = edgeOf(first);
+      return { ...piece, left, width: (blocked === -1 ? 1 : edgeOf(blocked)) - left };
     }),
   );
 }
 
-/** Puts overlapping pieces side by side, each as wide as its neighbours allow. The result runs from the top down. */
-export function shareWidth<Piece extends Extent>(pieces: readonly Piece[]): (Piece & Share)[] {
-  return fromTheTop(clustersOf(pieces).flatMap(shareCluster));
+/**
+ * Puts overlapping pieces side by side, each as wide as its neighbours allow. A lane's share follows
+ * its heaviest piece. The result runs from the top down.
+ */
+export function shareWidth<Piece extends Extent>(
+  pieces: readonly Piece[],
+  weightOf: (piece: Piece) => number = () => 1,
+): (Piece & Share)[] {
+  return fromTheTop(clustersOf(pieces).flatMap((cluster) => shareCluster(cluster, weightOf)));
 }

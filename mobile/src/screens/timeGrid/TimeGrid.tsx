@@ -5,10 +5,10 @@ import { Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { AgendaColumn, LABELS_WIDTH, type HourMark } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { formatDay } from '../../lib/format';
+import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
 import type { Column } from './column';
 import { DragSurface } from './DragSurface';
 import { RuledHours } from './RuledHours';
-import { usePullToRefresh } from './usePullToRefresh';
 
 const CLICK_AFTER_GESTURE_MS = 150;
 
@@ -25,7 +25,7 @@ interface Props {
 /** The scrolling hours of Today and Week. */
 export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe }: Props): ReactElement {
   const navigation = useNavigation();
-  const refresh = usePullToRefresh();
+  const refresh = useRefreshCalendars();
   const scroller = useRef<ScrollView>(null);
   const [heightInView, setHeightInView] = useState(0);
   const isMeasured = heightInView > 0;

@@ -16,7 +16,7 @@ import { HoverPill } from '../timeGrid/HoverPill';
 import { TimeGrid } from '../timeGrid/TimeGrid';
 import { useShownDate } from '../timeGrid/useShownDate';
 
-const HOUR_POINTS = 48;
+const HOUR_POINTS = 52;
 const OPENING_HOUR = 7;
 const MARKS = Array.from({ length: 24 }, (_, hour) => ({ top: hour * HOUR_POINTS, minutes: hour * 60 }));
 
@@ -31,7 +31,7 @@ export function WeekScreen(props: TabProps<'Week'>): ReactElement {
     const agenda = agendaOf(view, me.id, spanOfDates(zone, first, 7));
     const columns = datesFrom(first, 7).map((day) => {
       const scale = wallScale(zone, day, HOUR_POINTS);
-      return { date: day, scale, layout: layOutAgenda(agenda, scale) };
+      return { date: day, scale, layout: layOutAgenda(agenda, scale, { narrow: true }) };
     });
     return { items: agenda.items, columns, days: drainsOf(view, me.id, first, 7) };
   }, [view, zone, me.id, first]);
