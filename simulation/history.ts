@@ -118,7 +118,8 @@ class History {
   private fillStorage(phone: Phone): void {
     const storage = this.world.chance.of('values', 'values', 'disk', 'disk', 'secret');
     phone.full.add(storage);
-    phone.mayBeSignedOut ||= storage === 'secret';
+    phone.lostSession ||= storage === 'secret';
+    phone.mayBeSignedOut ||= phone.lostSession;
   }
 
   private changeClock(phone: Phone): void {
@@ -234,7 +235,7 @@ class History {
     for (const phone of this.phones) {
       await this.assertAgrees(phone);
       // The same again from what is on its disk.
-      phone.isOnline = phone.wasDamaged;
+      phone.isOnline = phone.wasDamaged || phone.lostSession;
       for (const app of phone.apps) app.isAlive = false;
       phone.launch();
       await this.comeToRest();

@@ -91,16 +91,30 @@ export async function assertLastEditsStand(stage: Stage, householdId: string, le
     for (const { row } of await tables.all(entity)) stored.set(`${entity}/${row.id}`, row);
 
   const cells = acceptedWrites(ledger);
+  // A calendar's events are deleted with it.
+  const disconnected = new Set<unknown>(
+    cells
+      .filter(
+        ({ entity, fields, writes }) =>
+          entity === 'calendar' && fields[0] === 'deleted' && writes.some(({ values }) => values[0]),
+      )
+      .map(({ id }) => id),
+  );
   for (const cell of cells) {
     const { entity, id, fields, writes } = cell;
     const row = stored.get(`${entity}/${id}`);
     assert.ok(row, `The server accepted ${entity} ${id} and does not have it.`);
+    if (entity === 'event' && fields[0] === 'deleted' && disconnected.has(row.calendarId)) continue;
     const values = fields.map((name) => row[name]);
     const standing = writes.filter((write) => !writes.some((other) => isCertainlyLater(other, write, cell)));
     if (standing.some((write) => isDeepStrictEqual(write.values, values))) continue;
     const expected = standing.map((write) => JSON.stringify(write.values)).join(' or ');
+    const told = writes.map(({ save: { saw, changes, ...save }, ...write }) => {
+      const queued = changes.map(({ edits, ...change }) => change);
+      return JSON.stringify({ ...write, ...save, queued });
+    });
     assert.fail(
-      `An edit was lost: ${entity} ${id} has ${fields} = ${JSON.stringify(values)}, not ${expected}.`,
+      `An edit was lost: ${entity} ${id} has ${fields} = ${JSON.stringify(values)}, not ${expected}.\n${told.join('\n')}`,
     );
   }
   ledger.count('fields checked', cells.length);

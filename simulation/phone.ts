@@ -34,6 +34,7 @@ export class Phone {
   readonly full = new Set<Parameters<StorageHook>[1]>();
   /** Its session may have been ended on purpose, or lost to a full storage. */
   mayBeSignedOut = false;
+  lostSession = false;
   wasDamaged = false;
 
   constructor(

@@ -33,14 +33,17 @@ export class Stage {
 
   static async start({ servers = 1, env = {} }: { servers?: number; env?: Record<string, string> } = {}) {
     const stage = new Stage();
-    const clock = () => stage.now;
-    stage.servers.push(await startTestServer({ clock, env }));
+    await stage.addServer(env);
     const { DATABASE_URL } = stage.context.settings;
     while (stage.servers.length < servers) {
       if (!DATABASE_URL) throw new Error('Several servers need PostgreSQL: set TEST_DATABASE_URL.');
-      stage.servers.push(await startTestServer({ clock, env: { DATABASE_URL } }));
+      await stage.addServer({ DATABASE_URL });
     }
     return stage;
+  }
+
+  async addServer(env: Record<string, string>): Promise<void> {
+    this.servers.push(await startTestServer({ clock: () => this.now, env }));
   }
 
   get context() {
@@ -113,6 +116,6 @@ export class Stage {
 
   async stop(): Promise<void> {
     this.agent.destroy();
-    for (const server of this.servers.toReversed()) await server.stop();
+    for (const server of this.servers.splice(0).reverse()) await server.stop();
   }
 }

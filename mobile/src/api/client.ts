@@ -22,8 +22,8 @@ export interface ApiClient {
 /** Both reject when nobody is signed in. */
 export interface AccessTokens {
   current(): Promise<string>;
-  /** A token to use in place of one that the server turned down. */
-  replace(refused: string): Promise<string>;
+  /** In place of a token that was turned down: a fresh one, or one from another tab, which may be old too. */
+  replace(refused: string): Promise<{ accessToken: string; isFresh: boolean }>;
 }
 
 function readReply<Reply>({ status, body }: HttpReply, schema: z.ZodType<Reply>): Reply {
@@ -46,9 +46,12 @@ export function createClient(transport: Transport, tokens: AccessTokens): ApiCli
       const send = (accessToken?: string): Promise<HttpReply> =>
         transport.send({ ...request, timeoutMs, accessToken });
       if (anonymous) return readReply(await send(), reply);
-      const accessToken = await tokens.current();
-      const first = await send(accessToken);
-      return readReply(first.status === 401 ? await send(await tokens.replace(accessToken)) : first, reply);
+      let token = { accessToken: await tokens.current(), isFresh: false };
+      for (;;) {
+        const answer = await send(token.accessToken);
+        if (answer.status !== 401 || token.isFresh) return readReply(answer, reply);
+        token = await tokens.replace(token.accessToken);
+      }
     },
   };
 }

@@ -12,6 +12,7 @@ export class Session {
   expired = false;
   /** What the secret storage held when it was last read or written. */
   private storedText: string | null = null;
+  private isUnstored = false;
   private refreshing: Promise<void> | null = null;
   private readonly inTurn = takeTurns();
 
@@ -24,27 +25,23 @@ export class Session {
   reread(): Promise<void> {
     return this.inTurn(async () => {
       const text = await this.device.secrets.read();
-      if (text === this.storedText) return;
+      if (text === this.storedText) return this.isUnstored ? this.store(this.current) : undefined;
+      this.isUnstored = false;
       this.storedText = text;
       this.current = readStored(text, sessionReply) ?? null;
       this.onChange();
     }).catch(this.device.warn);
   }
 
-  /** A session that cannot be stored still lasts until the app is closed. */
+  /** A session that cannot be stored is still used, and stored at the next chance. */
   adopt(reply: SessionReply | null, { expired = false } = {}): Promise<void> {
     return this.inTurn(async () => {
-      const { secrets, warn } = this.device;
       const session = reply && {
         accessToken: reply.accessToken,
         refreshToken: reply.refreshToken,
         account: reply.account,
       };
-      const text = session && JSON.stringify(session);
-      await (text === null ? secrets.erase() : secrets.write(text)).then(
-        () => (this.storedText = text),
-        warn,
-      );
+      await this.store(session).catch(this.device.warn);
       this.current = session;
       this.expired = expired;
       this.onChange();
@@ -54,7 +51,10 @@ export class Session {
   async adoptAccount(account: AccountReply): Promise<void> {
     await this.refreshing?.catch(this.device.warn);
     await this.reread();
-    if (this.current?.account.userId === account.userId) await this.adopt({ ...this.current, account });
+    const held = this.current;
+    if (held?.account.userId !== account.userId || JSON.stringify(held.account) === JSON.stringify(account))
+      return;
+    await this.adopt({ ...held, account });
   }
 
   /** Its calls fail once that user has signed out, so that they never go out in another's name. */
@@ -64,16 +64,29 @@ export class Session {
       throw new CallError('sessionEnded', 'Please sign in again.');
     };
     const client = createClient(this.device.transport, {
-      current: async () => own().accessToken,
+      current: async () => {
+        if (this.isUnstored) await this.reread();
+        return own().accessToken;
+      },
       replace: async (refused) => {
         await this.reread();
-        if (own().accessToken === refused) {
+        const isFresh = own().accessToken === refused;
+        if (isFresh) {
           await (this.refreshing ??= this.refresh(client, own()).finally(() => (this.refreshing = null)));
         }
-        return own().accessToken;
+        return { accessToken: own().accessToken, isFresh };
       },
     });
     return client;
+  }
+
+  private async store(session: SessionReply | null): Promise<void> {
+    const { secrets } = this.device;
+    const text = session && JSON.stringify(session);
+    this.isUnstored = true;
+    await (text === null ? secrets.erase() : secrets.write(text));
+    this.isUnstored = false;
+    this.storedText = text;
   }
 
   private async refresh(api: ApiClient, { refreshToken }: SessionReply): Promise<void> {

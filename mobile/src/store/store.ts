@@ -165,6 +165,15 @@ export function createStore(device: Device): Store {
     listeners.forEach((listener) => listener());
   }
 
+  async function recheckSession(): Promise<void> {
+    await started;
+    // The keychain cannot be read when the system starts the app before the phone's first unlock.
+    await session.reread();
+    // The user may have made or joined a household on another device. An answer that says no may be stale.
+    const latest = session.current?.account.membership === null ? await fetchAccount(api) : null;
+    if (latest?.membership) await adoptAccount(latest);
+  }
+
   function openReplica(): Replica {
     if (!open) throw new Error('Not saved. Please sign in again.');
     return open.replica;
@@ -181,8 +190,9 @@ export function createStore(device: Device): Store {
   });
   const subscriptions = [
     device.surroundings.onStorageChange(() => void catchUpWithOtherTabs().catch(device.warn)),
-    // The keychain cannot be read when the system starts the app before the phone's first unlock.
-    device.surroundings.onForegroundChange(() => void session.reread()),
+    device.surroundings.onForegroundChange((inForeground) => {
+      if (inForeground) recheckSession().catch(device.warn);
+    }),
   ];
 
   return {
