@@ -31,12 +31,12 @@ export interface TestUser extends Caller, Reachable {
 
 export type TestMember = TestUser & Membership;
 
-export function callerWith({ url }: Reachable, accessToken: () => string = () => ''): Caller {
+export function callerWith(server: Reachable, accessToken: () => string = () => ''): Caller {
   const signed = (test: Test): Test => (accessToken() ? test.auth(accessToken(), { type: 'bearer' }) : test);
   return {
-    get: (path) => signed(supertest(url).get(path)),
-    post: (path, body) => signed(supertest(url).post(path)).send(body),
-    delete: (path) => signed(supertest(url).delete(path)),
+    get: (path) => signed(supertest(server.url).get(path)),
+    post: (path, body) => signed(supertest(server.url).post(path)).send(body),
+    delete: (path) => signed(supertest(server.url).delete(path)),
   };
 }
 

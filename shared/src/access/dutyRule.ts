@@ -30,6 +30,7 @@ function coverBefore({ rows, before, after }: Write<'duty'>): Duty | undefined {
 function consentDenial(write: Write<'duty'>, earlier: Duty | undefined): Denial | null {
   const { me, rows, after } = write;
   if (isChild(rows.get('member', after.memberId ?? ''))) return forbidden('A duty goes to an adult.');
+  if (after.memberId === me.id && after.state !== 'asked') return null;
   const isSameAdult = earlier?.cover === 'adult' && earlier.memberId === after.memberId;
   const keepsAsker = isSameAdult && after.askedBy === earlier.askedBy;
   if (!keepsAsker && after.askedBy !== null && after.askedBy !== me.id) {

@@ -91,8 +91,8 @@ function planDenial(write: Write): Denial | null {
 export function denialOf(write: Write): Denial | null {
   return (
     pointerDenial(write) ??
-    privacyDenial(write) ??
     WRITE_RULES[shapeOf(write.entity).declaration.writtenBy](write as never) ??
+    privacyDenial(write) ??
     fieldDenial(write) ??
     planDenial(write)
   );

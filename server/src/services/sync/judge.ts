@@ -126,6 +126,11 @@ function clashingBlocks(rows: LoadedRows, candidates: readonly Candidate[]): Ref
   });
 }
 
+function without(candidates: readonly Candidate[], refusals: readonly Refusal[]): Candidate[] {
+  const refused = new Set(refusals.flatMap(({ editIndexes }) => editIndexes));
+  return candidates.filter(({ index }) => !refused.has(index));
+}
+
 function withServerFields(change: RowChange, memberId: string): RowChange {
   const { entity, before, after } = change;
   const changed = (fields: object): RowChange => ({
@@ -142,21 +147,19 @@ function withServerFields(change: RowChange, memberId: string): RowChange {
 /** Decides one change without saving anything. To be run inside `rows.settle`. */
 export function judge(rows: LoadedRows, submission: Submission): Verdict {
   const { edits, stamp, memberId } = submission;
-  let candidates = edits.map((edit, index) => candidateOf(rows, edit, index, stamp));
-  const refused = firstProblem(candidates) ?? firstDenial(rows, candidates, submission);
+  const all = edits.map((edit, index) => candidateOf(rows, edit, index, stamp));
+  const refusals = takenDuties(rows, all, memberId);
+  let candidates = without(all, refusals);
+  const refused = firstProblem(all) ?? firstDenial(rows, candidates, submission);
   if (refused) return refused;
   if (candidates.some(({ entity }) => entity === 'member') && !hasOrganiser(rowsAfter(rows, candidates))) {
     return refusedWhole('lastOrganiser', LAST_ORGANISER);
   }
 
   // A refused block stays where it was, which may be where another of this change's blocks is going.
-  const refusals: Refusal[] = [];
-  let found = takenDuties(rows, candidates, memberId);
-  do {
-    refusals.push(...found);
-    const dropped = new Set(found.flatMap(({ editIndexes }) => editIndexes));
-    candidates = candidates.filter(({ index }) => !dropped.has(index));
-    found = clashingBlocks(rows, candidates);
-  } while (found.length > 0);
+  for (let clashes; (clashes = clashingBlocks(rows, candidates)).length > 0;) {
+    refusals.push(...clashes);
+    candidates = without(candidates, clashes);
+  }
   return { accepted: candidates.map((change) => withServerFields(change, memberId)), refusals };
 }
