@@ -1,4 +1,5 @@
 import './src/platform/timeZoneData';
+import './src/lib/calendarImport/backgroundSync';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';

@@ -24,7 +24,10 @@ export function canConnectAnother({ rows, isPro }: HouseholdView, memberId: stri
 }
 
 /** Without Pro only a member's oldest calendar is kept up to date. */
-export function isPausedByPlan({ rows, isPro }: HouseholdView, { id, connectedBy }: Calendar): boolean {
+export function isPausedByPlan(
+  { rows, isPro }: Pick<HouseholdView, 'rows' | 'isPro'>,
+  { id, connectedBy }: Calendar,
+): boolean {
   return (
     !isPro && calendarsConnectedBy(rows, connectedBy).findIndex((other) => other.id === id) >= FREE_CALENDARS
   );

@@ -1,3 +1,4 @@
+import { BreakPrompt } from '../../screens/hyperfocus/BreakPrompt';
 import type { Area } from '../area';
 
-export const hyperfocusArea: Area = {};
+export const hyperfocusArea: Area = { background: () => BreakPrompt };

@@ -1,0 +1,3 @@
+import type * as Phone from './calendars';
+
+export const deviceCalendars: typeof Phone.deviceCalendars = null;

@@ -1,0 +1,9 @@
+export {};
+
+declare global {
+  interface AppRoutes {
+    Calendars: undefined;
+    ConnectCalendar: undefined;
+    CalendarDetail: { calendarId: string };
+  }
+}

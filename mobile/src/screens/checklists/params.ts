@@ -1,0 +1,8 @@
+export {};
+
+declare global {
+  interface AppRoutes {
+    Templates: undefined;
+    TemplateEditor: { templateId?: string } | undefined;
+  }
+}
