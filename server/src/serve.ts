@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { mailFolderOf, startServer } from './server';
 import { readSettings } from './settings';
 
-export async function serveUntilStopped(variables: NodeJS.ProcessEnv): Promise<void> {
+export async function serveUntilStopped(
+  variables: NodeJS.ProcessEnv,
+  whenUp?: (url: string) => Promise<void>,
+): Promise<void> {
   const settings = readSettings(variables);
   const server = await startServer(settings);
   const stopAsked = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
@@ -10,8 +13,12 @@ export async function serveUntilStopped(variables: NodeJS.ProcessEnv): Promise<v
   console.log(`Its data is in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`);
   if (!settings.SMTP_URL)
     console.log(`SMTP_URL is not set, so sign-in mail goes to ${mailFolderOf(settings)}`);
-  await stopAsked;
-  await server.stop();
+  try {
+    await whenUp?.(server.url);
+    await stopAsked;
+  } finally {
+    await server.stop();
+  }
 }
 
 export function reportFailure(error: unknown): void {

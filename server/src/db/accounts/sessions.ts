@@ -44,12 +44,17 @@ export function sessionById(db: Database, id: string): Promise<SessionRecord | u
   return db.selectFrom('session').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export async function raiseTurn(db: Database, id: string, turn: number, refreshedAt: Instant): Promise<void> {
+export async function recordRefresh(
+  db: Database,
+  id: string,
+  turn: number,
+  refreshedAt: Instant,
+): Promise<void> {
   await db
     .updateTable('session')
     .set({ turn, refreshedAt })
     .where('id', '=', id)
-    .where('turn', '<', turn)
+    .where('turn', '<=', turn)
     .execute();
 }
 

@@ -80,6 +80,16 @@ test('two tabs may refresh at the same moment', async () => {
   assert.equal((await refresh(first)).body.refreshToken, user.session.refreshToken);
 });
 
+test('two tabs may retry a long-lost refresh at the same moment', async () => {
+  const user = await signUpUser(server);
+  const first = user.session;
+  await refresh(first).expect(200);
+  server.skip(DAY);
+  await user.refresh();
+  await user.get('/account').expect(200);
+  await refresh(first).expect(200);
+});
+
 test('reuse of a rotated refresh token ends that session and no other', async () => {
   const user = await signUpUser(server);
   const otherDevice = await signInAgain(server, user);

@@ -85,13 +85,13 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
   // A token ahead of the session is honest too: the server was restored from an older backup.
   const next = claims.turn + 1;
   const isNewest = next > session.turn;
-  const isRetry =
-    next === session.turn && (session.seenTurn < next || now - session.refreshedAt < REFRESH_OVERLAP);
-  if (!isNewest && !isRetry) {
+  const replyWasLost = next === session.turn && session.seenTurn < next;
+  const overlapsAnother = next === session.turn && now - session.refreshedAt < REFRESH_OVERLAP;
+  if (isNewest || replyWasLost) await sessions.recordRefresh(db, session.id, next, now);
+  else if (!overlapsAnother) {
     await sessions.deleteSession(db, session.id);
     throw sessionEnded();
   }
-  await sessions.raiseTurn(db, session.id, next, now);
   return sessionReplyFor(context, session.userId, { sessionId: session.id, turn: next });
 }
 
