@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { RepairCard } from '../tasks/RepairCard';
 import { PermissionBanner } from '../calendars/PermissionBanner';
-import { PermissionBanner } from '../calendars/PermissionBanner';
 
 /** Up Next and whatever else needs a look. They scroll before they crowd the timeline out. */
 export const TodayNotices = memo(function TodayNotices(): ReactElement {
