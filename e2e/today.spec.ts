@@ -1,0 +1,78 @@
+import { at, expect, expectAccessible, newEvent, newRow, test } from './support';
+
+test(
+  'Check 08: back-to-back events show buffers, and slots avoid them',
+  { tag: '@acceptance' },
+  async ({ world }) => {
+    const me = await world.organiser({ pro: true });
+    const page = await world.open(me);
+    for (const [title, start, end] of [
+      ['Stand-up', '08:00', '09:00'],
+      ['Planning', '09:00', '10:00'],
+    ] as const) {
+      await page.getByRole('button', { name: 'Add', exact: true }).click();
+      await page.getByRole('button', { name: 'New event' }).click();
+      await page.getByLabel('Title').fill(title);
+      await page.getByLabel('Start time').fill(start);
+      await page.getByLabel('End time').fill(end);
+      await page.getByRole('button', { name: 'Save' }).click();
+    }
+    const timeline = page.getByTestId('time-grid');
+    await expect(timeline.getByText('No breather')).toBeVisible();
+    await expect(timeline.getByText('Buffer')).toHaveCount(2);
+
+    await page.getByRole('button', { name: 'Suggest slots' }).click();
+    await page.getByLabel('What needs doing?').fill('write the report by tomorrow, 30 minutes');
+    await expect(page.getByText('10:15 – 10:45').first()).toBeVisible();
+    await expect(page.getByText('10:00 – 10:30')).toHaveCount(0);
+  },
+);
+
+test('Today draws trips, the drained day and all-day events, and moves between days', async ({ world }) => {
+  const me = await world.organiser({ pro: true });
+  await world.save(me, [
+    newEvent(me.memberId, 'Review', '08:00', '09:00', { drainScore: 3 }),
+    newEvent(me.memberId, 'Dentist', '09:10', '10:00', { location: 'Mill Lane', travelMin: 25 }),
+    newEvent(me.memberId, 'Lunch', '2027-03-03T12:00', '2027-03-03T13:00'),
+    newRow('event', {
+      memberId: me.memberId,
+      title: 'Bin day',
+      startDate: '2027-03-02',
+      endDate: '2027-03-03',
+    }),
+  ]);
+  const page = await world.open(me, '/', { timezoneId: 'America/New_York' });
+  const trip = page.getByRole('img', { name: '15 min short · Listening time · leave 08:45 to Mill Lane' });
+  await expect(trip).toBeVisible();
+  expect((await trip.boundingBox())?.height).toBeCloseTo(25, 0);
+  await expect(page.getByRole('button', { name: 'Bin day, all day' })).toBeVisible();
+  await expect(page.getByText('Drained day')).toBeVisible();
+  await expect(page.getByText('Times are in London time')).toBeVisible();
+  await expect(page.getByTestId('now-line')).toContainText('07:0');
+  await expectAccessible(page);
+
+  await page.mouse.move(320, 640);
+  await page.mouse.down();
+  await page.mouse.move(120, 640, { steps: 5 });
+  await page.mouse.up();
+  await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('button', { name: /^Lunch, 12:00/ })).toBeInViewport();
+  await page.getByRole('button', { name: 'Today', exact: true }).click();
+  await expect(trip).toBeInViewport();
+});
+
+test('holding empty time starts an event on that quarter hour', async ({ world }) => {
+  const me = await world.organiser();
+  const page = await world.open(me);
+  await expect(page.getByText('Nothing planned.')).toBeVisible();
+  await page.getByTestId('time-grid').hover({ position: { x: 200, y: 9 * 60 + 35 } });
+  await page.mouse.down();
+  await expect(page.getByTestId('drag-ghost')).toContainText('09:30');
+  await page.mouse.up();
+  await page.getByLabel('Title').fill('Walk');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect
+    .poll(async () => (await world.stored(me)).event)
+    .toMatchObject([{ start: at('09:30'), end: at('10:30') }]);
+});
