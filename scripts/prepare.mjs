@@ -12,7 +12,11 @@ async function bundleServer() {
   rmSync(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'server/src/cli.ts', speechWorker: 'server/src/adapters/speech/speechWorker.ts' },
+    entryPoints: {
+      cli: 'server/src/cli.ts',
+      speechWorker: 'server/src/adapters/speech/speechWorker.ts',
+      holidayWorker: 'server/src/adapters/holidays/holidayWorker.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

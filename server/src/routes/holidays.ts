@@ -1,5 +1,5 @@
 import { countriesReply, holidaysReply, holidaysRequest } from '@family-calendar/shared/protocol';
-import { holidayCountries, publicHolidays } from '../services/holidays';
+import { holidayCountries, publicHolidays } from '../adapters/holidays/holidayBook';
 import { endpoint, type Endpoint } from './endpoint';
 
 export const holidayEndpoints: Endpoint[] = [

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { extname } from 'node:path';
-import { Worker, type WorkerOptions } from 'node:worker_threads';
+import type { Worker } from 'node:worker_threads';
 import { MINUTE } from '@family-calendar/shared/time';
+import { startThread } from '../threads';
 import type { Heard, WorkerSetup } from './messages';
 
 /** Long enough for the first recording, which may have to fetch the model. */
@@ -18,20 +18,8 @@ export interface Transcriber {
 }
 
 function startWorker(workerData: WorkerSetup): Worker {
-  const extension = extname(import.meta.url);
-  const entry = new URL(`./speechWorker${extension}`, import.meta.url);
-  const options: WorkerOptions = {
-    workerData,
-    execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
-  };
-  if (extension !== '.ts') return new Worker(entry, options);
-  // A thread does not inherit the TypeScript loader when the server runs from source.
-  const [loader, module] = [import.meta.resolve('tsx/esm/api'), entry.href].map((url) => JSON.stringify(url));
-  return new Worker(`import(${loader}).then(({ register }) => (register(), import(${module})))`, {
-    ...options,
-    eval: true,
-  });
+  const resourceLimits = { maxOldGenerationSizeMb: HEAP_MB };
+  return startThread(import.meta.url, 'speechWorker', { workerData, resourceLimits });
 }
 
 /** Hears one recording at a time, in a thread that starts on first use. Nothing of a recording is kept. */
