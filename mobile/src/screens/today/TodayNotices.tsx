@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { RepairCard } from '../tasks/RepairCard';
+import { UpNextCard } from '../upNext/UpNextCard';
 import { PermissionBanner } from '../calendars/PermissionBanner';
 
 /** Up Next and whatever else needs a look. They scroll before they crowd the timeline out. */
@@ -11,6 +12,7 @@ export const TodayNotices = memo(function TodayNotices(): ReactElement {
       contentContainerClassName="gap-1.5 px-4 pb-1.5 pt-1"
       alwaysBounceVertical={false}
     >
+      <UpNextCard />
       <PermissionBanner />
       <RepairCard />
     </ScrollView>

@@ -1,0 +1,10 @@
+import type { Reply } from '@family-calendar/shared/upNext';
+
+export const REPLY_LABELS: Record<Reply, string> = {
+  here: "I'm Here",
+  notHere: 'Undo',
+  leaving: 'Leaving',
+  snooze: '5 more minutes',
+  onMyWay: 'On my way',
+  skip: 'Skip',
+};
