@@ -30,8 +30,9 @@ while (ran < histories && (failed === 0 || values['keep-going'])) {
   });
   if (++ran % 500 === 0) console.log(`${ran} histories, ${failed} failed`);
 }
+const { engine } = stage.context.connection;
 await stage.stop();
 
 console.table(Object.fromEntries(Object.entries(tally).sort()));
-console.log(`${ran} histories on ${stage.context.connection.engine}, ${servers} server(s): ${failed} failed`);
+console.log(`${ran} histories on ${engine}, ${servers} server(s): ${failed} failed`);
 process.exitCode = failed > 0 ? 1 : 0;

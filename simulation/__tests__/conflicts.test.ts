@@ -126,6 +126,22 @@ describe('two devices of one user', () => {
     );
   });
 
+  test('a reply that waited while the phone slept does not set its clock back', async () => {
+    a.intercept = async (request) => {
+      const reply = await stage.send(request);
+      stage.now = at(10);
+      a.isOnline = false;
+      return reply;
+    };
+    await a.store.syncNow();
+    a.intercept = () => undefined;
+    await b.save(task('tax', { title: 'From B' }));
+    stage.now = at(11);
+    await a.save(task('tax', { title: 'From A' }));
+    await meet();
+    assert.equal(b.rows.get('task', 'tax').title, 'From A');
+  });
+
   test('an edit made after a clock was set wrong still wins over what its user was looking at', async () => {
     stage.now = at(9);
     await b.save(task('tax', { title: 'From B' }));

@@ -5,7 +5,7 @@ import { tickClock, type Stamp } from '@family-calendar/shared/sync';
 import type { Instant } from '@family-calendar/shared/time';
 import { takeTurns } from '../platform/turns';
 import { rowKey } from './copy/heldRow';
-import { LocalCopy, type CopyPlace } from './copy/localCopy';
+import { LocalCopy, type CopyPlace, type Timed } from './copy/localCopy';
 import { prepareSave } from './prepareSave';
 import { ChangeQueue } from './queue/changeQueue';
 import type { QueuedChange } from './queue/queueFormat';
@@ -100,9 +100,8 @@ export class Replica {
   }
 
   /** False if the copy turned out to be damaged. */
-  absorb(reply: PullReply): Promise<boolean> {
-    const receivedAt = this.place.device.timers.now();
-    return this.read((copy) => copy.absorb(reply, receivedAt));
+  absorb(reply: Timed<PullReply>): Promise<boolean> {
+    return this.read((copy) => copy.absorb(reply));
   }
 
   /** Puts a copy that has been pulled whole in place of the present one. */

@@ -47,6 +47,11 @@ export interface Store {
   stop(): Promise<void>;
 }
 
+interface OpenHousehold {
+  replica: Replica;
+  loop: SyncLoop;
+}
+
 const NO_REFUSALS: StoreState['refused'] = [];
 
 export function createStore(device: Device): Store {
@@ -57,7 +62,7 @@ export function createStore(device: Device): Store {
   const api: ApiClient = { call: (call) => session.clientOf(session.current?.account.userId).call(call) };
   /** Undefined until the stored session has been read. */
   let account: AccountReply | null | undefined;
-  let open: { replica: Replica; loop: SyncLoop } | null = null;
+  let open: OpenHousehold | null = null;
   let deviceId: string | null = null;
   let isStopped = false;
   let state = readState();
@@ -86,7 +91,7 @@ export function createStore(device: Device): Store {
 
   const diskOf = (userId: string): ReturnType<Device['openRowDisk']> => device.openRowDisk(`rows-${userId}`);
 
-  async function openHousehold(userId: string, membership: Membership): Promise<void> {
+  async function openHousehold(userId: string, membership: Membership): Promise<OpenHousehold> {
     const client = session.clientOf(userId);
     const replica = new Replica({ device, disk: diskOf(userId), ...membership }, userId, {
       onChange: publish,
@@ -99,8 +104,7 @@ export function createStore(device: Device): Store {
       onChange: publish,
     });
     await replica.open();
-    open = { replica, loop };
-    loop.start();
+    return { replica, loop };
   }
 
   async function closeHousehold(): Promise<Replica | undefined> {
@@ -120,12 +124,14 @@ export function createStore(device: Device): Store {
       if (now && closed && now.userId === was?.userId && now.membership?.memberId !== closed.place.memberId) {
         await closed.leave().catch(device.warn);
       } else if (now && !now.membership) await diskOf(now.userId).erase().catch(device.warn);
-      await Promise.all([
+      const [, opened] = await Promise.all([
         values.load(now?.userId ?? null).catch(device.warn),
         now?.membership && openHousehold(now.userId, now.membership),
       ]);
       account = now;
+      open = opened ?? null;
       publish();
+      open?.loop.start();
     });
   }
 

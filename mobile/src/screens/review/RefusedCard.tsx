@@ -39,6 +39,8 @@ export function RefusedCard({ id, code, message, edits }: RefusedSave): ReactEle
   const navigation = useNavigation();
   const view = useHousehold();
   const today = useToday();
+  // A proposal only records the block beside it.
+  const entered = edits.filter(({ entity }) => entity !== 'proposal' || edits.length === 1);
   const block = code === 'slotClash' ? edits.find((edit) => edit.entity === 'block') : undefined;
   const task =
     block && view.rows.get('task', block.fields.taskId ?? view.rows.get('block', block.id)?.taskId ?? '');
@@ -60,11 +62,11 @@ export function RefusedCard({ id, code, message, edits }: RefusedSave): ReactEle
 
   return (
     <Panel className="gap-3">
-      {edits.slice(0, MOST_SHOWN).map((edit, index) => (
+      {entered.slice(0, MOST_SHOWN).map((edit, index) => (
         <Edit key={index} {...describeEdit(view, edit, today)} />
       ))}
-      {edits.length > MOST_SHOWN && (
-        <AppText variant="note">And {formatCount(edits.length - MOST_SHOWN, 'more item')}</AppText>
+      {entered.length > MOST_SHOWN && (
+        <AppText variant="note">And {formatCount(entered.length - MOST_SHOWN, 'more item')}</AppText>
       )}
       <Banner tone="warning" message={message} />
       <View className="flex-row flex-wrap justify-end gap-2">

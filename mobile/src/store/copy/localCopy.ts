@@ -15,6 +15,10 @@ const RECENT = 35 * DAY;
 const BEYOND_ALL = ALL_TIME.end + 1;
 /** The offset to the server is not written again for less than this. */
 const DRIFT_MS = 2000;
+const SLOW_REPLY_MS = 30_000;
+
+/** By the device's own clock. */
+export type Timed<Reply> = Reply & { askedAt: Instant; receivedAt: Instant };
 
 export interface CopyPlace {
   device: Device;
@@ -80,7 +84,10 @@ export class LocalCopy {
     await this.loadHistory(earliest, BEYOND_ALL);
   }
 
-  async absorb(reply: PullReply, receivedAt: Instant): Promise<void> {
+  async absorb(reply: Timed<PullReply>): Promise<void> {
+    // A reply that lay waiting while the phone slept would set the offset wrong by that long.
+    const isLate = reply.receivedAt - reply.askedAt > SLOW_REPLY_MS && this.cursor !== FIRST_CURSOR;
+    const receivedAt = isLate ? reply.now - this.clock.offset : reply.receivedAt;
     await inSlices(this.place.device.timers, reply.rows, async (slice) => {
       const pulled = slice.map((wire) => holdRow(wire));
       await this.loadKeys(pulled.flatMap(({ key, decoded }) => [key, leaderOf(decoded) ?? key]));

@@ -4,7 +4,7 @@ import { inBatches, isSealed, nextPush } from '@family-calendar/shared/sync';
 import { CallError, failedWith } from '../../api/callError';
 import type { ApiClient } from '../../api/client';
 import { pullRows, pushChanges, recoverRows } from '../../api/sync';
-import { LocalCopy } from '../copy/localCopy';
+import { LocalCopy, type Timed } from '../copy/localCopy';
 import type { QueuedChange } from '../queue/queueFormat';
 import type { Replica } from '../replica';
 
@@ -21,11 +21,18 @@ function nextChanges(waiting: readonly QueuedChange[]): QueuedChange[] {
 export async function syncRound(replica: Replica, api: ApiClient): Promise<void> {
   const { place, queue } = replica;
   const { householdId } = place;
-  const pull = (copy: LocalCopy): Promise<PullReply> => pullRows(api, { ...copy.cursor, householdId });
 
-  function checked<Reply extends PullReply>(reply: Reply): Reply {
-    if (reply.memberId === place.memberId && !replica.isClosed) return reply;
-    throw new CallError('noHousehold', 'You are no longer in this household.');
+  async function timed<Reply extends PullReply>(call: Promise<Reply>): Promise<Timed<Reply>> {
+    const askedAt = place.device.timers.now();
+    const reply = await call;
+    if (reply.memberId !== place.memberId || replica.isClosed) {
+      throw new CallError('noHousehold', 'You are no longer in this household.');
+    }
+    return { ...reply, askedAt, receivedAt: place.device.timers.now() };
+  }
+
+  function pull(copy: LocalCopy): Promise<Timed<PullReply>> {
+    return timed(pullRows(api, { ...copy.cursor, householdId }));
   }
 
   /** Gives a server that has lost history every row that this device holds. */
@@ -41,17 +48,17 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
   async function rebuild(): Promise<void> {
     const copy = new LocalCopy(place);
     for (let more = true; more;) {
-      const reply = checked(await pull(copy));
+      const reply = await pull(copy);
       if (reply.restored) return;
-      await copy.absorb(reply, place.device.timers.now());
+      await copy.absorb(reply);
       more = reply.more;
     }
     await replica.replaceCopy(copy);
   }
 
   /** False if the copy has to be rebuilt first. */
-  async function readToEnd(copy: LocalCopy, first: PullReply): Promise<boolean> {
-    for (let reply = checked(first); ; reply = checked(await pull(copy))) {
+  async function readToEnd(copy: LocalCopy, first: Timed<PullReply>): Promise<boolean> {
+    for (let reply = first; ; reply = await pull(copy)) {
       if (reply.restored) await giveBack(copy);
       if (reply.restored || !(await replica.absorb(reply))) return false;
       if (!reply.more) return true;
@@ -77,9 +84,9 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
     const [first] = changes;
     if (!first) return;
     const { queueId, seq } = first;
-    let reply: PushReply;
+    let reply: Timed<PushReply>;
     try {
-      reply = await send(copy, queueId, seq - 1, changes);
+      reply = await timed(send(copy, queueId, seq - 1, changes));
     } catch (error) {
       // Such as a proxy's limit on size. What can never get through must not hold up the rest.
       if (!failedWith(error, 'tooLarge', 'invalid')) throw error;
