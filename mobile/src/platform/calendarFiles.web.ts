@@ -1,4 +1,5 @@
 import type { FileOptions, FileReading } from '@family-calendar/shared/calendar/ics';
+import { NEEDS_A_CONNECTION } from '../api/callError';
 import type * as Phone from './calendarFiles';
 
 // Unlike File.text(), FileReader honours a UTF-16 byte-order mark.
@@ -14,7 +15,7 @@ function textOf(file: File): Promise<string> {
 async function read(file: File, options: FileOptions): Promise<FileReading> {
   // A bundle of its own, so that ical.js is no part of the app's launch.
   const ics = await import('@family-calendar/shared/calendar/ics').catch((cause: unknown) => {
-    throw new Error('Needs a connection', { cause });
+    throw new Error(NEEDS_A_CONNECTION, { cause });
   });
   ics.refuseOversizeFile(file.size);
   return ics.readCalendarFile(await textOf(file), options);

@@ -13,7 +13,7 @@ import {
 } from 'expo-calendar';
 import { Linking, Platform } from 'react-native';
 
-export type CalendarAccess = 'granted' | 'denied' | 'needsBuild';
+export type ReadPermission = 'granted' | 'denied' | 'needsBuild';
 
 export interface DeviceCalendar {
   id: string;
@@ -24,15 +24,15 @@ export interface DeviceCalendar {
 /** The phone's own calendars. */
 export interface DeviceCalendars {
   /** Never shows a prompt. */
-  access(): Promise<CalendarAccess>;
-  askForAccess(): Promise<CalendarAccess>;
+  access(): Promise<ReadPermission>;
+  askForAccess(): Promise<ReadPermission>;
   openSettings(): Promise<void>;
   list(): Promise<DeviceCalendar[]>;
   /** What lies in and just around the range, or null when the calendar is missing or hidden. */
   read(calendarId: string, range: Span, pause: Pause): Promise<SourceOccurrence[] | null>;
 }
 
-async function accessFrom(permission: typeof getCalendarPermissions): Promise<CalendarAccess> {
+async function accessFrom(permission: typeof getCalendarPermissions): Promise<ReadPermission> {
   if (isRunningInExpoGo()) return 'needsBuild';
   return (await permission()).granted ? 'granted' : 'denied';
 }

@@ -3,12 +3,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Banner, EmptyNotice, LoadingRows, OptionList } from '../../components';
 import { useHousehold } from '../../hooks';
 import { isLinkedHere } from '../../lib/calendarImport/links';
-import type { CalendarAccess, DeviceCalendar, DeviceCalendars } from '../../platform/calendars';
+import type { ReadPermission, DeviceCalendar, DeviceCalendars } from '../../platform/calendars';
 import { watchForeground } from '../../platform/foreground';
 import { NEEDS_A_BUILD } from './choices';
 import { AccessDeniedBanner } from './PermissionBanner';
 
-type Found = DeviceCalendar[] | Exclude<CalendarAccess, 'granted'> | 'failed' | null;
+type Found = DeviceCalendar[] | Exclude<ReadPermission, 'granted'> | 'failed' | null;
 
 /** Asks for access once, and looks again on each return to the app, as from the system's settings. */
 function useFoundCalendars(phone: DeviceCalendars): Found {

@@ -2,15 +2,17 @@ import { itemIdOf, rowWithDefaults, type Row } from '@family-calendar/shared/mod
 import { occurrencesIn } from '@family-calendar/shared/schedule';
 import { DAY, HOUR, spanOfDates, zoneNamed } from '@family-calendar/shared/time';
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
 import * as BackgroundTask from 'expo-background-task';
 import * as Calendar from 'expo-calendar';
 import { defineTask } from 'expo-task-manager';
-import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, Alert, AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 import { deviceCalendars } from '../../../platform/calendars';
 import { DeviceCalendarChoice } from '../../../screens/calendars/DeviceCalendarChoice';
 import { PermissionBanner } from '../../../screens/calendars/PermissionBanner';
+import { SourcePanel } from '../../../screens/calendars/SourcePanel';
+import { useRefreshCalendars } from '../../../screens/calendars/useRefreshCalendars';
 import { appStore } from '../../../store/appStore';
 import { storeWithRows } from '../../../testing/storeWithRows';
 import '../backgroundSync';
@@ -311,4 +313,34 @@ test('the calendars not yet connected are offered, and Expo Go says what it need
   jest.mocked(isRunningInExpoGo).mockReturnValue(true);
   await showChoice();
   expect(await screen.findByText(/needs a development build/)).toBeTruthy();
+});
+
+test('a new phone takes the link over, and events keep what the family added', async () => {
+  const [{ event } = { event: null }] = await sync(SHAPES.ios.swim(SWIM));
+  await appStore.save([
+    { entity: 'event', id: event?.id ?? '', fields: { drainScore: 3 } },
+    { entity: 'calendar', id: 'work', fields: { deviceId: 'old-phone', deviceCalendarId: 'old' } },
+  ]);
+  jest
+    .mocked(Calendar.listEvents)
+    .mockResolvedValue(
+      [SWIM, SWIM + WEEK].map((start) => ({ ...SHAPES.ios.swim(start), id: 'new' })) as never,
+    );
+  jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => buttons?.[1]?.onPress?.());
+  await render(<SourcePanel calendar={appStore.getState().view?.rows.get('calendar', 'work') as never} />, {
+    wrapper: NavigationContainer,
+  });
+  await fireEvent.press(screen.getByRole('button', { name: 'Link on this phone' }));
+  await fireEvent.press(await screen.findByRole('radio'));
+  await waitFor(() => expect(shown().map(({ drainScore }) => drainScore)).toEqual([3, 3]));
+});
+
+test('pulling to refresh reads the calendars, and says when there is no connection', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  jest.mocked(Calendar.listEvents).mockResolvedValue([SHAPES.ios.swim(SWIM)] as never);
+  const { result } = await renderHook(useRefreshCalendars);
+  await act(() => result.current.onRefresh());
+  await waitFor(() => expect(result.current.refreshing).toBe(false));
+  expect(shown()).toHaveLength(1);
+  expect(announce).toHaveBeenLastCalledWith('Needs a connection');
 });
