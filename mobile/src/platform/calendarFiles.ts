@@ -1,6 +1,6 @@
 import type { FileOptions, FileReading } from '@family-calendar/shared/calendar/ics';
 
-export interface CalendarFile {
+interface CalendarFile {
   name: string;
   /** Rejects, with words for the user, when it is no calendar. */
   read(options: FileOptions): Promise<FileReading>;

@@ -14,6 +14,7 @@ import { PermissionBanner } from '../../../screens/calendars/PermissionBanner';
 import { SourcePanel } from '../../../screens/calendars/SourcePanel';
 import { useRefreshCalendars } from '../../../screens/calendars/useRefreshCalendars';
 import { appStore } from '../../../store/appStore';
+import { loneOrganiser } from '../../../testing/loneOrganiser';
 import { storeWithRows } from '../../../testing/storeWithRows';
 import '../backgroundSync';
 import { LAST_READS } from '../importReading';
@@ -128,23 +129,7 @@ async function connect(...changes: Partial<Row<'calendar'>>[]) {
   });
   await storeWithRows(
     {
-      household: [
-        rowWithDefaults('household', 'home', {
-          name: 'Test',
-          timeZone: 'America/Los_Angeles',
-          country: 'US',
-          createdAt: 1,
-        }),
-      ],
-      member: [
-        rowWithDefaults('member', 'me', {
-          userId: 'user',
-          displayName: 'Me',
-          colour: '#1976D2',
-          role: 'organiser',
-          createdAt: 1,
-        }),
-      ],
+      ...loneOrganiser('America/Los_Angeles'),
       calendar: changes.map((change) => ({ ...work, ...change })),
     },
     'me',

@@ -2,6 +2,7 @@ import { rowWithDefaults } from '@family-calendar/shared/model';
 import { MINUTE } from '@family-calendar/shared/time';
 import { AppState, type AppStateStatus } from 'react-native';
 import { appStore } from '../../../store/appStore';
+import { loneOrganiser } from '../../../testing/loneOrganiser';
 import { storeWithRows } from '../../../testing/storeWithRows';
 import { watchForHyperfocus } from '../activity';
 
@@ -23,23 +24,7 @@ beforeEach(async () => {
   prompt.mockClear();
   await storeWithRows(
     {
-      household: [
-        rowWithDefaults('household', 'home', {
-          name: 'Test',
-          timeZone: 'Europe/London',
-          country: 'GB',
-          createdAt: 1,
-        }),
-      ],
-      member: [
-        rowWithDefaults('member', 'me', {
-          userId: 'user',
-          displayName: 'Me',
-          colour: '#1976D2',
-          role: 'organiser',
-          createdAt: 1,
-        }),
-      ],
+      ...loneOrganiser(),
       profile: [rowWithDefaults('profile', 'me', { hyperfocusMin: 60 })],
     },
     'me',
