@@ -1,0 +1,9 @@
+import type { ItemRef } from '@family-calendar/shared/model';
+
+declare global {
+  interface AppRoutes {
+    Places: undefined;
+    PlaceEditor: { placeId?: string };
+    TripEditor: ItemRef;
+  }
+}
