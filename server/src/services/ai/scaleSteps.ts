@@ -1,9 +1,10 @@
+import { isErrand } from '@family-calendar/shared/language';
 import { ESTIMATE_MIN } from '@family-calendar/shared/model';
 import type { ProposedStep } from '@family-calendar/shared/protocol';
 import type { PlaybookStep } from './playbooks';
 
 const UNIT = ESTIMATE_MIN.least;
-const LONGEST_SITTING_MIN = 45;
+const LONGEST_SITTING_MIN = 60;
 
 /** Joins the two shortest neighbours until the steps fit. The easy first step stays alone. */
 function joinedDownTo(most: number, steps: readonly PlaybookStep[]): readonly PlaybookStep[] {
@@ -35,7 +36,8 @@ function shared(steps: readonly PlaybookStep[], totalMin: number): ProposedStep[
 
 function inSittings({ title, estimateMin }: ProposedStep): ProposedStep[] {
   const count = Math.ceil(estimateMin / LONGEST_SITTING_MIN);
-  if (count === 1) return [{ title, estimateMin }];
+  // Splitting an errand would double its trips.
+  if (count === 1 || isErrand(title)) return [{ title, estimateMin }];
   const endOf = (sitting: number): number =>
     sitting === count ? estimateMin : Math.ceil((estimateMin * sitting) / count / UNIT) * UNIT;
   return Array.from({ length: count }, (_, index) => ({
@@ -44,7 +46,7 @@ function inSittings({ title, estimateMin }: ProposedStep): ProposedStep[] {
   }));
 }
 
-/** Steps of 5 to 45 minutes that add up to `totalMin`, or to 10 if that is less. */
+/** Steps of at least 5 minutes that add up to `totalMin`, or to 10 if that is less. */
 export function scaleSteps(steps: readonly PlaybookStep[], totalMin: number): ProposedStep[] {
   const fitting = joinedDownTo(Math.max(2, Math.floor(totalMin / UNIT)), steps);
   return shared(fitting, totalMin).flatMap(inSittings);

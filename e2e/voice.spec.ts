@@ -1,0 +1,73 @@
+import { chromiumPath } from '../scripts/setup/chromium.mjs';
+import { recordingPath } from '../server/src/test/recordings';
+import { expect, expectAccessible, test } from './support';
+import { field, press } from './support/controls';
+
+const CLIP_MS = 5200;
+
+test.use({
+  launchOptions: {
+    executablePath: chromiumPath(),
+    args: [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-audio-capture=${recordingPath('kitchen.wav')}%noloop`,
+    ],
+  },
+});
+
+test('speaking while holding the button gives a prefilled task from the real model', async ({ world }) => {
+  const me = await world.organiser({ pro: true });
+  const page = await world.open(me, '/', { permissions: ['microphone'] });
+  await press(page, 'Add by voice');
+  await page.getByRole('button', { name: 'Record' }).hover();
+  await page.mouse.down();
+  await expect(page.getByText('Listening. Let go to finish')).toBeVisible();
+  await new Promise((resolve) => setTimeout(resolve, CLIP_MS));
+  await page.mouse.up();
+  await expect(field(page, 'Your words')).toHaveValue(/clean the kitchen by Friday/, { timeout: 60_000 });
+  await expectAccessible(page);
+
+  await press(page, 'Continue');
+  await expect(field(page, 'Title')).toHaveValue(/clean the kitchen/i);
+  await press(page, 'Save');
+  await expect
+    .poll(async () => (await world.stored(me)).task)
+    .toMatchObject([{ deadline: '2027-03-05', estimateMin: 20 }]);
+});
+
+test('the keyboard and a screen reader start and stop it, and a refusal is shown', async ({ world }) => {
+  const page = await world.open(await world.organiser({ pro: true }), '/voice', {
+    permissions: ['microphone'],
+  });
+  const error = { code: 'unreadable', message: 'No words were heard.' };
+  await page.route('**/ai/transcribe', (route) => route.fulfill({ status: 422, json: { error } }));
+  const button = page.getByRole('button', { name: /record/i });
+  for (const activate of [() => button.press('Space'), () => button.dispatchEvent('click')]) {
+    await activate();
+    await expect(page.getByText('Listening. Tap to finish')).toBeVisible();
+    await activate();
+    await expect(page.getByRole('alert')).toContainText(error.message);
+  }
+});
+
+test('a denied microphone falls back to typing, and unread words are kept for manual entry', async ({
+  world,
+}) => {
+  const page = await world.open(await world.organiser({ pro: true }), '/voice', { permissions: [] });
+  await press(page, 'Record');
+  await expect(page.getByText('The microphone is off')).toBeVisible();
+  await expect(field(page, 'Your words')).toBeFocused();
+  await page.keyboard.type('tomorrow at 3');
+  await press(page, 'Continue');
+  await expect(field(page, 'Title')).toHaveValue('tomorrow at 3');
+});
+
+test('offline, voice needs a connection and typing still works', async ({ world }) => {
+  const page = await world.open(await world.organiser({ pro: true }), '/voice');
+  await field(page, 'Your words').fill('call the vet by Friday');
+  await page.context().setOffline(true);
+  await expect(page.getByText('Needs a connection').last()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Record' })).toBeDisabled();
+  await press(page, 'Continue');
+  await expect(page).toHaveURL(/suggest/);
+});
