@@ -3,7 +3,6 @@ import {
   BackgroundTaskStatus,
   getStatusAsync,
   registerTaskAsync,
-  unregisterTaskAsync,
 } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
@@ -21,7 +20,7 @@ export function defineBackgroundWork(work: () => Promise<void>): void {
 }
 
 /** The system decides when it really runs. Expo Go and simulators never do. */
-export async function wantBackgroundWork(isWanted: boolean): Promise<void> {
+export async function scheduleBackgroundWork(): Promise<void> {
   if ((await getStatusAsync()) !== BackgroundTaskStatus.Available) return;
-  await (isWanted ? registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES }) : unregisterTaskAsync(TASK));
+  await registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES });
 }

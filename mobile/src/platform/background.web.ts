@@ -2,4 +2,4 @@ import type * as Phone from './background';
 
 // A closed tab runs nothing, and a browser has no calendar that could be read again.
 export const defineBackgroundWork: typeof Phone.defineBackgroundWork = () => undefined;
-export const wantBackgroundWork: typeof Phone.wantBackgroundWork = () => Promise.resolve();
+export const scheduleBackgroundWork: typeof Phone.scheduleBackgroundWork = () => Promise.resolve();

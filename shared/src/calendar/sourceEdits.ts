@@ -23,7 +23,7 @@ export function titleOf({ title }: SourceOccurrence): string {
   return fittedText(title, TEXT_LIMITS.title) || 'Untitled';
 }
 
-/** With the times, all that the source owns. Every other field is the family's, and is never written here. */
+/** With the times, all that the source owns. Every other field is the family's. */
 type Details = Pick<Row<'event'>, 'title' | 'location' | 'busy' | 'context'>;
 
 function detailsOf(occurrence: SourceOccurrence): Details {
@@ -50,6 +50,8 @@ function editOf<Entity extends 'event' | 'occurrence'>(
   const changed = Object.entries(wanted).filter(([name]) =>
     isTiming(name) ? TIMING_FIELDS.some(differs) : differs(name),
   );
+  // A place that was linked by hand stood for the old address.
+  if (row.placeId !== null && differs('location')) changed.push(['placeId', null]);
   return changed.length === 0 ? [] : [{ entity, id, fields: Object.fromEntries(changed) } as RowEdit];
 }
 

@@ -1,7 +1,6 @@
 import { rangeToRead } from '@family-calendar/shared/calendar';
 import type { Row } from '@family-calendar/shared/model';
 import { HOUR } from '@family-calendar/shared/time';
-import { wantBackgroundWork } from '../../platform/background';
 import { deviceCalendars, type DeviceCalendars } from '../../platform/calendars';
 import { watchForeground } from '../../platform/foreground';
 import type { Unsubscribe } from '../../platform/ports';
@@ -51,7 +50,7 @@ export async function syncCalendars(): Promise<void> {
   if (appStore.getState().waiting > 0) await appStore.syncNow();
 }
 
-/** Syncs now, on each return to the app, hourly while it is open, and when the system allows while it is closed. */
+/** Syncs now, on each return to the app, and hourly while it is open. */
 export function keepCalendarsFresh(): Unsubscribe {
   let stopTimer: Unsubscribe | undefined;
   const syncHourly = (): void => {
@@ -62,7 +61,6 @@ export function keepCalendarsFresh(): Unsubscribe {
     stopTimer?.();
     if (isInFront) syncHourly();
   });
-  wantBackgroundWork(true).catch(console.warn);
   return () => {
     stopWatching();
     stopTimer?.();

@@ -1,6 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { calendarsReadHere } from '../../lib/calendarImport/links';
 import { keepCalendarsFresh } from '../../lib/calendarImport/refresh';
+import { scheduleBackgroundWork } from '../../platform/background';
 import { appStore } from '../../store/appStore';
 
 function countReadHere(): number {
@@ -12,5 +13,7 @@ function countReadHere(): number {
 export function CalendarSync(): null {
   const count = useSyncExternalStore(appStore.subscribe, countReadHere);
   useEffect(() => (count > 0 ? keepCalendarsFresh() : undefined), [count]);
+  // With or without calendars: a partner may move a pick-up while the app is closed.
+  useEffect(() => void scheduleBackgroundWork().catch(console.warn), []);
   return null;
 }

@@ -231,3 +231,16 @@ test('without Pro a member has one calendar, and the oldest goes on syncing', ()
   );
   assert.equal(isPausedByPlan({ ...phone.view, isPro: true }, newer), false);
 });
+
+test('a new address drops the link to a saved place, and keeps the minutes', async () => {
+  const phone = device();
+  const [{ id } = { id: '' }] = await phone.sync([single('Dentist', TUESDAY, { location: '1 High St' })]);
+  phone.save([{ entity: 'event', id, fields: { placeId: 'surgery', travelMin: 40 } }]);
+  await phone.sync([single('Dentist', TUESDAY + DAY, { location: '1 High St' })]);
+  assert.equal(phone.events()[0]?.placeId, 'surgery');
+  await phone.sync([single('Dentist', TUESDAY + DAY, { location: '9 Low Rd' })]);
+  assert.deepEqual(
+    phone.events().map(({ placeId, travelMin }) => [placeId, travelMin]),
+    [[null, 40]],
+  );
+});

@@ -9,6 +9,7 @@ import * as Calendar from 'expo-calendar';
 import { defineTask } from 'expo-task-manager';
 import { AccessibilityInfo, Alert, AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 import { deviceCalendars } from '../../../platform/calendars';
+import { CalendarSync } from '../../../screens/calendars/CalendarSync';
 import { DeviceCalendarChoice } from '../../../screens/calendars/DeviceCalendarChoice';
 import { PermissionBanner } from '../../../screens/calendars/PermissionBanner';
 import { SourcePanel } from '../../../screens/calendars/SourcePanel';
@@ -18,7 +19,7 @@ import { loneOrganiser } from '../../../testing/loneOrganiser';
 import { storeWithRows } from '../../../testing/storeWithRows';
 import '../backgroundSync';
 import { LAST_READS } from '../importReading';
-import { keepCalendarsFresh, refreshCalendars } from '../refresh';
+import { refreshCalendars } from '../refresh';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -26,7 +27,6 @@ jest.mock('expo-background-task', () => ({
   ...jest.requireActual('expo-background-task/src/BackgroundTask.types'),
   getStatusAsync: async () => 2,
   registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
 }));
 jest.mock('expo-calendar', () => ({
   EntityTypes: { EVENT: 'event' },
@@ -254,7 +254,7 @@ test("another phone's calendar is not read, nor a second one without Pro", async
 
 test('calendars are read at once, hourly while open, on each return and by the background task', async () => {
   const reads = jest.mocked(Calendar.listEvents).mockResolvedValue([]).mock.calls;
-  const stop = keepCalendarsFresh();
+  await render(<CalendarSync />);
   const setAppState = jest.mocked(AppState.addEventListener).mock.lastCall?.[1] as (
     state: AppStateStatus,
   ) => void;
@@ -265,14 +265,11 @@ test('calendars are read at once, hourly while open, on each return and by the b
   setAppState('active');
   await jest.advanceTimersByTimeAsync(0);
   expect(reads).toHaveLength(3);
-  stop();
+  await screen.unmount();
 
   expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith('refresh-calendars', { minimumInterval: 60 });
   expect(await backgroundTask()).toBe(BackgroundTask.BackgroundTaskResult.Success);
   expect(reads).toHaveLength(4);
-  await connect();
-  await backgroundTask();
-  expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledTimes(1);
 });
 
 test('with permission denied, a banner opens the system settings', async () => {
