@@ -5,7 +5,7 @@ import {
   openInvitesReply,
   type AccountReply,
   type InviteReply,
-  type JoinRequest,
+  type JoiningDetails,
   type NewHouseholdRequest,
 } from '@family-calendar/shared/protocol';
 import * as z from 'zod';
@@ -26,7 +26,7 @@ export async function checkInviteCode(api: ApiClient, code: string): Promise<str
   return (await api.call(call)).householdName;
 }
 
-export function postJoin(api: ApiClient, body: JoinRequest): Promise<AccountReply> {
+export function postJoin(api: ApiClient, body: JoiningDetails): Promise<AccountReply> {
   return api.call({ method: 'POST', path: '/households/join', body, reply: accountReply });
 }
 

@@ -45,7 +45,7 @@ export const codeRequest = z.object({ code: typedCode });
 export const invitedToReply = z.object({ householdName: z.string() });
 
 export const joinRequest = codeRequest.extend(newcomer.shape);
-export type JoinRequest = z.infer<typeof joinRequest>;
+export type JoiningDetails = z.infer<typeof joinRequest>;
 
 export const newInviteRequest = z.object({
   /** A child profile that whoever accepts takes over, as an adult. */

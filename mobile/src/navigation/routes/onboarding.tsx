@@ -1,3 +1,4 @@
+import { RememberHousehold } from '../../screens/onboarding/LastHousehold';
 import { WelcomeScreen } from '../../screens/onboarding/WelcomeScreen';
 import type { Area } from '../area';
 
@@ -11,4 +12,5 @@ export const onboardingArea: Area = {
       stages: ['needsHousehold'],
     },
   },
+  background: () => RememberHousehold,
 };

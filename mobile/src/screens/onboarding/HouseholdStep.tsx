@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActionButton, AppText, Banner, FormText, Page, RowGroup, Segments } from '../../components';
-import { useSession } from '../../hooks';
+import { useDeviceValue, useSession } from '../../hooks';
 import { HouseholdFields } from '../settings/HouseholdFields';
 import { AccountLinks } from './AccountLinks';
+import { LAST_HOUSEHOLD } from './LastHousehold';
 import { StepHeading } from './StepHeading';
 import type { HouseholdStepState } from './useHouseholdStep';
 
@@ -14,6 +15,7 @@ const WAYS_IN = [
 export function HouseholdStep({ step }: { step: HouseholdStepState }): ReactElement {
   const { person, details, invite, isJoining, setJoining, submit, busy, problem } = step;
   const { email } = useSession();
+  const [formerHousehold] = useDeviceValue(LAST_HOUSEHOLD);
   return (
     <Page
       footer={
@@ -26,6 +28,12 @@ export function HouseholdStep({ step }: { step: HouseholdStepState }): ReactElem
       <StepHeading step={1} title="Welcome">
         A household shares one calendar. You can change all of this later.
       </StepHeading>
+      {formerHousehold && (
+        <Banner
+          tone="muted"
+          message={`You are no longer in ${formerHousehold}. You can start a household, or join one.`}
+        />
+      )}
       <RowGroup>
         <FormText
           control={person.control}

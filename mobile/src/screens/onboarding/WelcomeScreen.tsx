@@ -55,7 +55,7 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <StepHeading step={2} title="Your energy">
-        These suit most people, so it is fine to leave them.
+        Not sure yet? Leave these as they are.
       </StepHeading>
       <EnergyFields control={energy.control} />
     </Page>

@@ -3,7 +3,7 @@ import type { HolidayCountry } from '@family-calendar/shared/protocol';
 
 /** "Alex" for alex.smith84@example.com. */
 export function guessName(email: string): string {
-  const word = /\p{L}+/u.exec(email)?.[0].slice(0, TEXT_LIMITS.name) ?? 'me';
+  const word = /\p{L}+/u.exec(email.slice(0, email.indexOf('@')))?.[0].slice(0, TEXT_LIMITS.name) ?? 'me';
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
 

@@ -1,7 +1,7 @@
 import { PASSWORD_LENGTH, passwordRequest } from '@family-calendar/shared/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { fetchPasswordState, postLinkRequest, postPassword } from '../../api/account';
 import {
@@ -44,17 +44,25 @@ function PasswordForm({
   recheck: () => void;
 }): ReactElement {
   const { email } = useSession();
+  const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     resolver: zodResolver(passwordRequest),
     defaultValues: { password: '', currentPassword: '' },
   });
-  const { submit, busy, problem } = useServerForm(form, async (values) => {
+  const { submit, busy, problem } = useServerForm(form, (values) =>
     // The time that a link allows may run out while the form is open.
-    await postPassword(appStore.api, values).finally(recheck);
+    postPassword(appStore.api, values)
+      .then(() => setIsSaved(true))
+      .finally(recheck),
+  );
+  const { close } = useFormHeader({ dirty: form.formState.isDirty, saving: busy, onSave: submit });
+  const leave = useEffectEvent(() => {
     showToast('Your password is set.');
     close();
   });
-  const { close } = useFormHeader({ dirty: form.formState.isDirty, saving: busy, onSave: submit });
+  useEffect(() => {
+    if (isSaved) leave();
+  }, [isSaved]);
   return (
     <>
       <RowGroup note="Your other devices will be signed out.">

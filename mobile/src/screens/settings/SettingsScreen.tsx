@@ -57,7 +57,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => navigation.navigate('Paywall')}
         />
       </RowGroup>
-      <RowGroup title="My day">
+      <RowGroup title="My day" note="At the hyperfocus limit, the app suggests one break.">
         <ItemRow
           icon="flash-outline"
           title="Energy profile"
@@ -78,7 +78,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ChoiceRow
           icon="hourglass-outline"
           label="Hyperfocus limit"
-          subtitle="A break is suggested after this long"
           options={minuteOptions(HYPERFOCUS_LIMITS, hyperfocusMin)}
           value={hyperfocusMin}
           onChange={(minutes) => saveProfile({ hyperfocusMin: minutes })}

@@ -2,7 +2,7 @@ import { logInRequest, PASSWORD_LENGTH, signUpRequest } from '@family-calendar/s
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ActionButton, FormText } from '../../components';
+import { ActionButton, AppText, FormText } from '../../components';
 import { useSession } from '../../hooks';
 import { useServerForm } from '../../hooks/useServerForm';
 import { BrandNotice, OrRule } from './BrandParts';
@@ -34,10 +34,14 @@ export function CredentialsForm({ isNew, email, onWay }: WayProps & { isNew: boo
         secureTextEntry
         autoCapitalize="none"
         autoComplete={isNew ? 'new-password' : 'current-password'}
-        placeholder={isNew ? `${PASSWORD_LENGTH.least} characters or more` : undefined}
         returnKeyType="go"
         onSubmitEditing={submit}
       />
+      {isNew && !form.formState.errors.password && (
+        <AppText variant="note" tone="on-brand" className="-mt-2">
+          {PASSWORD_LENGTH.least} characters or more
+        </AppText>
+      )}
       <BrandNotice message={problem} />
       <ActionButton kind="brand" label={problem ? 'Try again' : action} busy={busy} onPress={submit} />
       <OrRule />

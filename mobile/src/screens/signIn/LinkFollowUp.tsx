@@ -24,9 +24,10 @@ export function useLinkWhileSignedIn(): void {
 export function LinkFollowUp(): null {
   const navigation = useNavigation();
   const offer = passwordOffer.useContent();
+  const { email } = useSession();
   useLinkWhileSignedIn();
   useEffect(() => {
-    if (!offer) return;
+    if (offer?.email !== email) return;
     passwordOffer.set(null);
     const setPassword = (): void => navigation.navigate('Password');
     if (!offer.passwordRemoved) {
@@ -40,6 +41,6 @@ export function LinkFollowUp(): null {
       confirmLabel: 'Set a password',
       cancelLabel: 'Later',
     }).then((agreed) => agreed && setPassword());
-  }, [offer, navigation]);
+  }, [offer, email, navigation]);
   return null;
 }

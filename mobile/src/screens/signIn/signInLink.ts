@@ -9,7 +9,7 @@ import { appStore } from '../../store/appStore';
 export const openedToken = createSlot<string>();
 
 /** Set once a link has signed someone in, until they have been offered a new password. */
-export const passwordOffer = createSlot<{ passwordRemoved: boolean }>();
+export const passwordOffer = createSlot<{ email: string; passwordRemoved: boolean }>();
 
 watchOpenedLinks((url) => {
   const token = tokenInLink(url);
@@ -23,7 +23,7 @@ export async function signInWithToken(token: string): Promise<void> {
     openedToken.set(null);
     // A new account has no password to have forgotten.
     if (session.account.membership || session.passwordRemoved) {
-      passwordOffer.set({ passwordRemoved: session.passwordRemoved ?? false });
+      passwordOffer.set({ email: session.account.email, passwordRemoved: session.passwordRemoved ?? false });
     }
   } catch (error) {
     if (failedWith(error, 'linkNotValid')) openedToken.set(null);

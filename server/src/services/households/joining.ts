@@ -3,7 +3,7 @@ import { leastUsedColour, type RowEdit } from '@family-calendar/shared/model';
 import type {
   AccountReply,
   EnergyProfile,
-  JoinRequest,
+  JoiningDetails,
   NewHouseholdRequest,
 } from '@family-calendar/shared/protocol';
 import type { Instant } from '@family-calendar/shared/time';
@@ -90,7 +90,7 @@ export async function householdBehind({ db, clock }: ServerContext, code: string
 export function joinByCode(
   context: ServerContext,
   userId: string,
-  { code, displayName, profile }: JoinRequest,
+  { code, displayName, profile }: JoiningDetails,
 ): Promise<AccountReply> {
   return enterHousehold(context, userId, profile, async (trx, now) => {
     const invite = await openInviteFor(trx, code, now);
