@@ -40,6 +40,7 @@ const RULES: readonly Rule<number, null>[] = [
   ],
   [phrase(`(\\d):([0-5]\\d)${HOURS}`), ([count, minutes]) => hours(count) + Number(minutes)],
   [phrase('(?:an|1) hour or 2'), () => 120],
+  [phrase('(?:an )?hour(?:-?ish| or so)'), () => 60],
   [phrase(`${UP_TO}(${NUMBER})${HOURS}`), ([count]) => hours(count)],
   [
     phrase('(an?(?: good| full| whole| solid)?|(?:a )?couple(?: of)?|(?:a )?few) (?:hours?|hrs?)'),
@@ -74,6 +75,8 @@ const IN_DAYS = phraseAnywhere(
   `${TAKES} (?:${HEDGE} )*(?:(\\d{1,3}) (day|week)s?|(?:all|a (?:whole|full)|the whole|a) day)`,
 );
 const CLAUSE_ENDS = phrase('[^a-z ][^ ]*|to|for');
+/** "30 minutes before dinner" says when. */
+const OFFSET_FROM = phrase('(?:before|after) (?!§)[^ ]+|early|earlier|later|late|ago');
 const DESCRIBED = /^(?:the|a|an|my|our|every|each)$/;
 
 const LONGEST_DESCRIBED_MIN = 180;
@@ -98,7 +101,9 @@ function lengthAt(sentence: Sentence, from: number): Length | null {
   const describes =
     DESCRIBED.test(sentence.wordBefore(from)) ||
     (!opensRequest && (isAdjective || (nounFollows && !words.endsWith('s '))));
-  return isMetres ? null : { from, to, minutes: length.meaning, describes };
+  const isOffset =
+    lead.groups[0] === undefined && !opensRequest && sentence.matchAt(OFFSET_FROM, to) !== null;
+  return isMetres || isOffset ? null : { from, to, minutes: length.meaning, describes };
 }
 
 /** Takes the words that say how long the task is, and gives its minutes, which may be out of range. */

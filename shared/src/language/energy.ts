@@ -10,7 +10,7 @@ const NOT_A_PRODUCT = '(?! (?:bills?|bulbs?|light\\w*|bars?|drinks?|snacks?|tari
 function wordsFor(level: string, adjectives: string, sayings: string): RegExp {
   return phraseAnywhere(
     [
-      `${ITS}(?:${NEEDS} )?${VERY}(?:${level}) (?:energy|effort|focus)${THING}${NOT_A_PRODUCT}`,
+      `${ITS}(?:${NEEDS} )?${VERY}(?:${level}) (?:energy|effort|focus|brain ?power|concentration)${THING}${NOT_A_PRODUCT}`,
       `(?:energy|effort)(?: level)?(?: is| :)? (?:${level})`,
       // "Hard" describes the task only as a clause of its own, unlike in "back up the hard drive".
       `(?:${CLAUSE_START}|(?=it'?s |it is |should be ))${ITS}${VERY}(?:${adjectives})${THING}${CLAUSE_END}`,
@@ -34,7 +34,7 @@ const LEVELS: readonly (readonly [Energy, RegExp])[] = [
     'high',
     wordsFor(
       'high|lots of|a lot of|loads of|full|max|big|deep',
-      'hard|difficult|tough|tricky|demanding|draining|intense|heavy|big|high|exhausting|tiring|challenging|deep work',
+      'hard|difficult|tough|tricky|demanding|draining|intense|heavy|big|high|exhausting|tiring|challenging|(?:big )?scary|deep work',
       `${NEEDS} (?:(?:to|some|real|my|full|proper|a lot of|lots of) )*(?:focus|concentrate|concentration|brain ?power|brain|energy|a clear head)|(?:when|while) (?:i'm|im|i am) (?:fresh|sharp|at my best)`,
     ),
   ],

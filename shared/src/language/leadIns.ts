@@ -14,8 +14,8 @@ const NEEDS = [
   `(?:make|be) sure (?:to|(?:that )?${WE})|let'?s|help me(?: to)?|try (?:to|and)|(?:it's )?time to|when (?:can|could|should) ${WE}`,
 ];
 const PLANNING = [
-  `(?:(?:can|could) ${WE} )?(?:${WE} )?(?:find|schedule|book|block(?: out| off)?|set aside|make|give|get|need|want|plan|reserve|put aside|put in|pencil in|carve out|allow|suggest|have)(?: me| us)?(?: in)? (?:(?:(?:some|a|a good|a bit of) )?(?:${READ} )?(?:time|slots?|gap|window|block) |(?:an? )?${READ} )${SKIP}(?:to|for|when i can|so i can)`,
-  `(?:add|create|make|new)(?: an?)?(?: new)? (?:task|to-?do|to do)(?: ${SKIP}(?:to|for|called|:))?|(?:task|to-?do|to do|note|note to self|urgent) :|to-?do|note to self`,
+  `(?:(?:can|could) ${WE} )?(?:${WE} )?(?:find|schedule|book|block(?: out| off)?|set aside|make|give|get|need|want|plan|reserve|put aside|put|pencil|fit|squeeze|slot|carve out|allow|suggest|have)(?: me| us)?(?: in)? (?:(?:(?:some|a|a good|a bit of) )?(?:${READ} )?(?:time|slots?|gap|window|block) |(?:an? )?${READ} )${SKIP}(?:to|for|when i can|so i can)`,
+  `(?:add|create|make|new)(?: an?)?(?: new)? (?:task|to-?do|to do)(?: ${SKIP}(?:to|for|called|:))?|(?:task|to-?do|to do|note|note to self|urgent) :|to-?do|note to self|(?:make|take|leave) a note (?:to|of|that|about)`,
   `(?:fit|squeeze|slot|pencil) in|(?<=${READ} )(?:to|for|on|of)`,
 ];
 const BULLET = '[*•·>☐□✓]|\\[ ?x? ?\\]|\\d\\d? [.)]';

@@ -4,7 +4,7 @@ const REMINDER = '(?:reminders?|remainder|alert|notification)';
 const MAKE =
   '(?:set(?: ?up)?|create|make|add|put(?: in)?|send|give|schedule|start|need|want|get|have|like|place|leave|program)';
 const ADJECTIVES =
-  '(?:(?:an?|s|the|my|another|new|quick|calendar|1|daily|weekly|monthly|recurring|me|us|up|§+) )*';
+  '(?:(?:an?|s|the|my|another|new|quick|calendar|1|daily|weekly|monthly|recurring|alarm and|timer and|me|us|up|§+) )*';
 const SUBJECT = '[^ §,;.]+(?: [^ §,;.]+){0,4}?';
 const LINK = '(?:to|that|about|of|for|regarding|saying|showing|re|on|so)';
 
@@ -15,13 +15,13 @@ const BACKGROUND = phrase(
 const WISH = `(?:(?:(?:i|we)|i'd) (?:(?:would )?(?:like|need|want|have)(?: to)? )?|need to |(?:can|could) i )?`;
 const NOT_LINK = `(?!${LINK} |me |us |§)`;
 const REMIND_FORMS = [
-  `(?:remind|reminder|alert|notify|tell|ping|nudge|start reminding|keep reminding) (?:me|us|myself)(?: again| later)?`,
-  `${WISH}be (?:reminded|notified|alerted)`,
-  `${WISH}(?:${MAKE} )?${ADJECTIVES}${REMINDER}(?: set| alarm| later)?(?: ${SKIP}(?:for|to) (?:me|myself|us))?(?: ${SKIP}to remind me)?`,
+  `(?:remind|reminder|alert|notify|tell|ping|nudge|start reminding|keep reminding) (?:me|us|myself)(?: again| later| with an? ${REMINDER})?`,
+  `${WISH}(?:be )?(?:reminded|notified|alerted)`,
+  `${WISH}(?:${MAKE} )?${ADJECTIVES}${REMINDER}(?: set| alarm| later| ${REMINDER})?(?: ${SKIP}(?:for|to) (?:me|myself|us))?(?: ${SKIP}to remind me)?`,
 ].join('|');
 const REMIND_ME = phrase(`${SKIP}(?:${REMIND_FORMS})`);
 const REMIND_OTHER = phrase(
-  `${SKIP}(?:remind ${NOT_LINK}(${SUBJECT})(?= ${SKIP}(?:to|that|about|of) )|${WISH}${MAKE} ${ADJECTIVES}${REMINDER} ${SKIP}for ${NOT_LINK}((?:my |the )?[^ ]+)(?= ${SKIP}to )|(${SUBJECT}) needs? to be reminded)`,
+  `${SKIP}(?:remind ${NOT_LINK}(${SUBJECT})(?= ${SKIP}(?:to|that|about|of) )|${WISH}${MAKE} ${ADJECTIVES}${REMINDER} ${SKIP}for ${NOT_LINK}((?:my |the )?(?:(?:[^ ]+ ){1,2}(?:group|team|family)|[^ ]+))(?= ${SKIP}to )|(${SUBJECT}) needs? to be reminded)`,
 );
 const REMIND_ALONE = phrase(`${SKIP}remind`);
 const OPENING_OF_NAMED = phrase(`${SKIP}${WISH}(?:set(?: up)?|create|add|make(?= an? ))(?: an?| the| my)?`);
@@ -32,7 +32,7 @@ const CLOSING_REMINDER = phraseAnywhere(
   `(?:(?:and|so|please|can you|could you) )*(?:remind me|alert me|(?:set|start|send|create)(?: me)? (?:an? |the )?${REMINDER}|${REMINDER}(?= ${SKIP}$))(?: (?:about|of) (?:it|this|that)| to do (?:it|this|that|so))?(?= ${SKIP}(?:please )?${SKIP}$)`,
 );
 const ADVANCE_NOTICE = phraseAnywhere(
-  '(?:(?:for|at|about) )?(?:\\d+|an?|the|half an|a few) (?:min\\w*|hours?|hrs?|days?|weeks?|night|morning) (?:before(?:hand)?|prior(?: to)?|ahead(?: of)?(?: time)?|early|in advance(?: of)?)(?: it (?:starts|begins))?',
+  "(?:(?:for|at|about) )?(?:\\d+|an?|the|half an|a few) (?:min\\w*|hours?|hrs?|days?|weeks?|night|morning) (?:before(?:hand)?|prior(?: to)?|ahead(?: of)?(?: time)?|early|in advance(?: of)?)( it(?: starts| begins| happens|(?:'s| is) (?:scheduled|due|on)))?",
 );
 
 /** Whether the request asks for a reminder. A remark that leads up to it is taken, with its dates. */
@@ -45,7 +45,10 @@ export function takeBackground(sentence: Sentence): boolean {
 /** A task has no alert of its own to set early, so "an hour before" is neither its time nor its length. */
 export function takeAdvanceNotice(sentence: Sentence): void {
   const notice = sentence.first(ADVANCE_NOTICE);
-  if (notice && /^(?:me|reminders?|§+|,)$/.test(sentence.wordBefore(notice.from))) sentence.take(notice);
+  if (!notice) return;
+  const standsApart = notice.groups[0] !== undefined || sentence.matchAt(/$|[§,;.?!]/y, notice.to) !== null;
+  if (standsApart || /^(?:me|reminders?|notification|alert|§+|,)$/.test(sentence.wordBefore(notice.from)))
+    sentence.take(notice);
 }
 
 /** Takes "remind me to" in its many forms. Gives the name, as typed, when someone else is to be reminded. */

@@ -151,12 +151,13 @@ call the vet after the school run => call the vet; afterItem School run
 call the vet tomorrow after the school run, 10 minutes => call the vet; 10m; 03-03..03-04; afterItem School run
 call the vet before swimming on Thursday => call the vet; 03-04..03-05; beforeItem Swimming lesson
 do yoga after 6pm => do yoga; inHours 18-24
-do yoga after lunch => do yoga; inHours 13-24
+do yoga after lunch => do yoga after lunch; inHours 13-24
+do yoga, after lunch => do yoga; inHours 13-24
 send invoice Monday or Tuesday => send invoice; 03-08..03-10; onWeekdays 1,2
 water the plants every Monday => water the plants; onWeekdays 1; note
 do taxes in the evening by Friday => do taxes; due 03-05; inHours 17-24
 do taxes any day but Monday => do taxes; notOnWeekdays 1
 do taxes by Friday but not Wednesday => do taxes; due 03-05; notOnWeekdays 3
 do taxes by Friday not in the morning => do taxes; due 03-05; notInHours 6-12
-remind me to get milk after work => get milk; inHours 17-24`,
+remind me to get milk after work => get milk after work; inHours 17-24`,
 };

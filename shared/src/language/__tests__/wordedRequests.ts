@@ -1,6 +1,9 @@
 /** Model-labelled requests, as `text => reading`, said at 07:00 on Tuesday 2 March 2027 in London. */
 export const WORDED_REQUESTS = {
   'lengths and energy': `
+could you fit in an hour to clean the cage before Saturday => clean the cage; due 03-06; 60m
+update the CV, hour or so, low brain power => update the CV; 60m; low
+take the tablet 30 minutes before dinner tomorrow => take the tablet 30 minutes before dinner; 03-03..03-04; inHours 15-18
 Email the teacher about the trip by Wednesday, 10 mins => Email the teacher about the trip; due 03-03; 10m
 I have to finish the slides before Thursday, should take two hours => finish the slides; due 03-04; 120m
 can you find me 45 minutes to clean the oven before the weekend => clean the oven; due 03-06; 45m
@@ -177,6 +180,10 @@ march to the shops => march to the shops
 wed planning by Friday => wed planning; due 03-05
 plan the holiday by June => plan the holiday; due 06-01`,
   'lead-ins and fillers': `
+make a 9pm reminder to lock up => lock up; startAt 03-02 21:00
+remind me about the vet 20 minutes before it starts => the vet
+create a reminder for the book group to bring cake => bring cake; note
+make a note to oil the gate => oil the gate
 Um, so, I really need to, like, book the optician, uh, by Friday. => book the optician; due 03-05
 don't forget to buy stamps => buy stamps
 Don't let me forget to sign the form by tomorrow! => sign the form; due 03-03

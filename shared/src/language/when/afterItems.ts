@@ -1,6 +1,7 @@
 import type { SlotLimit } from '../../model';
 import { MINUTES_PER_DAY } from '../../time';
 import { CLAUSE_END, phraseAnywhere, plainWords, type Sentence, type Stretch } from '../sentence';
+import { opensClause } from './isAboutTime';
 
 const BESIDE = phraseAnywhere(
   '(?:(?:right|just|straight|only|sometime) )?(?<!look |looking |looks |named )(after|before) (?=(?:(?:the|my|our) )?((?:[^ §,;.]+ ){1,6}))(?:the|my|our|[^ ]+)',
@@ -20,6 +21,8 @@ const ROUTINE_HOURS: Record<string, readonly [number, number]> = {
   bed: [22, 22],
   bedtime: [20, 20],
 };
+/** "Before bed" is the evening, not the whole day. */
+const HOURS_BEFORE = 3;
 const LINKING_WORD = /^(?:the|a|an|my|our|i|we|it|and|to|at|in|on|for|of|with|\d+)$/;
 
 /** The item whose title holds the most of `words`, counted from the first. A whole title wins a tie. */
@@ -58,14 +61,14 @@ export function takeItemLimits(sentence: Sentence, titles: readonly string[]): S
   });
 }
 
-/** Takes "after lunch" and "before work" as hours of the day. */
+/** Reads "after lunch" as hours of the day. Those hours are a guess, so inside a title the words stay. */
 export function takeRoutineLimits(sentence: Sentence): SlotLimit[] {
   return sentence.all(ROUTINE).map((found): SlotLimit => {
     const [side, name = ''] = found.groups;
     const [start, end] = ROUTINE_HOURS[name] ?? [0, 0];
-    sentence.take(found);
+    if (opensClause(sentence, found.from)) sentence.take(found);
     return side === 'after'
       ? { kind: 'inHours', start: end * 60, end: MINUTES_PER_DAY }
-      : { kind: 'inHours', start: 6 * 60, end: start * 60 };
+      : { kind: 'inHours', start: Math.max(6, start - HOURS_BEFORE) * 60, end: start * 60 };
   });
 }

@@ -36,6 +36,8 @@ export function isAboutTime(
   const certain = days?.certain === true || part?.certain === true;
   const before = sentence.wordBefore(from);
 
+  // "Set a 7 am reminder" names the time of the task.
+  if (!clock?.needsCue && sentence.plain.startsWith('reminder ', to)) return true;
   if (!cued && !hinted && (DETERMINER.test(before) || (before === 'to' && !part))) return false;
   if (!certain && !(cued && opens) && sentence.matchAt(DESCRIBED_NOUN, to)) return false;
   if (clock?.needsCue && !cued) return false;

@@ -55,6 +55,8 @@ const FROM_NOW = phrase('from now|time');
 const AFTERWORD = phrase(
   "(only)|(at the (?:very )?latest|latest)|(onwards?|or later)|((?:is no good|doesn't work|won't work|(?:is|are) (?:out|bad)))|sharp|or so|if possible|ideally|instead|(?:would be|is|are|works?) (?:best|better|good|fine)|some ?time|at some point",
 );
+/** "Fit in an hour" and "done in an hour" say how long, not when. */
+const TAKES_A_LENGTH = /^(?:done|fit|squeeze|pencil|put|slot|book|block|schedule)$/;
 const VISIT_VERB = /^(?:stop|drop|swing|pop|come|pass)$/;
 const ONWARDS = /(?!from )|from .{1,30} onwards? /y;
 /** In the order of the groups of AFTERWORD. */
@@ -77,7 +79,7 @@ function readCountdown(sentence: Sentence, from: number, given: Today): Omit<Tim
   const cue = sentence.matchAt(AHEAD, from);
   const length = readLength(sentence, cue?.to ?? from);
   const fromNow = length && sentence.matchAt(FROM_NOW, length.to);
-  if (!length || !(cue ?? fromNow) || sentence.wordBefore(from) === 'done') return null;
+  if (!length || !(cue ?? fromNow) || TAKES_A_LENGTH.test(sentence.wordBefore(from))) return null;
   const isLimit = cue?.groups[0] !== undefined || sentence.plain.startsWith('in the next', from);
   return {
     relation: isLimit ? 'by' : 'at',
