@@ -1,7 +1,7 @@
 import type { EventProblem, Item, Trip } from '../schedule';
 import type { Blocker } from '../slots';
 import { dateAt, wallMinutesAt, type Instant } from '../time';
-import { describeLimit } from './limitWords';
+import { DAY_PARTS, describeLimit } from './limitWords';
 import {
   capitalised,
   clockAt,
@@ -14,7 +14,6 @@ import {
   type Wording,
 } from './wording';
 
-const NOON = 12 * 60;
 const PASSED = 'That time has passed, or is too close to now.';
 
 function tripName({ leg, item }: Trip): string {
@@ -92,7 +91,7 @@ export function describeBlocker(blocker: Blocker, words: Wording): string {
     case 'drained':
       return blocker.day.lowEnergy
         ? 'That is a low-energy day, so it is kept light.'
-        : `That is a draining day, so errands end by ${words.time(NOON)}.`;
+        : `That is a drained day, so errands end by ${words.time(DAY_PARTS.morning.end)}.`;
   }
 }
 

@@ -8,6 +8,20 @@ export const DAY_PARTS = {
   evening: { start: 17 * 60, end: 24 * 60 },
 } satisfies Record<string, WallHours>;
 
+/** Stated hours override the working window. Ruling out the rest of the day does not, so 06:00 stays closed. */
+export const MORNINGS_ONLY: SlotLimit = {
+  kind: 'notInHours',
+  start: DAY_PARTS.morning.end,
+  end: DAY_PARTS.morning.start,
+};
+
+/** The only hours of the day that a limit allows, if it names any. */
+export function onlyHoursOf(limit: SlotLimit): WallHours | null {
+  if (limit.kind === 'inHours') return limit;
+  const rest = limit.kind === 'notInHours' ? { start: limit.end, end: limit.start } : null;
+  return rest && dayPartOf(rest) ? rest : null;
+}
+
 export const WEEKEND = [6, 0];
 const WORKWEEK = [1, 2, 3, 4, 5];
 
@@ -58,9 +72,10 @@ function limitInWords(limit: SlotLimit, words: Wording): string {
     case 'notOnWeekdays':
       return `not ${weekdaysInWords(limit.weekdays, words)}`;
     case 'inHours':
-      return `${hoursInWords(limit, words)} only`;
-    case 'notInHours':
-      return `not ${hoursInWords(limit, words)}`;
+    case 'notInHours': {
+      const only = onlyHoursOf(limit);
+      return only ? `${hoursInWords(only, words)} only` : `not ${hoursInWords(limit, words)}`;
+    }
     case 'afterItem':
       return `after ${limit.title}`;
     case 'beforeItem':

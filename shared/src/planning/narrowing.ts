@@ -1,7 +1,7 @@
 import { ESTIMATE_MIN, type SlotLimit } from '../model';
 import type { Task, TaskChange } from '../tasks';
 import { dateAt, type Instant, type Span, type Zone } from '../time';
-import { DAY_PARTS, WEEKEND } from './limitWords';
+import { DAY_PARTS, MORNINGS_ONLY, WEEKEND, onlyHoursOf } from './limitWords';
 
 /** The one-tap answers to "None fit". */
 export const NARROWINGS = {
@@ -16,7 +16,7 @@ export const NARROWINGS = {
 export type Narrowing = keyof typeof NARROWINGS;
 
 const MOST_LIMITS = 40;
-const MARK_MIN = 5;
+export const MARK_MIN = 5;
 
 export function namesATime({ kind }: SlotLimit): boolean {
   return kind === 'period' || kind === 'startAt';
@@ -25,8 +25,8 @@ export function namesATime({ kind }: SlotLimit): boolean {
 /** "Afternoons" after "mornings" is a change of mind: together they would leave nothing. */
 function replaces(added: SlotLimit, limit: SlotLimit): boolean {
   if (namesATime(added)) return namesATime(limit);
-  if (added.kind === 'inHours' && limit.kind === 'inHours')
-    return added.end <= limit.start || limit.end <= added.start;
+  const [hours, earlier] = [onlyHoursOf(added), onlyHoursOf(limit)];
+  if (hours && earlier) return hours.end <= earlier.start || earlier.end <= hours.start;
   return added.kind === 'onWeekdays' && limit.kind === 'onWeekdays';
 }
 
@@ -57,6 +57,8 @@ export function narrowed(
       const dates = new Set(shown.map(({ start }) => dateAt(zone, start)));
       return adding(...Array.from(dates, (date): SlotLimit => ({ kind: 'notOnDate', date })));
     }
+    case 'morning':
+      return adding(MORNINGS_ONLY);
     case 'weekend':
       return adding({ kind: 'onWeekdays', weekdays: WEEKEND });
     case 'shorter':

@@ -2,6 +2,7 @@ import type { Agenda, Commitment } from '../schedule';
 import type { Slot } from '../slots';
 import type { Task } from '../tasks';
 import { HOUR, MINUTE, dateAt, daysFromTo, overlaps, wallMinutesAt, type Span } from '../time';
+import { DAY_PARTS } from './limitWords';
 import { capitalised, destination, named, whose, type Wording } from './wording';
 
 /** A slot, with what is true of the day once the task is in it. */
@@ -9,18 +10,18 @@ export interface SlotInDay {
   slot: Slot;
   day: Span;
   agenda: Agenda;
-  /** No valid time for the task starts sooner. */
-  isEarliest: boolean;
+  /** The first valid time for the task. */
+  earliest: Slot;
 }
 
 const WORTH_NAMING_AFTER = HOUR;
 const WORTH_NAMING_BEFORE = 3 * HOUR;
-const NOON = 12 * 60;
+const FIRST = 'the first time that fits';
 
 type Clause = string | false | null | undefined;
 
 /** The facts that lifted the slot's score or its place in the order. */
-function merits({ slot, isEarliest }: SlotInDay, words: Wording): Clause[] {
+function merits({ slot, earliest }: SlotInDay, words: Wording): Clause[] {
   const { wantedStart, nearVisit, peak } = slot.facts;
   const offBy = wantedStart === null ? null : (slot.start - wantedStart) / MINUTE;
   return [
@@ -30,7 +31,7 @@ function merits({ slot, isEarliest }: SlotInDay, words: Wording): Clause[] {
       `${words.duration(Math.abs(offBy))} ${offBy > 0 ? 'after' : 'before'} the time you asked for`,
     peak && `${whose(words)} peak hours`,
     nearVisit && `at the same place as ${destination(nearVisit)}`,
-    isEarliest && offBy === null && 'the first time that fits',
+    slot.start === earliest.start && offBy === null && FIRST,
   ];
 }
 
@@ -50,7 +51,7 @@ function afterPrevious(slot: Slot, previous: Commitment, words: Wording): string
 }
 
 /** How the slot sits in its day, the most useful first. */
-function surroundings(task: Task, { slot, day, agenda }: SlotInDay, words: Wording): Clause[] {
+function surroundings(task: Task, { slot, day, agenda, earliest }: SlotInDay, words: Wording): Clause[] {
   const others = agenda.commitments.filter(({ item }) => item.task?.id !== task.id);
   const next = others.find(({ start }) => start >= slot.end);
   const previous = others.filter(({ end }) => end <= slot.start).sort((a, b) => b.end - a.end)[0];
@@ -58,7 +59,9 @@ function surroundings(task: Task, { slot, day, agenda }: SlotInDay, words: Wordi
   const spareDays = daysFromTo(dateAt(words.zone, slot.end), task.deadline);
   const isNextClose =
     next !== undefined && next.start > slot.end && next.start - slot.end <= WORTH_NAMING_BEFORE;
+  const sparesADay = earliest.facts.drained && !slot.facts.drained;
   return [
+    sparesADay && `it keeps ${words.day(dateAt(words.zone, earliest.start))} light`,
     wait && `it uses the wait before ${destination(wait.next)}`,
     isNextClose && beforeNext(slot, next, words),
     previous &&
@@ -68,9 +71,10 @@ function surroundings(task: Task, { slot, day, agenda }: SlotInDay, words: Wordi
     others.length === 0 && 'nothing else is on that day',
     others.length > 0 && !next && 'nothing else follows that day',
     !slot.facts.low && `clear of ${whose(words)} low hours`,
-    spareDays > 0 &&
-      (spareDays === 1 ? 'done the day before it is due' : `done ${spareDays} days before it is due`),
-    slot.end < day.end && wallMinutesAt(words.zone, slot.end) <= NOON && 'out of the way by midday',
+    spareDays > 0 && (spareDays === 1 ? 'the day before it is due' : `${spareDays} days before it is due`),
+    slot.end < day.end &&
+      wallMinutesAt(words.zone, slot.end) <= DAY_PARTS.morning.end &&
+      'out of the way by midday',
     next && !isNextClose && next.start > slot.end && beforeNext(slot, next, words),
     others.length === 0 && 'there is room to run over',
   ];
@@ -80,7 +84,7 @@ function surroundings(task: Task, { slot, day, agenda }: SlotInDay, words: Wordi
 export function drawbacks({ facts }: Slot, words: Wording): string[] {
   return said([
     facts.low && `in ${whose(words)} low hours`,
-    facts.drained && 'on a draining day',
+    facts.drained && 'on a drained day',
     facts.outsideWindow && `outside ${whose(words)} usual hours`,
   ]);
 }
@@ -100,7 +104,7 @@ export function reasonsFor(task: Task, slots: readonly SlotInDay[], words: Wordi
       ...rest.filter((clause) => told.has(clause)),
     ];
     // "First" says little beside a stronger merit, when there is something to say about the day.
-    if (lead[1] === 'the first time that fits' && rest.length > 0) lead.pop();
+    if (lead[1] === FIRST && rest.length > 0) lead.pop();
     const clauses = [...lead, ...freshFirst].slice(0, 2);
     clauses.forEach((clause) => told.add(clause));
     const against = drawbacks(one.slot, words).join(' and ');

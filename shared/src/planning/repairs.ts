@@ -19,7 +19,7 @@ export interface Repair {
   blocker: Blocker | null;
 }
 
-type RefusedBlock = Pick<Row<'block'>, 'taskId' | 'start' | 'end' | 'acceptedAt'>;
+export type RefusedBlock = Pick<Row<'block'>, 'taskId' | 'start' | 'end' | 'acceptedAt'>;
 
 export interface FreshTime {
   time: Span;

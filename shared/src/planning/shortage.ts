@@ -14,13 +14,14 @@ import {
   type Writing,
 } from '../tasks';
 import { MINUTES_PER_DAY, dateAt, daysFromTo, shiftDate, type Instant, type LocalDate } from '../time';
+import type { Placement } from './layout';
 import { describeLimit } from './limitWords';
-import { namesATime } from './narrowing';
+import { MARK_MIN, namesATime } from './narrowing';
 import { planEdits } from './planTasks';
 import { placeInOrder } from './scheduleSteps';
 import { neighboursOf, storedTimeAhead } from './stepOrder';
 import { searchTimes, viewAfter } from './suggestions';
-import { capitalised, dayAndClockAt, quoted, whose, type Wording } from './wording';
+import { capitalised, clockAt, dayAndClockAt, quoted, whose, type Wording } from './wording';
 
 /** A change that has been tried, and gives more times than there are now. */
 export interface WayOut {
@@ -38,8 +39,8 @@ export interface Shortage {
 }
 
 export const LOOK_AHEAD_DAYS = 90;
-const ENOUGH = 2;
-const MARK_MIN = 5;
+/** With fewer times than this there is no real choice. */
+export const ENOUGH_TIMES = 2;
 const SITTINGS = { counts: [2, 3, 4, 6], leastMin: 10 };
 
 /** The least whole number in a range for which a test holds, given that it then holds for all above. */
@@ -56,6 +57,16 @@ function leastThat(from: number, to: number, holds: (value: number) => boolean):
 
 function timesFit(count: number): string {
   return count === 1 ? '1 time fits' : `${count} times fit`;
+}
+
+/** "today at 10:15, 13:15, Friday at 09:00" */
+function startsInWords(placed: readonly Placement[], words: Wording): string {
+  const dates = placed.map(({ slot }) => dateAt(words.zone, slot.start));
+  return placed
+    .map(({ slot }, index) =>
+      (dates[index] === dates[index - 1] ? clockAt : dayAndClockAt)(words, slot.start),
+    )
+    .join(', ');
 }
 
 /** Tries changes to a task that has too few times. */
@@ -87,7 +98,7 @@ class Trials {
     if (has('dismissed')) return `Besides those you passed on, there is ${leaves} before it is due.`;
     if (has('steps')) return `The other steps leave ${leaves} for this one.`;
     if (task.errand && this.countWith({ errand: false }) > found) {
-      return `Errands are kept off draining days, which leaves ${leaves}.`;
+      return `Errands are kept off drained days, which leaves ${leaves}.`;
     }
     if (found > 0) return 'There is room for it only once before it is due.';
     const longest = this.longestFitting(1);
@@ -115,7 +126,8 @@ class Trials {
         ...this.changing({ deadline, dueTime }, rootOf(view.rows, task)),
         ...this.changing({ limits }),
       ];
-      const gives = (days: number): boolean => this.countAfter(moveTo(shiftDate(today, days))) >= ENOUGH;
+      const gives = (days: number): boolean =>
+        this.countAfter(moveTo(shiftDate(today, days))) >= ENOUGH_TIMES;
       const days = leastThat(first, first + LOOK_AHEAD_DAYS, gives);
       if (days === null) continue;
       const date = shiftDate(today, days);
@@ -217,7 +229,7 @@ class Trials {
     const view = viewAfter(this.view, first);
     const placed = placeInOrder(view, openPartsOf(view.rows, rootOf(view.rows, this.task)), this.now);
     if (!Array.isArray(placed)) return null;
-    const detail = capitalised(placed.map(({ slot }) => dayAndClockAt(this.words, slot.start)).join(', '));
+    const detail = capitalised(startsInWords(placed, this.words));
     return { kind, label, detail, edits: [...first, ...planEdits(view.rows, placed, this.now)] };
   }
 }

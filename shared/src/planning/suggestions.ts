@@ -50,11 +50,11 @@ export function dayWithTask(
 /** Up to three times, best first, each with its reason. */
 export function suggestTimes(view: HouseholdView, task: Task, now: Instant, words: Wording): Suggestion[] {
   const { slots, earliest } = searchTimes(view, task, now);
-  const firstStart = slots.length > 0 ? earliest()?.start : undefined;
+  const first = slots.length > 0 ? earliest() : undefined;
   const inDays = slots.map((slot) => ({
     slot,
     ...dayWithTask(view, task, slot, now),
-    isEarliest: slot.start === firstStart,
+    earliest: first ?? slot,
   }));
   const reasons = reasonsFor(task, inDays, words);
   return slots.map((slot, index) => ({ ...slot, reason: reasons[index] ?? '' }));

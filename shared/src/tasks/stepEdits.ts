@@ -5,7 +5,7 @@ import type { Instant } from '../time';
 import { removeBlocks } from './blockEdits';
 import { addTask } from './fromDraft';
 import { stepsOf, type Task } from './status';
-import { SHARED_WITH_STEPS, changeTask, pickFields, removeTask } from './taskEdits';
+import { changeTask, passedToSteps, pickFields, removeTask } from './taskEdits';
 
 export interface StepInput {
   /** Set on a step that is already saved. */
@@ -29,10 +29,8 @@ function newStep(
   const errand = isErrand(title);
   const goesThere = errand && parent.location !== null;
   return rowWithDefaults('task', newId(), {
-    ...pickFields(parent, [...SHARED_WITH_STEPS, 'energy', 'allowedHours']),
+    ...passedToSteps(parent),
     ...(goesThere && pickFields(parent, ['location', 'placeId', 'travelMin'])),
-    // One wanted start cannot serve several steps.
-    limits: parent.limits.filter(({ kind }) => kind !== 'startAt'),
     parentId: parent.id,
     title,
     estimateMin,

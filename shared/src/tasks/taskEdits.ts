@@ -25,10 +25,18 @@ export function pickFields(source: TaskChange, names: readonly (keyof TaskChange
   return Object.fromEntries(names.filter((name) => name in source).map((name) => [name, source[name]]));
 }
 
+/** What a parent hands to its steps. One wanted start cannot serve several of them. */
+export function passedToSteps(fields: TaskChange): TaskChange {
+  return {
+    ...pickFields(fields, [...SHARED_WITH_STEPS, 'energy', 'allowedHours']),
+    ...(fields.limits && { limits: fields.limits.filter(({ kind }) => kind !== 'startAt') }),
+  };
+}
+
 /** Changes a task, and its steps with it. A new assignee chooses their own times. */
 export function changeTask(rows: HouseholdRows, task: Task, fields: TaskChange): RowEdit[] {
   if (Object.keys(fields).length === 0) return [];
-  const inherited = pickFields(fields, SHARED_WITH_STEPS);
+  const inherited = passedToSteps(fields);
   const changesHands = (fields.memberId ?? task.memberId) !== task.memberId;
   return [
     ...(changesHands ? removeBlocks(rows, task) : []),

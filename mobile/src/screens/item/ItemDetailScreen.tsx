@@ -6,6 +6,7 @@ import { useHousehold } from '../../hooks';
 import { whyFixed } from '../../lib/moving/planMove';
 import { ChecklistPanel } from '../checklists/ChecklistPanel';
 import type { ScreenProps } from '../routeTypes';
+import { BlockPanel } from '../tasks/BlockPanel';
 import { DeleteEvent } from './DeleteEvent';
 import { EventFacts } from './EventFacts';
 import { ItemGone } from './ItemGone';
@@ -32,6 +33,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   return (
     <Page>
       <ItemHeading item={item} />
+      <BlockPanel item={item} />
       {!item.allDay && <MiniTimeline view={view} memberId={item.ref.memberId} focus={item} />}
       <ChecklistPanel item={item} />
       {occurrence && <EventFacts occurrence={occurrence} />}

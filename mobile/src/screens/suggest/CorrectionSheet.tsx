@@ -4,7 +4,7 @@ import { ActionButton, FormText, RowGroup, Sheet, showProblem } from '../../comp
 import { DueFields, EnergyField, LengthField, PlaceFields, WhoFields } from '../tasks/TaskFields';
 import { useTaskForm } from '../tasks/useTaskForm';
 
-const TITLES = { due: 'Due date', length: 'How long', energy: 'Energy', more: 'Details' };
+const TITLES = { due: 'Due date', length: 'How long', energy: 'Energy', place: 'Place', more: 'Details' };
 export type TaskPart = keyof typeof TITLES;
 
 interface Props {
@@ -21,7 +21,7 @@ export function CorrectionSheet({ task, part, onClose }: Props): ReactElement {
   return (
     <Sheet open title={TITLES[part]} onClose={() => finish(() => onClose({}))}>
       {part === 'due' && <DueFields control={control} />}
-      {part !== 'due' && (
+      {part !== 'due' && part !== 'place' && (
         <RowGroup>
           {part === 'length' && <LengthField control={control} />}
           {part === 'energy' && <EnergyField control={control} />}
@@ -29,7 +29,7 @@ export function CorrectionSheet({ task, part, onClose }: Props): ReactElement {
         </RowGroup>
       )}
       {part === 'more' && task.parentId === null && <WhoFields control={control} />}
-      {part === 'more' && <PlaceFields control={control} />}
+      {(part === 'more' || part === 'place') && <PlaceFields control={control} />}
       <ActionButton label="Done" onPress={() => finish()} />
     </Sheet>
   );

@@ -10,11 +10,12 @@ import { useCommit } from './useCommit';
 
 interface Props {
   task: Task;
+  overline?: string;
   onFinished: () => void;
 }
 
 /** The chips and cards of a task that is in the list already. */
-export function SavedTask({ task, onFinished }: Props): ReactElement {
+export function SavedTask({ task, overline, onFinished }: Props): ReactElement {
   const view = useHousehold();
   const save = useSave();
   const commit = useCommit();
@@ -23,6 +24,7 @@ export function SavedTask({ task, onFinished }: Props): ReactElement {
     <>
       <TaskChips
         task={task}
+        overline={overline}
         onChange={(change) => save(reviseTask(view, task, change, view.me.id, Date.now()))}
       >
         {dismissed > 0 && (

@@ -1,4 +1,4 @@
-import type { Suggestion } from '@family-calendar/shared/planning';
+import { capitalised, type Suggestion } from '@family-calendar/shared/planning';
 import type { HouseholdView } from '@family-calendar/shared/rows';
 import type { Trip } from '@family-calendar/shared/schedule';
 import type { Task } from '@family-calendar/shared/tasks';
@@ -19,8 +19,8 @@ interface Props {
 }
 
 function tripInWords(zone: Zone, { leg, start, end, minutes, guess }: Trip): string {
-  if (leg === 'home') return `Home by ${formatTime(zone, end)}`;
-  return `Leave at ${formatTime(zone, start)} · ${guess ? 'about ' : ''}${formatDuration(minutes)}`;
+  if (leg === 'home') return `home ${formatTime(zone, end)}`;
+  return `Leave ${formatTime(zone, start)} (${guess ? 'about ' : ''}${formatDuration(minutes)})`;
 }
 
 /** The whole card accepts its time. */
@@ -28,7 +28,7 @@ export function SlotCard({ view, task, suggestion, today, isBest, onAccept }: Pr
   const { zone } = view;
   const day = formatRelativeDay(dateAt(zone, suggestion.start), today);
   const times = formatTimeRange(zone, suggestion);
-  const trips = suggestion.trips.map((trip) => tripInWords(zone, trip)).join(' · ');
+  const trips = capitalised(suggestion.trips.map((trip) => tripInWords(zone, trip)).join(', '));
   return (
     <Panel
       aria-label={`Accept ${day}, ${times}. ${suggestion.reason} ${trips}`.trim()}

@@ -1,4 +1,5 @@
 import { looksAfter } from '@family-calendar/shared/access';
+import { latestEndOf } from '@family-calendar/shared/slots';
 import {
   hasTimeAhead,
   openPartsOf,
@@ -18,6 +19,8 @@ import { TypedTasks, type NextMove } from './TypedTasks';
 import { useRequests } from './useRequests';
 
 const MOST_LISTED = 8;
+/** A browser's text box does not grow by itself. */
+const [MOST_LINES, LINE_POINTS, BOX_PADDING] = [8, 20, 28];
 const EXAMPLES = [
   'Book the vet tomorrow morning',
   'Tax form by the 20th, an hour, high energy',
@@ -44,7 +47,9 @@ function AnyTask({ navigation, route }: ScreenProps<'Suggest'>): ReactElement {
     [view, now],
   );
   const mine = waiting.filter(({ memberId }) => memberId === me.id);
-  const [chosenId, setChosenId] = useState((mine[0] ?? waiting[0])?.id ?? '');
+  const [chosenId, setChosenId] = useState(
+    () => (mine.find((task) => latestEndOf(view.zone, task) > now) ?? mine[0])?.id ?? '',
+  );
   const chosen = partToSchedule(view, rows.get('task', chosenId), now);
   const others = waiting.filter(({ id }) => !chosen || id !== rootOf(rows, chosen).id);
   const problem = requests.find(({ draft }) => draft.problem !== null)?.draft.problem ?? undefined;
@@ -70,7 +75,8 @@ function AnyTask({ navigation, route }: ScreenProps<'Suggest'>): ReactElement {
         multiline
         autoFocus={waiting.length === 0}
         label="What needs doing?"
-        placeholder="Call the dentist by Friday, 20 minutes"
+        placeholder="For example: call the dentist by Friday, 20 minutes"
+        style={{ minHeight: Math.min(text.split('\n').length, MOST_LINES) * LINE_POINTS + BOX_PADDING }}
         value={text}
         error={problem}
         onChange={setText}
@@ -89,7 +95,12 @@ function AnyTask({ navigation, route }: ScreenProps<'Suggest'>): ReactElement {
         </RowGroup>
       )}
       {!isTyping && chosen && (
-        <SavedTask key={chosen.id} task={chosen} onFinished={() => navigation.goBack()} />
+        <SavedTask
+          key={chosen.id}
+          task={chosen}
+          overline="Waiting for a time"
+          onFinished={() => navigation.goBack()}
+        />
       )}
       {!isTyping && others.length > 0 && (
         <RowGroup title={chosen ? 'Also without a time' : 'Without a time'}>

@@ -13,18 +13,22 @@ interface Props {
   task: Task;
   unsaid?: readonly (keyof Task)[];
   note?: string | null;
+  /** Above the title. */
+  overline?: string;
   onChange: (change: TaskChange) => void;
   /** More chips. */
   children?: ReactNode;
 }
 
 /** A task's title, and a chip for each thing that decides its times. */
-export function TaskChips({ task, unsaid = [], note, onChange, children }: Props): ReactElement {
+export function TaskChips({ task, unsaid = [], note, overline, onChange, children }: Props): ReactElement {
   const { rows, me } = useHousehold();
   const today = useToday();
   const [part, setPart] = useState<TaskPart | null>(null);
   const more = (): void => setPart('more');
+  const place = (): void => setPart('place');
   const root = rootOf(rows, task);
+  const above = root === task ? overline : `A step of ${root.title}`;
   function close(change: TaskChange): void {
     setPart(null);
     if (Object.keys(change).length > 0) onChange(change);
@@ -33,11 +37,11 @@ export function TaskChips({ task, unsaid = [], note, onChange, children }: Props
     <View>
       <View className="-mr-2 flex-row items-center">
         <View className="flex-1">
-          {root !== task && (
+          {above ? (
             <AppText variant="note" numberOfLines={1}>
-              A step of {root.title}
+              {above}
             </AppText>
-          )}
+          ) : null}
           <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
             {task.title}
           </AppText>
@@ -71,11 +75,11 @@ export function TaskChips({ task, unsaid = [], note, onChange, children }: Props
         {task.memberId !== me.id && (
           <DetailChip icon="person-outline" label={memberName(rows, task.memberId)} onPress={more} />
         )}
-        {task.location ? <DetailChip icon="location-outline" label={task.location} onPress={more} /> : null}
-        {task.errand && <DetailChip icon="bag-handle-outline" label="Errand" onPress={more} />}
-        {task.anywhere && <DetailChip icon="call-outline" label="Anywhere" onPress={more} />}
+        {task.location ? <DetailChip icon="location-outline" label={task.location} onPress={place} /> : null}
+        {task.errand && <DetailChip icon="bag-handle-outline" label="Errand" onPress={place} />}
+        {task.anywhere && <DetailChip icon="call-outline" label="Anywhere" onPress={place} />}
         {task.allowedHours && (
-          <DetailChip icon="storefront-outline" label={hoursInWords(task.allowedHours)} onPress={more} />
+          <DetailChip icon="storefront-outline" label={hoursInWords(task.allowedHours)} onPress={place} />
         )}
         <LimitChips limits={task.limits} onChange={(limits) => onChange({ limits })} />
         {children}

@@ -1,4 +1,10 @@
-import { shortageOf, suggestTimes, type Shortage, type Suggestion } from '@family-calendar/shared/planning';
+import {
+  ENOUGH_TIMES,
+  shortageOf,
+  suggestTimes,
+  type Shortage,
+  type Suggestion,
+} from '@family-calendar/shared/planning';
 import { proposalsOf, type Task } from '@family-calendar/shared/tasks';
 import { MINUTE, type Instant } from '@family-calendar/shared/time';
 import { useIsFocused } from '@react-navigation/native';
@@ -12,13 +18,14 @@ interface Offer {
   shortage: Shortage | null;
 }
 
-const ENOUGH = 2;
-
 export function offerFor(view: MyHousehold, task: Task, now: Instant): Offer {
   const words = wordingFor(view, task.memberId, now);
   const suggestions = suggestTimes(view, task, now, words);
   const asker = { now, newId, viewerId: view.me.id };
-  return { suggestions, shortage: suggestions.length < ENOUGH ? shortageOf(view, task, asker, words) : null };
+  return {
+    suggestions,
+    shortage: suggestions.length < ENOUGH_TIMES ? shortageOf(view, task, asker, words) : null,
+  };
 }
 
 /**

@@ -10,7 +10,6 @@ import {
   DateRow,
   FormNumber,
   FormSegments,
-  FormText,
   FormToggle,
   Pill,
   PillChoices,
@@ -20,6 +19,7 @@ import {
   ToggleRow,
 } from '../../components';
 import { useHousehold, useToday } from '../../hooks';
+import { LocationField } from '../travel/LocationField';
 import { HoursRow } from './HoursRow';
 import { ENERGY_NAMES, memberName } from './taskWords';
 
@@ -102,12 +102,12 @@ export function PlaceFields({ control }: Props): ReactElement {
   const { field: hours } = useController({ control, name: 'allowedHours' });
   return (
     <RowGroup>
-      <FormText control={control} name="location" label="Location" placeholder="None" />
+      <LocationField control={control} />
       <FormToggle
         control={control}
         name="errand"
         label="Errand"
-        subtitle="Only before noon on a draining day"
+        subtitle="Only before noon on a drained day"
       />
       <FormToggle
         control={control}

@@ -1,13 +1,11 @@
-import { dueRepairs, type Repair } from '@family-calendar/shared/planning';
+import { dueRepairs, type RefusedBlock, type Repair } from '@family-calendar/shared/planning';
 import type { HouseholdRows } from '@family-calendar/shared/rows';
 import { useEffect, useMemo } from 'react';
 import { showProblem } from '../../components';
 import { useHousehold, useNow, useSyncStatus, type RefusedSave } from '../../hooks';
 import { appStore } from '../../store/appStore';
 
-type LostTime = NonNullable<Parameters<typeof dueRepairs>[3]>[number];
-
-function lostTimesIn(rows: HouseholdRows, { code, edits }: RefusedSave): LostTime[] {
+function lostTimesIn(rows: HouseholdRows, { code, edits }: RefusedSave): RefusedBlock[] {
   return edits.flatMap((edit) => {
     if (code !== 'slotClash' || edit.entity !== 'block') return [];
     const { taskId, start, end, acceptedAt } = { ...rows.get('block', edit.id), ...edit.fields };
@@ -31,7 +29,7 @@ export function useRepairs(): Repair[] {
       now,
       clashes.flatMap(({ times }) => times),
     );
-    const isSettled = ({ taskId }: LostTime): boolean =>
+    const isSettled = ({ taskId }: RefusedBlock): boolean =>
       (rows.get('task', taskId)?.memberId ?? me.id) === me.id &&
       !due.some(({ kind, task }) => kind === 'refused' && task.id === taskId);
     const holdsOnlyTimes = ({ edits }: RefusedSave): boolean =>

@@ -31,6 +31,26 @@ test('a reason names the peak and the next trip, and the cards differ', () => {
   assert.equal(new Set(reasons).size, 3);
 });
 
+test('a reason says when a drained day was passed over', () => {
+  const home = new TestHousehold();
+  home.event('18:00', '20:00', { drainScore: 3 });
+  assert.match(
+    asking(home, home.task({ deadline: '2027-05-14' })).reasons()[0] ?? '',
+    /^It keeps 05-10 light/,
+  );
+});
+
+test('"Mornings" narrows the working window and does not open it', () => {
+  const home = new TestHousehold();
+  home.event('08:00', '12:00');
+  const task = home.task();
+  const inMornings = home.task(narrowed(task, 'morning', [], home.zone, home.at('05:00')));
+  assert.deepEqual(asking(home, inMornings, '05:00').no().slice(0, 2), [
+    'What you asked for leaves no time before it is due.',
+    'Drop “Mornings only”',
+  ]);
+});
+
 test('a child’s task uses the child’s day and speaks of it', () => {
   const home = new TestHousehold();
   home.event('09:00', '10:00', { title: 'Piano', memberId: 'kit' });
@@ -113,7 +133,7 @@ test('a useful no blames a condition when that is the cause, and keeps a private
   ]);
 });
 
-test('a useful no explains a task that is due today, and an errand on a draining day', () => {
+test('a useful no explains a task that is due today, and an errand on a drained day', () => {
   const home = new TestHousehold();
   home.event('18:00', '19:00', { drainScore: 3 });
   assert.deepEqual(
@@ -124,7 +144,7 @@ test('a useful no explains a task that is due today, and an errand on a draining
   );
   assert.match(
     asking(home, home.task({ errand: true }), '13:00').no()[0] ?? '',
-    /^Errands are kept off draining days/,
+    /^Errands are kept off drained days/,
   );
 });
 

@@ -61,7 +61,7 @@ test('every clause of every reason is true, and whatever counted against a slot 
 
       const [praise = '', against = ''] = slot.reason.toLowerCase().slice(0, -1).split('. it is ');
       assert.equal(against.includes('low hours'), isLow);
-      assert.equal(against.includes('draining'), drained);
+      assert.equal(against.includes('drained'), drained);
       assertTrue(praise.split(', and '), [
         [
           /^your peak hours$/,
@@ -97,10 +97,17 @@ test('every clause of every reason is true, and whatever counted against a slot 
         ],
         [/^nothing else is on that day$|^there is room to run over$/, () => others.length === 0],
         [/^nothing else follows that day$/, () => others.every(({ item }) => item.start < slot.end)],
-        [/^clear of your low hours$/, () => !isLow],
-        [/^done the day before it is due$/, () => shiftDate(dateAt(zone, slot.end), 1) === task.deadline],
         [
-          /^done (\d+) days before it is due$/,
+          /^it keeps (.+) light$/,
+          (day) =>
+            !drained &&
+            drainOf(home.view, 'ana', `2027-${day}`).drained &&
+            candidates.some(({ start }) => dateAt(zone, start) === `2027-${day}`),
+        ],
+        [/^clear of your low hours$/, () => !isLow],
+        [/^the day before it is due$/, () => shiftDate(dateAt(zone, slot.end), 1) === task.deadline],
+        [
+          /^(\d+) days before it is due$/,
           (days) => daysFromTo(dateAt(zone, slot.end), task.deadline) === Number(days),
         ],
         [/^out of the way by midday$/, () => wall.every((minute) => minute < 720)],
@@ -180,7 +187,7 @@ test('every "why not" for a time is true, and a time is usable exactly when it i
             /^That is time out of the house, (.+), before/,
             (range) => !task.anywhere && waits.some((wait) => covers(wait, range)),
           ],
-          [/^That is a draining day/, () => task.errand && drainOf(view, 'ana', dateAt(zone, start)).drained],
+          [/^That is a drained day/, () => task.errand && drainOf(view, 'ana', dateAt(zone, start)).drained],
         ],
       );
     }
