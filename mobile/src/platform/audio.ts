@@ -17,7 +17,7 @@ const SPEECH: RecordingOptions = {
   web: { mimeType: 'audio/webm', bitsPerSecond: 64_000 },
 };
 
-export interface Microphone {
+interface Microphone {
   /** False when the microphone is denied, or the screen closed while the system was asking. */
   start(): Promise<boolean>;
   /** Stops, lends the recording to `send`, and then deletes it. */

@@ -9,7 +9,7 @@ export interface LanguageModelSettings {
   timeoutMs?: number;
 }
 
-export type ModelAnswer = { json: unknown } | { failure: 'silent' | 'unreachable' | 'junk' };
+type ModelAnswer = { json: unknown } | { failure: 'silent' | 'unreachable' | 'junk' };
 
 const completion = z.object({ choices: z.array(z.object({ message: z.object({ content: z.string() }) })) });
 
