@@ -128,3 +128,22 @@ for (const operation of operations) {
     );
   });
 }
+
+test('a body nested as deeply as its size allows gives no 500', async () => {
+  const caller = await newOrganiser(server, { pro: true });
+  const nested = (depth) => '['.repeat(depth) + ']'.repeat(depth);
+  const edit = `{"entity":"task","id":"a","fields":{"limits":${nested(200_000)}}}`;
+  const bodies = [
+    ['/auth/login', `{"email":${nested(8000)}}`],
+    ['/ai/parse', `{"text":"a","itemTitles":${nested(100_000)}}`],
+    ['/sync/recover', `{"rows":${nested(400_000)}}`],
+    ['/sync', `{"queueId":"queue-of-a-test","changes":[{"seq":1,"stamp":1,"edits":[${edit}]}]}`],
+  ];
+  const replies = [];
+  for (const [path, body] of bodies) replies.push(await caller.post(path).type('json').send(body));
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [400, 400, 200, 200],
+  );
+  assert.equal(replies.at(-1).body.refusals.length, 1);
+});

@@ -1,4 +1,4 @@
-import { localBilling } from '../../platform/billing';
+import { localBilling, type Billing } from '../../platform/billing';
 import { appStore } from '../../store/appStore';
 
-export const billing = localBilling(appStore.api);
+export const billing: Billing = localBilling(appStore.api);
