@@ -4,7 +4,7 @@ import { Layout, type Ground, type Preference } from './layout';
 /** Tasks that are placed in this order, all or none: one task, or the steps of one. */
 export type Job = readonly Task[];
 
-export interface Packing {
+interface Packing {
   layout: Layout;
   /** For each job that was left out, the task at which it stopped. */
   stuck: Map<Job, Task>;

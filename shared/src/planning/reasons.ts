@@ -46,8 +46,8 @@ function beforeNext(slot: Slot, next: Commitment, words: Wording): string {
 function afterPrevious(slot: Slot, previous: Commitment, words: Wording): string {
   const room = words.duration((slot.start - previous.end) / MINUTE);
   return previous.tripHome
-    ? `${room} after getting home from ${destination(previous.item)}`
-    : `${room} after ${named(previous.item)}`;
+    ? `starts ${room} after getting home from ${destination(previous.item)}`
+    : `starts ${room} after ${named(previous.item)}`;
 }
 
 /** How the slot sits in its day, the most useful first. */
@@ -61,8 +61,8 @@ function surroundings(task: Task, { slot, day, agenda, earliest }: SlotInDay, wo
     next !== undefined && next.start > slot.end && next.start - slot.end <= WORTH_NAMING_BEFORE;
   const sparesADay = earliest.facts.drained && !slot.facts.drained;
   return [
-    sparesADay && `it keeps ${words.day(dateAt(words.zone, earliest.start))} light`,
-    wait && `it uses the wait before ${destination(wait.next)}`,
+    sparesADay && `keeps ${words.day(dateAt(words.zone, earliest.start))} light`,
+    wait && `uses the wait before ${destination(wait.next)}`,
     isNextClose && beforeNext(slot, next, words),
     previous &&
       previous.end < slot.start &&

@@ -10,7 +10,7 @@ import { storedTimeAhead } from './stepOrder';
 import { isStillFree, viewAfter } from './suggestions';
 import { quoted } from './wording';
 
-export type StepsScheduled =
+type StepsScheduled =
   { edits: RowEdit[]; placed: { step: Task; slot: Slot }[] } | { unplaced: Task; message: string };
 
 /** Fresh times for some steps, in order. The daily cap gives way before the deadline does. */

@@ -3,12 +3,12 @@ import type { SlotOptions } from '../slots';
 import { blockOf, proposalsOf, stepsOf, type Task } from '../tasks';
 import type { Span } from '../time';
 
-export interface TimedStep extends Span {
+interface TimedStep extends Span {
   step: Task;
 }
 
 /** The steps that a step has to follow and to precede, among those that have a time and are not done. */
-export interface Neighbours {
+interface Neighbours {
   earlier: TimedStep | null;
   later: TimedStep | null;
 }

@@ -26,6 +26,15 @@ export function placeTask(rows: HouseholdRows, task: Task, { start, end }: Span,
   return [{ entity: 'block', id, fields: { taskId, memberId, start, end, acceptedAt: now, deleted: false } }];
 }
 
+/** Edits that were worked out for a preview, as accepted at this moment. */
+export function acceptedNow(edits: readonly RowEdit[], now: Instant): RowEdit[] {
+  return edits.map((edit) =>
+    edit.entity === 'block' && 'acceptedAt' in edit.fields
+      ? { ...edit, fields: { ...edit.fields, acceptedAt: now } }
+      : edit,
+  );
+}
+
 export function removeBlocks(rows: HouseholdRows, task: Task): RowEdit[] {
   const own = rows.under('block', task.id).filter(({ memberId }) => memberId === task.memberId);
   return own.map((block) => deletion('block', block));

@@ -35,7 +35,7 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
   );
   const count = formatCount(new Set(placed.map(({ task }) => task.parentId ?? task.id)).size, 'task');
   const accept = (): void =>
-    commit(planEdits(rows, placed, Date.now()), `${count} scheduled`, () => navigation.goBack());
+    commit(planEdits(rows, placed, now), `${count} scheduled`, () => navigation.goBack());
 
   if (placed.length + unplaced.length + leftOutIds.length === 0) {
     return (
@@ -53,6 +53,7 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
   function renderPlacement({ task, slot }: Placement): ReactElement {
     const root = rootOf(rows, task);
     const { nearVisit, peak } = slot.facts;
+    const time = formatTime(zone, slot.start);
     const notes = [
       formatDuration(minutesIn(slot)),
       root === task ? `Due ${dueInWords(task, today)}` : root.title,
@@ -65,8 +66,8 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
         title={task.title}
         subtitle={notes.filter(Boolean).join(' · ')}
         leading={
-          <AppText variant="label" tone="accent" className="min-w-10">
-            {formatTime(zone, slot.start)}
+          <AppText variant="label" tone="accent" className={/\d$/.test(time) ? 'min-w-10' : 'min-w-16'}>
+            {time}
           </AppText>
         }
         action={

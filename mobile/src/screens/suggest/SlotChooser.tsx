@@ -38,7 +38,7 @@ export function SlotChooser({ view, task, commit }: Props): ReactElement {
     setSheet(null);
     vibrate('success');
     commit(
-      acceptTime(view.rows, task, time, { viewerId, now: Date.now(), among: suggestions }),
+      acceptTime(view.rows, task, time, { viewerId, now, among: suggestions }),
       scheduledInWords(view.zone, time, today),
     );
   }
@@ -49,10 +49,7 @@ export function SlotChooser({ view, task, commit }: Props): ReactElement {
   }
   function narrow(change: TaskChange): void {
     setSheet(null);
-    commit([
-      ...reviseTask(view, task, change, viewerId, Date.now()),
-      ...dismissTimes(task, viewerId, suggestions),
-    ]);
+    commit([...reviseTask(view, task, change, viewerId, now), ...dismissTimes(task, viewerId, suggestions)]);
   }
   function follow(way: WayOut): void {
     const isSame = ({ label, detail }: WayOut): boolean => label === way.label && detail === way.detail;

@@ -1,6 +1,6 @@
 import type { Shortage, WayOut } from '@family-calendar/shared/planning';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ItemRow, RowGroup, type IconName } from '../../components';
 
 const ICONS: Record<WayOut['kind'], IconName> = {
@@ -14,6 +14,8 @@ const ICONS: Record<WayOut['kind'], IconName> = {
   adult: 'person-outline',
 };
 
+const MOST_AT_ONCE = 5;
+
 interface Props {
   ways: Shortage['ways'];
   memberId: string;
@@ -22,9 +24,11 @@ interface Props {
 
 export function WaysOut({ ways, memberId, onChoose }: Props): ReactElement {
   const navigation = useNavigation();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll || ways.length <= MOST_AT_ONCE ? ways : ways.slice(0, MOST_AT_ONCE - 1);
   return (
     <RowGroup title={ways.length > 0 ? 'What would work' : undefined}>
-      {ways.map((way) => (
+      {shown.map((way) => (
         <ItemRow
           key={way.label}
           icon={ICONS[way.kind]}
@@ -33,6 +37,9 @@ export function WaysOut({ ways, memberId, onChoose }: Props): ReactElement {
           onPress={() => onChoose(way)}
         />
       ))}
+      {shown !== ways && (
+        <ItemRow icon="chevron-down" tone="accent" title="More ways" onPress={() => setShowsAll(true)} />
+      )}
       {ways.length === 0 && (
         <ItemRow
           icon="time-outline"

@@ -1,4 +1,5 @@
 import type { RowEdit } from '@family-calendar/shared/model';
+import { acceptedNow } from '@family-calendar/shared/tasks';
 import { useRef } from 'react';
 import { useSave } from '../../hooks';
 
@@ -6,14 +7,14 @@ import { useSave } from '../../hooks';
 export function useCommit(): (
   edits: readonly RowEdit[],
   undoMessage: string | undefined,
-  then: () => void,
+  then?: () => void,
 ) => void {
   const save = useSave();
   const isSaving = useRef(false);
   return async (edits, undoMessage, then) => {
     if (isSaving.current) return;
     isSaving.current = true;
-    if (await save(edits, { undoMessage })) then();
+    if (await save(acceptedNow(edits, Date.now()), { undoMessage })) then?.();
     isSaving.current = false;
   };
 }

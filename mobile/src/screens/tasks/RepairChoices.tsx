@@ -27,6 +27,7 @@ import {
   formatDuration,
   wordingFor,
 } from '../../lib/format';
+import { useCommit } from '../suggest/useCommit';
 import { memberName, scheduledInWords } from './taskWords';
 import { useTaskActions } from './useTaskActions';
 
@@ -50,6 +51,7 @@ export function RepairChoices({ repair: { task, time, blocker }, onChosen }: Pro
   const now = useNow() + MINUTE;
   const today = useToday();
   const save = useSave();
+  const commit = useCommit();
   const actions = useTaskActions();
   const smallerMin = smallerEstimate(task);
   const giverId = task.parentId === null ? giverOf(rows, task) : null;
@@ -70,7 +72,7 @@ export function RepairChoices({ repair: { task, time, blocker }, onChosen }: Pro
       .filter(Boolean)
       .join(' · ');
   const accept = (fresh: FreshTime): unknown =>
-    save(fresh.edits, { undoMessage: scheduledInWords(zone, fresh.time, today) });
+    commit(fresh.edits, scheduledInWords(zone, fresh.time, today));
   const chooseByHand = (): void => navigation.navigate('TaskDetail', { taskId: task.id });
   const shrink = (estimateMin: number): unknown =>
     save([...changeTask(rows, task, { estimateMin }), ...removeBlocks(rows, task)], {

@@ -1,5 +1,6 @@
 import { looksAfter } from '@family-calendar/shared/access';
 import { EMPTY_DRAFT } from '@family-calendar/shared/language';
+import type { RowEdit } from '@family-calendar/shared/model';
 import { reviseTask } from '@family-calendar/shared/planning';
 import {
   addTask,
@@ -7,6 +8,7 @@ import {
   taskFromDraft,
   withAssignment,
   type Task,
+  type TaskChange,
   type TaskForm,
 } from '@family-calendar/shared/tasks';
 import { useState, type ReactElement } from 'react';
@@ -23,7 +25,7 @@ import {
   showToast,
   useFormHeader,
 } from '../../components';
-import { newId, useHousehold, useSave } from '../../hooks';
+import { newId, useHousehold, useSave, type MyHousehold } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
 import { LimitChips } from './LimitChips';
 import { DueFields, EnergyField, LengthField, PlaceFields, WhoFields } from './TaskFields';
@@ -38,6 +40,12 @@ interface Props extends Pick<ScreenProps<'TaskEditor'>, 'navigation'> {
   notice?: string | null;
 }
 
+function editsFor(view: MyHousehold, task: Task, isNew: boolean, change: TaskChange): RowEdit[] {
+  const { rows, me } = view;
+  if (isNew) return [addTask({ ...task, ...withAssignment(rows, me.id, change) })];
+  return reviseTask(view, rows.get('task', task.id) ?? task, change, me.id, Date.now());
+}
+
 function TaskEditor({ navigation, task, isNew, notice }: Props): ReactElement {
   const view = useHousehold();
   const save = useSave();
@@ -48,11 +56,8 @@ function TaskEditor({ navigation, task, isNew, notice }: Props): ReactElement {
   const isGift = !looksAfter(view.rows, view.me, memberId);
   const isStep = task.parentId !== null;
 
-  function store(values: TaskForm): Promise<boolean> {
-    const change = taskFormChanges(opened, values);
-    if (isNew) return save([addTask({ ...task, ...withAssignment(view.rows, view.me.id, change) })]);
-    return save(reviseTask(view, view.rows.get('task', task.id) ?? task, change, view.me.id, Date.now()));
-  }
+  const store = (values: TaskForm): Promise<boolean> =>
+    save(editsFor(view, task, isNew, taskFormChanges(opened, values)));
 
   const { close, release } = useFormHeader({
     title: isNew ? 'New task' : `Edit ${isStep ? 'step' : 'task'}`,

@@ -76,13 +76,7 @@ export function DueFields({ control }: Props): ReactElement {
 
 export function LengthField({ control }: Props): ReactElement {
   return (
-    <FormNumber
-      control={control}
-      name="estimateMin"
-      label="Takes about"
-      unit="min"
-      presets={[15, 30, 60, 120]}
-    />
+    <FormNumber control={control} name="estimateMin" label="Takes about" unit="min" presets={[15, 30, 60]} />
   );
 }
 

@@ -5,7 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-export type TaskFormState = UseFormReturn<TaskForm> & { opened: TaskForm };
+type TaskFormState = UseFormReturn<TaskForm> & { opened: TaskForm };
 
 function guessedSwitches({ title, location }: TaskForm): Pick<TaskForm, 'errand' | 'anywhere'> {
   const goesOut = stopLocation(location) !== null;

@@ -34,10 +34,7 @@ test('a reason names the peak and the next trip, and the cards differ', () => {
 test('a reason says when a drained day was passed over', () => {
   const home = new TestHousehold();
   home.event('18:00', '20:00', { drainScore: 3 });
-  assert.match(
-    asking(home, home.task({ deadline: '2027-05-14' })).reasons()[0] ?? '',
-    /^It keeps 05-10 light/,
-  );
+  assert.match(asking(home, home.task({ deadline: '2027-05-14' })).reasons()[0] ?? '', /^Keeps 05-10 light/);
 });
 
 test('"Mornings" narrows the working window and does not open it', () => {
@@ -55,7 +52,7 @@ test('a child’s task uses the child’s day and speaks of it', () => {
   const home = new TestHousehold();
   home.event('09:00', '10:00', { title: 'Piano', memberId: 'kit' });
   const { reasons, at } = asking(home, home.task({ memberId: 'kit', energy: 'high' }));
-  assert.equal(reasons()[0], 'Kit’s peak hours, and 15 min after Piano.');
+  assert.equal(reasons()[0], 'Kit’s peak hours, and starts 15 min after Piano.');
   assert.equal(at('09:00').answer, 'Kit has Piano then, 09:00–10:00.');
 });
 

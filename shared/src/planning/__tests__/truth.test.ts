@@ -55,6 +55,8 @@ test('every clause of every reason is true, and whatever counted against a slot 
       const about = (name = '') => others.filter(({ item }) => name.includes(item.occurrence?.title ?? '?'));
       const wall = minutesOf(slot).map((instant) => wallMinutesAt(zone, instant));
       const inPeak = wall.filter((minute) => isAmong(minute, week.peak)).length;
+      const cutsPeak = (edge: number) =>
+        [edge - MINUTE, edge].every((one) => isAmong(wallMinutesAt(zone, one), week.peak));
       const isLow = wall.some((minute) => isAmong(minute, week.low));
       const { drained } = drainOf(home.view, 'ana', date);
       const gap = (minutes = '') => Number(minutes) * MINUTE;
@@ -67,7 +69,7 @@ test('every clause of every reason is true, and whatever counted against a slot 
           /^your peak hours$/,
           () =>
             task.energy === 'high' &&
-            (inPeak === wall.length || inPeak >= (week.peak.end - week.peak.start + 1440) % 1440),
+            (inPeak === wall.length || (inPeak > 0 && !cutsPeak(slot.start) && !cutsPeak(slot.end))),
         ],
         [/^the first time that fits$/, () => candidates.every(({ start }) => start >= slot.start)],
         [
@@ -75,7 +77,7 @@ test('every clause of every reason is true, and whatever counted against a slot 
           (name) => about(name).some(({ item }) => item.location === task.location),
         ],
         [
-          /^it uses the wait before (.+)/,
+          /^uses the wait before (.+)/,
           (name) =>
             waits.some((wait) => overlaps(wait, slot) && name === (wait.next.occurrence?.title ?? '')),
         ],
@@ -88,17 +90,17 @@ test('every clause of every reason is true, and whatever counted against a slot 
           (room, name) => about(name).some(({ item }) => item.start === slot.end + gap(room)),
         ],
         [
-          /^(\d+) min after getting home from (.+)/,
+          /^starts (\d+) min after getting home from (.+)/,
           (room, name) => about(name).some(({ homeBy }) => homeBy === slot.start - gap(room)),
         ],
         [
-          /^(\d+) min after (.+)/,
+          /^starts (\d+) min after (.+)/,
           (room, name) => about(name).some(({ item }) => item.end === slot.start - gap(room)),
         ],
         [/^nothing else is on that day$|^there is room to run over$/, () => others.length === 0],
         [/^nothing else follows that day$/, () => others.every(({ item }) => item.start < slot.end)],
         [
-          /^it keeps (.+) light$/,
+          /^keeps (.+) light$/,
           (day) =>
             !drained &&
             drainOf(home.view, 'ana', `2027-${day}`).drained &&
