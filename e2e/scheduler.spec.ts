@@ -230,6 +230,15 @@ test('repairs come one at a time: done, smaller after an event lands on it, and 
   ]);
 });
 
+test('undoing an accepted time keeps the task that was typed', async ({ world }) => {
+  const page = await world.open(await world.organiser({ pro: true }), '/suggest');
+  await field(page, 'What needs doing?').fill('ring the school at 3');
+  await press(page, /^Accept Today, 15:00 – 15:30. The time you asked for/);
+  await press(page, 'Undo');
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await expect(page.getByRole('button', { name: 'Suggest slots for Ring the school' })).toBeVisible();
+});
+
 test('a slot accepted offline that clashes on reconnect comes back for repair', async ({ world }) => {
   const me = await world.organiser({ pro: true });
   const page = await world.open(me);

@@ -29,10 +29,12 @@ function OneRequest({
   const household = useHousehold();
   const commit = useCommit();
   const view = useMemo(() => ({ ...household, ...viewAfter(household, [addTask(task)]) }), [household, task]);
+  const add = (outcome: string): void => commit([addTask(task)], outcome, () => onSaved('leave'));
+  // Undoing a choice of time must not lose the task that was typed.
   const saveWith = (edits: RowEdit[], outcome?: string): void =>
-    commit([addTask(task), ...edits], outcome, () =>
-      onSaved(outcome === undefined ? { taskId: task.id } : 'leave'),
-    );
+    commit(edits, outcome, () => onSaved(outcome === undefined ? { taskId: task.id } : 'leave'), [
+      addTask(task),
+    ]);
   const name = memberName(view.rows, task.memberId);
   return (
     <>
@@ -45,13 +47,13 @@ function OneRequest({
             kind="link"
             className="-mt-2"
             label="Add without a time"
-            onPress={() => saveWith([], 'Added to Tasks')}
+            onPress={() => add('Added to Tasks')}
           />
         </>
       ) : (
         <Panel className="gap-3">
           <AppText variant="plain">{name} chooses the time, and may decline.</AppText>
-          <ActionButton label={`Give to ${name}`} onPress={() => saveWith([], `Given to ${name}`)} />
+          <ActionButton label={`Give to ${name}`} onPress={() => add(`Given to ${name}`)} />
         </Panel>
       )}
     </>

@@ -3,18 +3,23 @@ import { acceptedNow } from '@family-calendar/shared/tasks';
 import { useRef } from 'react';
 import { useSave } from '../../hooks';
 
-/** Saves, then goes on. A second tap while the first is being saved is ignored. */
-export function useCommit(): (
+/** `kept` is saved first and apart, so that Undo leaves it be. */
+type Commit = (
   edits: readonly RowEdit[],
-  undoMessage: string | undefined,
+  undoMessage?: string,
   then?: () => void,
-) => void {
+  kept?: readonly RowEdit[],
+) => void;
+
+/** Saves, then goes on. A second tap while the first is being saved is ignored. */
+export function useCommit(): Commit {
   const save = useSave();
   const isSaving = useRef(false);
-  return async (edits, undoMessage, then) => {
+  return async (edits, undoMessage, then, kept) => {
     if (isSaving.current) return;
     isSaving.current = true;
-    if (await save(acceptedNow(edits, Date.now()), { undoMessage })) then?.();
+    const isReady = kept === undefined || (await save(kept));
+    if (isReady && (await save(acceptedNow(edits, Date.now()), { undoMessage }))) then?.();
     isSaving.current = false;
   };
 }

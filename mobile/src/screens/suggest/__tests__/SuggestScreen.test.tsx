@@ -45,7 +45,7 @@ test('a corrected chip outlasts more typing, and a card accepted offline reaches
 
 test('text with no task in it opens the editor with the text kept', async () => {
   await openAndType('by Friday');
-  await fireEvent.press(screen.getByRole('button', { name: /^Enter it by hand/ }));
+  await fireEvent.press(screen.getByRole('button', { name: /Enter it by hand/ }));
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('by Friday');
 });
 
