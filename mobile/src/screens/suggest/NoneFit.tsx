@@ -19,7 +19,7 @@ const NOT_UNDERSTOOD = 'Try a day, a time or a length, such as â€œnot Wednesdayâ
 export function NoneFit({ task, shown, onChange }: Props): ReactElement {
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-  const context = useReadingContext(text !== '');
+  const context = useReadingContext();
 
   function apply(): void {
     if (text.trim() === '') return onChange({});

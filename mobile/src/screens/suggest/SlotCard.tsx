@@ -3,7 +3,7 @@ import type { HouseholdView } from '@family-calendar/shared/rows';
 import type { Trip } from '@family-calendar/shared/schedule';
 import type { Task } from '@family-calendar/shared/tasks';
 import { dateAt, type LocalDate, type Zone } from '@family-calendar/shared/time';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Panel } from '../../components';
 import { formatDuration, formatRelativeDay, formatTime, formatTimeRange } from '../../lib/format';
@@ -26,6 +26,8 @@ function tripInWords(zone: Zone, { leg, start, end, minutes, guess }: Trip): str
 /** The whole card accepts its time. */
 export function SlotCard({ view, task, suggestion, today, isBest, onAccept }: Props): ReactElement {
   const { zone } = view;
+  // The words are painted first, and the picture a frame later in the room that is kept for it.
+  const isPictured = useDeferredValue(true, false);
   const day = formatRelativeDay(dateAt(zone, suggestion.start), today);
   const times = formatTimeRange(zone, suggestion);
   const trips = capitalised(suggestion.trips.map((trip) => tripInWords(zone, trip)).join(', '));
@@ -59,7 +61,7 @@ export function SlotCard({ view, task, suggestion, today, isBest, onAccept }: Pr
           </AppText>
         </View>
       ) : null}
-      <DayStrip view={view} task={task} time={suggestion} />
+      <View className="h-9">{isPictured && <DayStrip view={view} task={task} time={suggestion} />}</View>
     </Panel>
   );
 }

@@ -6,22 +6,20 @@ import { useHousehold, useNow, useToday } from '../../hooks';
 
 const DAYS_OF_TITLES = 14;
 
-/** What the viewer's words can refer to. `isWanted` is false while there are none, which saves the reading. */
-export function useReadingContext(isWanted: boolean): ReadingContext {
+/** What the viewer's words can refer to. */
+export function useReadingContext(): ReadingContext {
   const view = useHousehold();
   const { rows, zone, household } = view;
   const now = useNow();
   const today = useToday();
   const itemTitles = useMemo(() => {
-    const items = isWanted
-      ? agendaOf(view, view.me.id, spanOfDates(view.zone, today, DAYS_OF_TITLES)).items
-      : [];
+    const { items } = agendaOf(view, view.me.id, spanOfDates(view.zone, today, DAYS_OF_TITLES));
     return [
       ...new Set(
         items.filter(({ blocking }) => blocking).map((item) => item.occurrence?.title ?? item.title),
       ),
     ];
-  }, [view, today, isWanted]);
+  }, [view, today]);
   return useMemo(
     () => ({
       now,

@@ -23,8 +23,6 @@ interface Correction {
 interface Requests {
   requests: Request[];
   correct: (line: number, change: TaskChange) => void;
-  /** Starts afresh, once the requests are saved. */
-  forget: () => void;
 }
 
 const DEFAULTED = ['deadline', 'estimateMin', 'energy'] as const;
@@ -37,10 +35,9 @@ function stillStands({ change, readAs }: Correction, read: Task): boolean {
 
 export function useRequests(text: string): Requests {
   const view = useHousehold();
-  const context = useReadingContext(text !== '');
-  const [batchId, setBatchId] = useState(newId);
+  const context = useReadingContext();
+  const [batchId] = useState(newId);
   const [corrections, setCorrections] = useState<Correction[]>([]);
-  if (text === '' && corrections.length > 0) setCorrections([]);
 
   const readings = useMemo(
     () =>
@@ -72,6 +69,5 @@ export function useRequests(text: string): Requests {
       const readAs = readings[line]?.read;
       if (readAs) setCorrections([...corrections, { line, change, readAs }]);
     },
-    forget: () => setBatchId(newId()),
   };
 }
