@@ -1,6 +1,6 @@
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
+import { compressReplies } from './middleware/compressReplies';
 import { errorHandler, refuseUnknownPath } from './middleware/errorHandler';
 import { securityHeaders } from './middleware/securityHeaders';
 import { aiEndpoints } from './routes/ai';
@@ -38,7 +38,7 @@ export function createApp(context: ServerContext): Express {
   app.set('etag', false);
   app.use(securityHeaders(context.publicUrl));
   if (ALLOWED_ORIGINS) app.use(cors({ origin: ALLOWED_ORIGINS }));
-  app.use(compression());
+  app.use(compressReplies);
   for (const endpoint of allEndpoints(context)) mountEndpoint(app, context, endpoint);
   app.use(browserApp(WEB_DIR));
   app.use(refuseUnknownPath);

@@ -6,10 +6,9 @@ import { sql } from 'kysely';
 import type { Connection, Database } from './connection';
 import { datedFileIn, openDatabase, sqlitePathIn, type DatabaseSettings } from './database';
 import { NewerDataError, migrate } from './migrate';
-import { chunksOf } from './prepared';
+import { chunksOf, untyped } from './prepared';
 import { connectSqlite, meansDamage } from './sqlite';
 import { beginNewEras } from './sync/heads';
-import { untyped } from './sync/rows';
 
 // A backup is always one SQLite file, whichever engine it came from, so it also moves data between them.
 

@@ -15,6 +15,8 @@ export interface HouseholdSignal {
 export interface Connection {
   engine: 'sqlite' | 'postgres';
   db: Database;
+  /** Runs the work in a transaction, which it may share. It may be run again after a rollback. */
+  commitSoon<Result>(work: (trx: Database) => Promise<Result>): Promise<Result>;
   /** Tells every server on this database. Nobody can read the change before the transaction ends. */
   signal(trx: Database, signal: HouseholdSignal): Promise<void>;
   onSignal(listener: (signal: HouseholdSignal) => void): void;

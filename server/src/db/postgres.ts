@@ -56,6 +56,7 @@ export async function connectPostgres(url: string): Promise<Connection> {
   return {
     engine: 'postgres',
     db,
+    commitSoon: (work) => db.transaction().execute(work),
     async signal(trx, signal) {
       await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(trx);
     },

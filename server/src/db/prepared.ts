@@ -1,4 +1,5 @@
-import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, type Compilable, type CompiledQuery, type Kysely, type RawBuilder } from 'kysely';
+import type { StoredRecord } from './columns';
 import type { Database } from './connection';
 
 /** Stands for a value that is given when the query runs. */
@@ -8,10 +9,12 @@ class Placeholder {
   constructor(readonly name: string) {}
 }
 
+type Statement<Args, Result> = (db: Database, args: Args) => Promise<Result[]>;
+
 /** A query that Kysely builds once for each database: building one costs more than SQLite takes to run it. */
 export function prepared<Args extends object, Result = unknown>(
   build: (db: Database, slot: Slot<Args>) => Compilable<Result>,
-): (db: Database, args: Args) => Promise<Result[]> {
+): Statement<Args, Result> {
   const compiled = new WeakMap<object, CompiledQuery<Result>>();
   return async (db, args) => {
     const executor = db.getExecutor();
@@ -28,7 +31,7 @@ export function prepared<Args extends object, Result = unknown>(
 }
 
 /** A slot for each of the columns. */
-export function slotsFor<Args, Name extends keyof Args & string>(
+function slotsFor<Args, Name extends keyof Args & string>(
   slot: Slot<Args>,
   names: readonly Name[],
 ): { [Column in Name]: RawBuilder<Args[Column]> } {
@@ -47,7 +50,60 @@ export function chunksOf<Item>(items: readonly Item[]): Item[][] {
   );
 }
 
-/** For `doUpdateSet`: takes these columns from the row that was being inserted. */
-export function excluded(names: readonly string[]): Record<string, RawBuilder<never>> {
-  return Object.fromEntries(names.map((name) => [name, sql.ref<never>(`excluded.${name}`)]));
+export type AnyTables = Record<string, StoredRecord>;
+
+/** For queries that treat every table alike. */
+export function untyped(db: Database): Kysely<AnyTables> {
+  return db as unknown as Kysely<AnyTables>;
+}
+
+export function selectBy<Args extends object, Result>(
+  table: string,
+  key: readonly (keyof Args & string)[],
+): Statement<Args, Result> {
+  return prepared<StoredRecord, Result>((db, slot) =>
+    untyped(db)
+      .selectFrom(table)
+      .selectAll()
+      .where((row) => row.and(slotsFor(slot, key as readonly string[])))
+      .$castTo<Result>(),
+  ) as Statement<Args, Result>;
+}
+
+const MOST_UPDATE_SHAPES = 50;
+
+/**
+ * Inserts a record, or updates the columns in which it differs from `old`. Leaving the rest alone
+ * spares their indexes, and each page that is not touched is one less for the commit to write.
+ */
+export function writerFor<Stored extends object>(
+  table: string,
+  key: readonly (keyof Stored & string)[],
+  values: readonly (keyof Stored & string)[],
+): (trx: Database, record: Stored, old: Stored | undefined) => Promise<unknown> {
+  const insert = prepared<StoredRecord>((db, slot) =>
+    untyped(db)
+      .insertInto(table)
+      .values(slotsFor(slot, [...key, ...values] as string[])),
+  );
+  const updateOf = (columns: readonly string[]): Statement<StoredRecord, unknown> =>
+    prepared<StoredRecord>((db, slot) =>
+      untyped(db)
+        .updateTable(table)
+        .set(slotsFor(slot, columns))
+        .where((row) => row.and(slotsFor(slot, key as readonly string[]))),
+    );
+  const updates = new Map<string, Statement<StoredRecord, unknown>>();
+
+  return async (trx, record, old) => {
+    if (!old) return insert(trx, record as StoredRecord);
+    const changed = values.filter((name) => record[name] !== old[name]);
+    if (changed.length === 0) return;
+    let update = updates.get(changed.join());
+    if (!update) {
+      if (updates.size >= MOST_UPDATE_SHAPES) updates.clear();
+      updates.set(changed.join(), (update = updateOf(changed)));
+    }
+    return update(trx, record as StoredRecord);
+  };
 }

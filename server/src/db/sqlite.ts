@@ -3,6 +3,7 @@ import { closeSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, sql, type SqliteDatabase } from 'kysely';
 import { columnsByTable, type Connection } from './connection';
+import { groupCommits } from './groupCommit';
 import type { Tables } from './tables';
 
 const MOST_STATEMENTS = 500;
@@ -36,11 +37,14 @@ export function connectSqlite(path: string): Connection {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // An erased account's text must not linger in free pages.
+  file.pragma('secure_delete = ON');
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: reusingStatements(file) }) });
   const signals = new EventEmitter();
   return {
     engine: 'sqlite',
     db,
+    commitSoon: groupCommits(db),
     // There is one connection, so whatever a listener reads waits for the transaction.
     async signal(_trx, signal) {
       signals.emit('signal', signal);

@@ -1,25 +1,15 @@
 import type { EntityName } from '@family-calendar/shared/model';
 import { sql } from 'kysely';
 import type { Database } from '../connection';
-import { chunksOf, excluded, prepared, slotsFor } from '../prepared';
+import { chunksOf, prepared, selectBy, writerFor } from '../prepared';
 import type { FeedEntry } from '../tables';
 
 const KEY = ['householdId', 'entity', 'id'] as const;
 const VALUES = ['version', 'audience', 'stopKey', 'whole', 'others'] as const;
 
-const selectOne = prepared<Pick<FeedEntry, (typeof KEY)[number]>, FeedEntry>((db, slot) =>
-  db
-    .selectFrom('syncFeed')
-    .selectAll()
-    .where((entry) => entry.and(slotsFor(slot, KEY))),
-);
+const selectOne = selectBy<Pick<FeedEntry, (typeof KEY)[number]>, FeedEntry>('syncFeed', KEY);
 
-const upsertOne = prepared<FeedEntry>((db, slot) =>
-  db
-    .insertInto('syncFeed')
-    .values(slotsFor(slot, [...KEY, ...VALUES]))
-    .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(excluded(VALUES))),
-);
+export const saveEntry = writerFor<FeedEntry>('syncFeed', KEY, VALUES);
 
 interface FeedRange {
   householdId: string;
@@ -71,10 +61,6 @@ export async function readEntries(
     entries.push(...(await query.where('entity', '=', entity).where('id', 'in', chunk).execute()));
   }
   return entries;
-}
-
-export async function saveEntries(trx: Database, entries: readonly FeedEntry[]): Promise<void> {
-  for (const entry of entries) await upsertOne(trx, entry);
 }
 
 export async function hasSharedItemAt(

@@ -1,29 +1,18 @@
 import { randomBytes } from 'node:crypto';
+import { SqliteAdapter } from 'kysely';
 import type { Database } from '../connection';
-import { prepared, slotsFor } from '../prepared';
+import { prepared, selectBy, writerFor } from '../prepared';
 import type { SyncHead } from '../tables';
 
 type Key = Pick<SyncHead, 'householdId'>;
 
-const select = prepared<Key, SyncHead>((db, slot) =>
-  db.selectFrom('syncHead').selectAll().where('householdId', '=', slot('householdId')),
+const select = selectBy<Key, SyncHead>('syncHead', ['householdId']);
+const selectForUpdate = prepared<Key, SyncHead>((db, slot) =>
+  db.selectFrom('syncHead').selectAll().where('householdId', '=', slot('householdId')).forUpdate(),
 );
 
-// An update takes the row's lock on both engines, and SQLite has no "for update".
-const lock = prepared<Key, SyncHead>((db, slot) =>
-  db
-    .updateTable('syncHead')
-    .set((head) => ({ version: head.ref('version') }))
-    .where('householdId', '=', slot('householdId'))
-    .returningAll(),
-);
-
-const update = prepared<SyncHead>((db, slot) =>
-  db
-    .updateTable('syncHead')
-    .set(slotsFor(slot, ['version', 'era', 'latestStamp', 'coreMark', 'proHeldUntil']))
-    .where('householdId', '=', slot('householdId')),
-);
+const VALUES = ['version', 'era', 'latestStamp', 'coreMark', 'secret', 'proHeldUntil'] as const;
+export const saveHead = writerFor<SyncHead>('syncHead', ['householdId'], VALUES);
 
 export async function readHead(db: Database, householdId: string): Promise<SyncHead | undefined> {
   return (await select(db, { householdId }))[0];
@@ -31,15 +20,9 @@ export async function readHead(db: Database, householdId: string): Promise<SyncH
 
 /** Every other writer of the household waits until the transaction ends. */
 export async function lockHead(trx: Database, householdId: string): Promise<SyncHead | undefined> {
+  // SQLite has one connection, which the transaction holds already.
+  const lock = trx.getExecutor().adapter instanceof SqliteAdapter ? select : selectForUpdate;
   return (await lock(trx, { householdId }))[0];
-}
-
-export async function insertHead(trx: Database, head: SyncHead): Promise<void> {
-  await trx.insertInto('syncHead').values(head).execute();
-}
-
-export async function saveHead(trx: Database, head: SyncHead): Promise<void> {
-  await update(trx, head);
 }
 
 export async function closeEra(trx: Database, { householdId, era, version }: SyncHead): Promise<void> {

@@ -2,44 +2,30 @@ import { ENTITY_NAMES, type EntityName } from '@family-calendar/shared/model';
 import type { DatedEntity } from '@family-calendar/shared/rows';
 import type { StampedRow } from '@family-calendar/shared/sync';
 import type { Span } from '@family-calendar/shared/time';
-import type { Kysely, SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { fromRecord, toRecord, valueColumns, type StoredRecord } from '../columns';
 import type { Database } from '../connection';
-import { chunksOf, excluded, prepared, slotsFor } from '../prepared';
+import { chunksOf, selectBy, untyped, writerFor, type AnyTables } from '../prepared';
 
-type AnyTables = Record<string, StoredRecord>;
-type Statement = (db: Database, args: StoredRecord) => Promise<StoredRecord[]>;
-
-/** For queries that treat every table alike. */
-export function untyped(db: Database): Kysely<AnyTables> {
-  return db as unknown as Kysely<AnyTables>;
+interface Statements {
+  byId: ReturnType<typeof selectBy<StoredRecord, StoredRecord>>;
+  all: ReturnType<typeof selectBy<StoredRecord, StoredRecord>>;
+  write: ReturnType<typeof writerFor<StoredRecord>>;
 }
 
-function statementsFor(entity: EntityName): Record<'byId' | 'all' | 'upsert', Statement> {
+function statementsFor(entity: EntityName): Statements {
+  const key = ['householdId', 'id'];
   const values = valueColumns(entity).map(({ name }) => name);
-  const selectBy = (key: string[]): Statement =>
-    prepared<StoredRecord, StoredRecord>((db, slot) =>
-      untyped(db)
-        .selectFrom(entity)
-        .selectAll()
-        .where((row) => row.and(slotsFor(slot, key))),
-    );
   return {
-    byId: selectBy(['householdId', 'id']),
-    all: selectBy(['householdId']),
-    upsert: prepared<StoredRecord, StoredRecord>((db, slot) =>
-      untyped(db)
-        .insertInto(entity)
-        .values(slotsFor(slot, ['householdId', 'id', ...values]))
-        .onConflict((conflict) => conflict.columns(['householdId', 'id']).doUpdateSet(excluded(values)))
-        .$castTo<StoredRecord>(),
-    ),
+    byId: selectBy(entity, key),
+    all: selectBy(entity, ['householdId']),
+    write: writerFor(entity, key, values),
   };
 }
 
 const STATEMENTS = Object.fromEntries(
   ENTITY_NAMES.map((entity) => [entity, statementsFor(entity)]),
-) as Record<EntityName, ReturnType<typeof statementsFor>>;
+) as Record<EntityName, Statements>;
 
 /** One household's entity tables. Every read includes deleted rows. */
 export class RowTables {
@@ -70,8 +56,13 @@ export class RowTables {
     return (await query.execute()).map((record) => fromRecord(entity, record));
   }
 
-  async save(entity: EntityName, stamped: StampedRow): Promise<void> {
-    await STATEMENTS[entity].upsert(this.db, toRecord(entity, this.householdId, stamped));
+  async save(entity: EntityName, stamped: StampedRow, old: StampedRow | undefined): Promise<void> {
+    const { db, householdId } = this;
+    await STATEMENTS[entity].write(
+      db,
+      toRecord(entity, householdId, stamped),
+      old && toRecord(entity, householdId, old),
+    );
   }
 
   async erase(entity: EntityName, ids: readonly string[]): Promise<void> {

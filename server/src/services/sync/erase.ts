@@ -2,7 +2,7 @@ import { ENTITY_NAMES, type EntityName, type Row } from '@family-calendar/shared
 import { ownerIdOf } from '@family-calendar/shared/rows';
 import type { AnyRow } from '@family-calendar/shared/sync';
 import type { Database } from '../../db/database';
-import { saveEntries } from '../../db/sync/feed';
+import { readEntries, saveEntry } from '../../db/sync/feed';
 import { RowTables } from '../../db/sync/rows';
 import type { ServerContext } from '../context';
 import { HouseholdWrite } from './householdWrite';
@@ -56,11 +56,10 @@ export async function eraseMember(
   });
   for (const { entity, ids } of theirs) {
     await write.tables.erase(entity, ids);
-    const gone = { householdId, entity, audience: null, others: null, stopKey: null };
-    await saveEntries(
-      trx,
-      ids.map((id) => ({ ...gone, id, version: ++head.version, whole: goneMarker(entity, id) })),
-    );
+    for (const old of await readEntries(trx, householdId, entity, ids)) {
+      const gone = { whole: goneMarker(entity, old.id), audience: null, others: null, stopKey: null };
+      await saveEntry(trx, { ...old, ...gone, version: ++head.version }, old);
+    }
     write.coreChanged = true;
   }
   await write.finish();

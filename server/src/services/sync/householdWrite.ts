@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Instant } from '@family-calendar/shared/time';
 import type { Connection, Database } from '../../db/database';
-import { closeEra, insertHead, lockHead, saveHead } from '../../db/sync/heads';
+import { closeEra, lockHead, saveHead } from '../../db/sync/heads';
 import { RowTables } from '../../db/sync/rows';
 import type { SyncHead } from '../../db/tables';
 import type { ServerContext } from '../context';
@@ -72,7 +72,7 @@ export class HouseholdWrite {
   static async create(context: ServerContext, trx: Database, householdId: string): Promise<HouseholdWrite> {
     const marks = { era: randomText(), coreMark: randomText(), secret: randomText(32) };
     const head = { householdId, version: 0, latestStamp: 0, proHeldUntil: 0, ...marks };
-    await insertHead(trx, head);
+    await saveHead(trx, head, undefined);
     memoryOf(context.connection).versions.set(householdId, 0);
     return new HouseholdWrite(context, trx, head);
   }
@@ -93,7 +93,7 @@ export class HouseholdWrite {
       memory.cores.delete(head.coreMark);
       head.coreMark = randomText();
     }
-    await saveHead(trx, head);
+    await saveHead(trx, head, headBefore);
     await this.context.connection.signal(trx, {
       householdId: head.householdId,
       membersChanged: this.membersChanged,

@@ -115,7 +115,7 @@ export class LoadedRows implements HouseholdRows {
 
   /** Each row must have been asked for with `stored` first. */
   async save(entity: EntityName, rows: readonly StampedRow[]): Promise<void> {
-    for (const stamped of rows) await this.tables.save(entity, stamped);
+    for (const stamped of rows) await this.tables.save(entity, stamped, this.stored(entity, stamped.row.id));
     const loaded = this.of(entity);
     const saved = rows.map((stamped) => [stamped.row.id, stamped] as const);
     if (loaded.whole) loaded.whole = new Map([...loaded.whole, ...saved]);

@@ -3,7 +3,7 @@ import type { EntityName } from '@family-calendar/shared/model';
 import { withEdits } from '@family-calendar/shared/rows';
 import { PlaceBook } from '@family-calendar/shared/schedule';
 import { packFields, packStamps, type StampedRow } from '@family-calendar/shared/sync';
-import { readEntries, saveEntries } from '../../db/sync/feed';
+import { readEntries, saveEntry } from '../../db/sync/feed';
 import type { FeedEntry } from '../../db/tables';
 import type { HouseholdWrite } from './householdWrite';
 import { sealOf } from './seals';
@@ -83,13 +83,11 @@ export async function publish(
     });
   });
 
-  const entries: FeedEntry[] = [];
   for (const entry of found) {
     const old = oldEntries.get(entry.id);
     if (isUnchanged(old, entry)) continue;
-    entries.push({ householdId, entity, version: ++head.version, ...entry });
+    await saveEntry(trx, { householdId, entity, version: ++head.version, ...entry }, old);
     if (old?.stopKey === entry.stopKey && old.audience === entry.audience) continue;
     for (const key of [old?.stopKey, entry.stopKey]) if (key) stirredStops.add(key);
   }
-  await saveEntries(trx, entries);
 }

@@ -121,20 +121,21 @@ async function pushWithin(
 ): Promise<PushPage> {
   const { householdId, memberId } = caller;
   const write = await openAsMember(context, trx, caller);
-  const stored = await readQueue(trx, { householdId, memberId, queueId: push.queueId });
-  const refusals = (JSON.parse(stored.refusals) as ChangeRefusal[]).filter(
+  const key = { householdId, memberId, queueId: push.queueId };
+  const stored = await readQueue(trx, key);
+  const queue = { ...key, handled: 0, lastStamp: 0, refusals: '[]', ...stored };
+  const refusals = (JSON.parse(queue.refusals) as ChangeRefusal[]).filter(
     ({ seq }) => seq > push.acknowledged,
   );
   if (await isAheadOfHistory(trx, write.head, push)) {
     return {
       ...emptyPage(write.head, memberId, push, write.now),
       restored: true,
-      handled: stored.handled,
+      handled: queue.handled,
       refusals,
     };
   }
 
-  const queue = { ...stored };
   let editCount = 0;
   for (const change of push.changes) {
     const { seq, edits } = change;
@@ -146,7 +147,7 @@ async function pushWithin(
     queue.handled = seq;
   }
   queue.refusals = JSON.stringify(refusals);
-  if (queue.handled !== stored.handled || queue.refusals !== stored.refusals) await saveQueue(trx, queue);
+  if (queue.handled > 0) await saveQueue(trx, queue, stored);
   await write.finish();
   return {
     ...(await readPage(trx, write.head, memberId, push.since, write.now)),
@@ -156,5 +157,5 @@ async function pushWithin(
 }
 
 export function push(context: ServerContext, caller: MemberCaller, request: Push): Promise<PushPage> {
-  return context.db.transaction().execute((trx) => pushWithin(context, trx, caller, request));
+  return context.connection.commitSoon((trx) => pushWithin(context, trx, caller, request));
 }
