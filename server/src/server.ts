@@ -1,10 +1,10 @@
-import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { pino, type Logger } from 'pino';
 import { folderMailer, smtpMailer, type Mailer } from './adapters/mail';
 import { createTranscriber } from './adapters/speech/transcriber';
 import { createApp } from './app';
 import { openDatabase } from './db/database';
+import { createHttpServer } from './httpServer';
 import { listenOn, stopListening } from './listening';
 import { loadSigningKey } from './services/accounts/sessions';
 import { keepTidy } from './services/accounts/tidying';
@@ -37,7 +37,7 @@ export async function startServer(settings: Settings, standIns: StandIns = {}): 
   const connection = await openDatabase(settings);
   const { db } = connection;
   const transcriber = createTranscriber({ weightsFolder: settings.SPEECH_MODEL_DIR });
-  const http = createServer();
+  const { http, serve } = createHttpServer();
   try {
     const signingKey = await loadSigningKey(db, settings.SESSION_SECRET);
     const url = await listenOn(http, settings.HOST, settings.PORT);
@@ -53,7 +53,7 @@ export async function startServer(settings: Settings, standIns: StandIns = {}): 
       signingKey,
       publicUrl,
     };
-    http.on('request', createApp(context));
+    serve(createApp(context));
     const stopHints = serveHints(http, context);
     const stopTidying = keepTidy(context);
     return {

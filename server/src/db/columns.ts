@@ -1,6 +1,6 @@
-import { ENTITIES, type EntityName, type Row } from '@family-calendar/shared/model';
+import { ENTITIES, ENTITY_NAMES, type EntityName, type Row } from '@family-calendar/shared/model';
 import { isDatedEntity, reachOf, type DatedEntity } from '@family-calendar/shared/rows';
-import type { AnyRow, StampedRow, Stamps } from '@family-calendar/shared/sync';
+import { shapeOf, type AnyRow, type StampedRow, type Stamps } from '@family-calendar/shared/sync';
 import * as z from 'zod';
 
 export type Cell = string | number | null;
@@ -71,18 +71,35 @@ function fromCell({ kind }: Column, cell: Cell): unknown {
   return kind === 'flag' ? cell === 1 : cell;
 }
 
-export function toRecord(entity: EntityName, householdId: string, { row, stamps }: StampedRow): StoredRecord {
+/** With `old`, only the fields that are not its own values: the rest need neither converting nor saving. */
+export function toRecord(
+  entity: EntityName,
+  householdId: string,
+  { row, stamps }: StampedRow,
+  old?: AnyRow,
+): StoredRecord {
   const record: StoredRecord = { householdId, id: row.id, stamps: JSON.stringify(stamps) };
-  for (const column of fieldColumns(entity)) record[column.name] = toCell(column, row[column.name]);
-  if (isDatedEntity(entity)) {
-    const { start, end } = reachOf(entity, row as Row<DatedEntity>);
-    Object.assign(record, { reachStart: start, reachEnd: end });
+  for (const column of fieldColumns(entity)) {
+    if (!old || row[column.name] !== old[column.name]) record[column.name] = toCell(column, row[column.name]);
   }
+  const reach = isDatedEntity(entity) && reachOf(entity, row as Row<DatedEntity>);
+  const oldReach = old && isDatedEntity(entity) ? reachOf(entity, old as Row<DatedEntity>) : undefined;
+  if (reach && reach.start !== oldReach?.start) record.reachStart = reach.start;
+  if (reach && reach.end !== oldReach?.end) record.reachEnd = reach.end;
   return record;
 }
 
+// Rows copied from one blank share its shape, and the engine copies such objects many times faster.
+const blanks = new Map(
+  ENTITY_NAMES.map((entity) => [
+    entity,
+    Object.fromEntries(['id', ...shapeOf(entity).names].map((name) => [name, null])),
+  ]),
+);
+
 export function fromRecord(entity: EntityName, record: StoredRecord): StampedRow {
-  const row: Record<string, unknown> = { id: record.id };
+  const row: Record<string, unknown> = { ...blanks.get(entity) };
+  row.id = record.id;
   for (const column of fieldColumns(entity)) row[column.name] = fromCell(column, record[column.name] ?? null);
   return { row: row as AnyRow, stamps: JSON.parse(String(record.stamps)) as Stamps };
 }

@@ -11,21 +11,33 @@ class Placeholder {
 
 type Statement<Args, Result> = (db: Database, args: Args) => Promise<Result[]>;
 
+type Shortcut = (text: string) => (parameters: unknown[]) => unknown[];
+
+const shortcuts = new WeakMap<object, Shortcut>();
+
+/** Gives prepared queries a way straight to the driver, for use where a transaction holds the connection. */
+export function offerShortcut(db: Database, shortcut: Shortcut): void {
+  shortcuts.set(db.getExecutor().adapter, shortcut);
+}
+
 /** A query that Kysely builds once for each database: building one costs more than SQLite takes to run it. */
 export function prepared<Args extends object, Result = unknown>(
   build: (db: Database, slot: Slot<Args>) => Compilable<Result>,
 ): Statement<Args, Result> {
-  const compiled = new WeakMap<object, CompiledQuery<Result>>();
+  const built = new WeakMap<object, { query: CompiledQuery<Result>; direct?: ReturnType<Shortcut> }>();
   return async (db, args) => {
     const executor = db.getExecutor();
-    let query = compiled.get(executor.adapter);
-    if (!query) {
-      query = build(db, (name) => sql`${new Placeholder(name)}`).compile();
-      compiled.set(executor.adapter, query);
+    let ready = built.get(executor.adapter);
+    if (!ready) {
+      const query = build(db, (name) => sql`${new Placeholder(name)}`).compile();
+      ready = { query, direct: shortcuts.get(executor.adapter)?.(query.sql) };
+      built.set(executor.adapter, ready);
     }
+    const { query, direct } = ready;
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
+    if (direct && db.isTransaction) return direct(parameters) as Result[];
     return (await executor.executeQuery<Result>({ ...query, parameters })).rows;
   };
 }
@@ -73,7 +85,7 @@ export function selectBy<Args extends object, Result>(
 const MOST_UPDATE_SHAPES = 50;
 
 /**
- * Inserts a record, or updates the columns in which it differs from `old`. Leaving the rest alone
+ * Inserts a record, or updates those of its columns that differ from `old`. Leaving the rest alone
  * spares their indexes, and each page that is not touched is one less for the commit to write.
  */
 export function writerFor<Stored extends object>(
@@ -97,7 +109,7 @@ export function writerFor<Stored extends object>(
 
   return async (trx, record, old) => {
     if (!old) return insert(trx, record as StoredRecord);
-    const changed = values.filter((name) => record[name] !== old[name]);
+    const changed = values.filter((name) => record[name] !== undefined && record[name] !== old[name]);
     if (changed.length === 0) return;
     let update = updates.get(changed.join());
     if (!update) {

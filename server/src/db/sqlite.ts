@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, sql, type SqliteDatabase } from 'kysely';
 import { columnsByTable, type Connection } from './connection';
 import { groupCommits } from './groupCommit';
+import { offerShortcut } from './prepared';
 import type { Tables } from './tables';
 
 const MOST_STATEMENTS = 500;
@@ -40,6 +41,11 @@ export function connectSqlite(path: string): Connection {
   // An erased account's text must not linger in free pages.
   file.pragma('secure_delete = ON');
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: reusingStatements(file) }) });
+  offerShortcut(db, (text) => {
+    const statement = file.prepare(text);
+    if (statement.reader) return (parameters) => statement.all(parameters);
+    return (parameters) => (statement.run(parameters), []);
+  });
   const signals = new EventEmitter();
   return {
     engine: 'sqlite',

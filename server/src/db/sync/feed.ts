@@ -1,4 +1,5 @@
 import type { EntityName } from '@family-calendar/shared/model';
+import { SYNC_LIMITS } from '@family-calendar/shared/sync';
 import { sql } from 'kysely';
 import type { Database } from '../connection';
 import { chunksOf, prepared, selectBy, writerFor } from '../prepared';
@@ -16,7 +17,6 @@ interface FeedRange {
   memberId: string;
   after: number;
   upTo: number;
-  limit: number;
 }
 
 export interface FeedLine {
@@ -25,7 +25,7 @@ export interface FeedLine {
   text: string | null;
 }
 
-const selectRange = prepared<FeedRange & { pattern: string }, FeedLine>((db, slot) =>
+const selectRange = prepared<Omit<FeedRange, 'memberId'> & { pattern: string }, FeedLine>((db, slot) =>
   db
     .selectFrom('syncFeed')
     .select([
@@ -38,13 +38,17 @@ const selectRange = prepared<FeedRange & { pattern: string }, FeedLine>((db, slo
     .where('version', '>', slot('after'))
     .where('version', '<=', slot('upTo'))
     .orderBy('version')
-    .limit(slot('limit')),
+    // SQLite would prepare the statement again for each bound limit.
+    .limit(sql.lit(SYNC_LIMITS.rowsPerPage)),
 );
 
-/** The feed as one member may see it, oldest first. */
-export function readFeed(db: Database, range: FeedRange): Promise<FeedLine[]> {
+/** One page of the feed as one member may see it, oldest first. */
+export function readFeed(
+  db: Database,
+  { householdId, memberId, after, upTo }: FeedRange,
+): Promise<FeedLine[]> {
   // `like` would take an id's "_" for a wildcard, and ignores case on SQLite.
-  return selectRange(db, { ...range, pattern: JSON.stringify(range.memberId) });
+  return selectRange(db, { householdId, after, upTo, pattern: JSON.stringify(memberId) });
 }
 
 export async function readEntries(

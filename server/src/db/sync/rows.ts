@@ -57,12 +57,7 @@ export class RowTables {
   }
 
   async save(entity: EntityName, stamped: StampedRow, old: StampedRow | undefined): Promise<void> {
-    const { db, householdId } = this;
-    await STATEMENTS[entity].write(
-      db,
-      toRecord(entity, householdId, stamped),
-      old && toRecord(entity, householdId, old),
-    );
+    await STATEMENTS[entity].write(this.db, toRecord(entity, this.householdId, stamped, old?.row), old && {});
   }
 
   async erase(entity: EntityName, ids: readonly string[]): Promise<void> {

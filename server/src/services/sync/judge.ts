@@ -45,20 +45,30 @@ export function refusedWhole(code: Refusal['code'], message: string): Verdict {
 
 function candidateOf(rows: LoadedRows, edit: CheckedEdit, index: number, stamp: Stamp): Candidate {
   const { entity, id } = edit;
-  const { defaults, declaration } = shapeOf(entity);
+  const { declaration } = shapeOf(entity);
   const before = rows.stored(entity, id);
-  const wanted = { ...(before?.row ?? { id, ...defaults }), ...edit.fields } as AnyRow;
   const fields = Object.keys(edit.fields);
   const own = Object.entries(edit.fields).filter(([field]) => !declaration.serverOnly?.includes(field));
   const after = mergeEdit(before, { entity, id, fields: Object.fromEntries(own) }, stamp);
+  const wonAll = fields.every((field) => after.row[field] === edit.fields[field]);
+  const wanted = wonAll ? after.row : ({ ...after.row, ...edit.fields } as AnyRow);
   return { entity, before, after, index, fields, wanted };
 }
 
+/** The live rows as they would be. Few rules ask, so nothing is worked out until one does. */
 export function rowsAfter(rows: HouseholdRows, changes: readonly RowChange[]): HouseholdRows {
-  return withEdits(
-    rows,
-    changes.map(({ entity, after }) => ({ entity, id: after.row.id, fields: after.row }) as RowEdit),
-  );
+  let edited: HouseholdRows | undefined;
+  const view = (): HouseholdRows =>
+    (edited ??= withEdits(
+      rows,
+      changes.map(({ entity, after }) => ({ entity, id: after.row.id, fields: after.row }) as RowEdit),
+    ));
+  return {
+    get: (entity, id) => view().get(entity, id),
+    all: (entity) => view().all(entity),
+    near: (entity, span) => view().near(entity, span),
+    under: (entity, parentId) => view().under(entity, parentId),
+  };
 }
 
 /** Rights come from the rows as they were, so a change cannot grant itself any. */
@@ -76,17 +86,24 @@ function firstDenial(
   );
   const get = <Entity extends EntityName>(entity: Entity, id: string): Row<Entity> | undefined =>
     rows.get(entity, id) ?? (created.get(`${entity} ${id}`) as Row<Entity> | undefined);
-  const common = {
-    me,
-    rows: { get, all: rows.all, near: rows.near, under: rows.under },
-    rowsAfter: rowsAfter(rows, candidates),
-    editedEventIds: candidates
-      .filter(({ entity, before }) => entity === 'event' && before)
-      .map(({ wanted }) => wanted.id),
-    isPro: submission.isPro(),
-  };
+  const seen = { get, all: rows.all, near: rows.near, under: rows.under };
+  const afterAll = rowsAfter(rows, candidates);
+  const editedEventIds = candidates
+    .filter(({ entity, before }) => entity === 'event' && before)
+    .map(({ wanted }) => wanted.id);
+  const isPro = submission.isPro();
   for (const { entity, before, wanted, fields } of candidates) {
-    const denial = denialOf({ ...common, entity, before: before?.row, after: wanted, fields });
+    const denial = denialOf({
+      entity,
+      me,
+      rows: seen,
+      rowsAfter: afterAll,
+      before: before?.row,
+      after: wanted,
+      fields,
+      editedEventIds,
+      isPro,
+    });
     if (denial) return refusedWhole(denial.code, denial.message);
   }
   return null;

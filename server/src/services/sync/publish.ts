@@ -9,7 +9,7 @@ import type { HouseholdWrite } from './householdWrite';
 import { sealOf } from './seals';
 import { hiddenStopFields, stopKeyOf, whereaboutsOf } from './stops';
 
-type Contents = Pick<FeedEntry, 'audience' | 'whole' | 'others' | 'stopKey'>;
+type Contents = Pick<FeedEntry, 'id' | 'audience' | 'whole' | 'others' | 'stopKey'>;
 
 export function goneMarker(entity: EntityName, id: string): string {
   return JSON.stringify([entity, id]);
@@ -38,11 +38,9 @@ function contentsOf(
   const { row } = stamped;
   const audience = audienceOf(rows, entity, row);
   const where = whereaboutsOf(rows, entity, row);
-  const forAudience = {
-    whole: sealedText(head.secret, entity, stamped),
-    stopKey: where && stopKeyOf(rows, where),
-  };
-  if (audience === null) return { ...forAudience, audience, others: null };
+  const whole = sealedText(head.secret, entity, stamped);
+  const stopKey = where && stopKeyOf(rows, where);
+  if (audience === null) return { id: row.id, whole, stopKey, audience, others: null };
 
   const redacted = redact(entity, row);
   let others = mayBeHeldByOthers(old, audience) ? goneMarker(entity, row.id) : null;
@@ -51,7 +49,7 @@ function contentsOf(
     const shown = { ...redacted, ...(hasOwnLocation && hiddenStopFields(places, head.secret, where)) };
     others = JSON.stringify([entity, row.id, packFields(entity, shown)]);
   }
-  return { ...forAudience, audience: JSON.stringify(audience), others };
+  return { id: row.id, whole, stopKey, audience: JSON.stringify(audience), others };
 }
 
 function isUnchanged(old: FeedEntry | undefined, { audience, whole, others, stopKey }: Contents): boolean {
@@ -79,7 +77,7 @@ export async function publish(
     const places = new PlaceBook(withEdits(rows, []));
     return ids.flatMap((id) => {
       const stamped = rows.stored(entity, id);
-      return stamped ? [{ id, ...contentsOf(write, places, entity, stamped, oldEntries.get(id)) }] : [];
+      return stamped ? [contentsOf(write, places, entity, stamped, oldEntries.get(id))] : [];
     });
   });
 

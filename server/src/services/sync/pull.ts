@@ -17,8 +17,8 @@ export function notInHousehold(): ApiError {
   return new ApiError('noHousehold', 'You are no longer in this household.');
 }
 
-export function pageAsJson({ rows, ...rest }: Page): string {
-  return `${JSON.stringify(rest).slice(0, -1)},"rows":[${rows.join(',')}]}`;
+export function pageAsJson(page: Page): string {
+  return `${JSON.stringify({ ...page, rows: undefined }).slice(0, -1)},"rows":[${page.rows.join(',')}]}`;
 }
 
 /** Whether the device has read versions that this database does not have. */
@@ -49,13 +49,12 @@ export async function readPage(
   const { householdId, version, era } = head;
   const page = emptyPage(head, memberId, { since: version, era }, now);
   if (since === version) return page;
-  const limit = SYNC_LIMITS.rowsPerPage;
-  const lines = await readFeed(db, { householdId, memberId, after: since, upTo: version, limit });
+  const lines = await readFeed(db, { householdId, memberId, after: since, upTo: version });
   let characters = 0;
   for (const [index, line] of lines.entries()) {
     if (line.text !== null) page.rows.push(line.text);
     characters += line.text?.length ?? 0;
-    const isFull = index + 1 === limit || characters > MOST_PAGE_CHARACTERS;
+    const isFull = index + 1 === SYNC_LIMITS.rowsPerPage || characters > MOST_PAGE_CHARACTERS;
     if (isFull) return { ...page, since: line.version, more: line.version < version };
   }
   return page;

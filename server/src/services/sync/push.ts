@@ -52,7 +52,7 @@ function readChange(change: unknown): { stamp: Stamp; edits: CheckedEdit[] } | s
   }
   return edits.size < data.edits.length
     ? 'A change may edit each row once.'
-    : { ...data, edits: [...edits.values()] };
+    : { stamp: data.stamp, edits: [...edits.values()] };
 }
 
 function hadPro({ rows, head, now }: HouseholdWrite, stamp: Stamp): boolean {
@@ -66,6 +66,7 @@ async function verdictOn(
   { rows }: HouseholdWrite,
   submission: Submission,
 ): Promise<Verdict> {
+  await rows.settle(() => submission.edits.map(({ entity, id }) => rows.stored(entity, id)));
   const result = await rows.settle((): Verdict | { fault: unknown } => {
     try {
       return judge(rows, submission);
@@ -123,7 +124,7 @@ async function pushWithin(
   const write = await openAsMember(context, trx, caller);
   const key = { householdId, memberId, queueId: push.queueId };
   const stored = await readQueue(trx, key);
-  const queue = { ...key, handled: 0, lastStamp: 0, refusals: '[]', ...stored };
+  const queue = stored ? { ...stored } : { ...key, handled: 0, lastStamp: 0, refusals: '[]' };
   const refusals = (JSON.parse(queue.refusals) as ChangeRefusal[]).filter(
     ({ seq }) => seq > push.acknowledged,
   );
@@ -149,11 +150,8 @@ async function pushWithin(
   queue.refusals = JSON.stringify(refusals);
   if (queue.handled > 0) await saveQueue(trx, queue, stored);
   await write.finish();
-  return {
-    ...(await readPage(trx, write.head, memberId, push.since, write.now)),
-    handled: queue.handled,
-    refusals,
-  };
+  const page = await readPage(trx, write.head, memberId, push.since, write.now);
+  return Object.assign(page, { handled: queue.handled, refusals });
 }
 
 export function push(context: ServerContext, caller: MemberCaller, request: Push): Promise<PushPage> {

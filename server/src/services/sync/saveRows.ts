@@ -38,11 +38,11 @@ function followingEvents(rows: LoadedRows, { entity, before, after }: RowChange)
 }
 
 function inEntityOrder<Item extends { entity: EntityName }>(items: readonly Item[]): [EntityName, Item[]][] {
-  const groups = ENTITY_NAMES.map((name): [EntityName, Item[]] => [
+  const present = new Set(items.map(({ entity }) => entity));
+  return ENTITY_NAMES.filter((name) => present.has(name)).map((name) => [
     name,
     items.filter(({ entity }) => entity === name),
   ]);
-  return groups.filter(([, group]) => group.length > 0);
 }
 
 async function storeAndPublish(write: HouseholdWrite, changes: readonly RowChange[]): Promise<Set<string>> {
