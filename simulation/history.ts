@@ -239,6 +239,7 @@ class History {
       for (const app of phone.apps) app.isAlive = false;
       phone.launch();
       await this.comeToRest();
+      if (phone.lostSession) await this.signIn(phone.apps[0]!, phone.owner).then(() => this.comeToRest());
       await this.assertAgrees(phone);
     }
   }
@@ -248,12 +249,13 @@ class History {
     const who = `Device ${phone.number}`;
     for (const { store } of phone.apps) {
       const { account, view, waiting } = store.getState();
-      const { memberId } = this.family.adults.find(({ userId }) => userId === account?.userId)!;
+      assert.ok(account, `${who} is signed out.`);
+      const { memberId } = this.family.adults.find(({ userId }) => userId === account.userId)!;
       const onServer = await rowsSeenBy(stage.context.db, this.family.householdId, memberId);
       if (!onServer.member?.some(({ id }) => id === memberId)) {
         assert.equal(store.getState().status, 'needsHousehold');
         assert.ok(
-          !phone.memory.disks.has(`rows-${account?.userId}`),
+          !phone.memory.disks.has(`rows-${account.userId}`),
           `${who} kept the rows of a household that it left.`,
         );
         continue;

@@ -170,6 +170,25 @@ describe('a device and its users', () => {
     assert.deepEqual((await phone.launch()).state.refused, []);
   });
 
+  test('a tab does not acknowledge a refusal that only another tab can store', async () => {
+    const rename = (name) => ({ entity: 'household', id: phone.state.view.household.id, fields: { name } });
+    phone.isOnline = false;
+    await phone.save(rename('First'));
+    const tab = await new Handheld(stage, phone.memory).launch();
+    await phone.save(rename('Second'));
+    phone.intercept = (request) =>
+      stage.send(request).then(() => Promise.reject(new CallError('timedOut', 'Lost')));
+    await phone.reconnect();
+    await tab.reconnect();
+    phone.intercept = () => undefined;
+    await phone.reconnect();
+    await phone.launch();
+    assert.deepEqual(
+      phone.state.refused.map(({ edits }) => edits[0].fields.name),
+      ['First', 'Second'],
+    );
+  });
+
   test('a stored device value that its schema refuses reads as the initial one', async () => {
     await phone.store.values.set({ ...NOTE, schema: z.number() }, 7);
     assert.equal((await phone.launch()).store.values.get(NOTE), 'none');

@@ -94,6 +94,7 @@ function lifeIfLive({ key, decoded }: HeldRow, relatives: Relatives): Instant {
 export function neededUntil(held: HeldRow, relatives: Relatives): Instant {
   const { wire, decoded } = held;
   const life = Math.min(lifeIfLive(held, relatives), ALWAYS);
-  if (!decoded?.row?.deleted || !isSealed(wire)) return life;
+  // The app opens on the user's own member row, also while it has yet to hear that they were removed.
+  if (!decoded?.row?.deleted || decoded.entity === 'member' || !isSealed(wire)) return life;
   return Math.min(life, instantOf(typeof wire[3] === 'number' ? wire[3] : (wire[3].deleted ?? 0)));
 }

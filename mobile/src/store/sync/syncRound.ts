@@ -102,7 +102,8 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
     if (reply.refusals.length > 0 && !queue.waiting.some((change) => change.queueId === queueId)) {
       // No later push of this queue may come to say that its refusals have been stored.
       await replica.commit();
-      await send(copy, queueId, reply.handled, []);
+      // Another tab may have pushed further, and only that tab can store those refusals.
+      await send(copy, queueId, Math.min(reply.handled, changes.at(-1)?.seq ?? seq), []);
     }
   }
 
