@@ -8,7 +8,7 @@ import { takeTurns } from '../platform/turns';
 import type { Device } from './device';
 import { loadDeviceId } from './deviceId';
 import { DeviceValues } from './deviceValues';
-import { Replica } from './replica';
+import { HouseholdMirror } from './householdMirror';
 import { Session } from './session';
 import type { StoreState } from './state';
 import { keysUnder, removeKeys, userPrefix } from './stored';
@@ -48,7 +48,7 @@ export interface Store {
 }
 
 interface OpenHousehold {
-  replica: Replica;
+  mirror: HouseholdMirror;
   loop: SyncLoop;
 }
 
@@ -68,17 +68,17 @@ export function createStore(device: Device): Store {
   let state = readState();
 
   function readState(): StoreState {
-    const view = open?.replica.view() ?? null;
+    const view = open?.mirror.view() ?? null;
     const isLoading = account === undefined || account?.membership;
     return {
       status: view ? 'ready' : isLoading ? 'loading' : account ? 'needsHousehold' : 'signedOut',
       account: account ?? null,
       expired: session.expired && !account,
       view,
-      loadedFrom: open?.replica.copy?.loadedFrom ?? -Infinity,
+      loadedFrom: open?.mirror.copy?.loadedFrom ?? -Infinity,
       online: open?.loop.online ?? true,
-      waiting: open?.replica.queue.waiting.filter(({ seq, lastSeq }) => seq === lastSeq).length ?? 0,
-      refused: open?.replica.queue.refused ?? NO_REFUSALS,
+      waiting: open?.mirror.queue.waiting.filter(({ seq, lastSeq }) => seq === lastSeq).length ?? 0,
+      refused: open?.mirror.queue.refused ?? NO_REFUSALS,
     };
   }
 
@@ -93,26 +93,26 @@ export function createStore(device: Device): Store {
 
   async function openHousehold(userId: string, membership: Membership): Promise<OpenHousehold> {
     const client = session.clientOf(userId);
-    const replica = new Replica({ device, disk: diskOf(userId), ...membership }, userId, {
+    const mirror = new HouseholdMirror({ device, disk: diskOf(userId), ...membership }, userId, {
       onChange: publish,
       onWork: () => void open?.loop.sync(),
     });
-    const loop = new SyncLoop(replica, {
+    const loop = new SyncLoop(mirror, {
       api: client,
       accessToken: () => session.current?.accessToken ?? '',
       onNoHousehold: async () => adoptAccount(await fetchAccount(client)),
       onChange: publish,
     });
-    await replica.open();
-    return { replica, loop };
+    await mirror.open();
+    return { mirror, loop };
   }
 
-  async function closeHousehold(): Promise<Replica | undefined> {
+  async function closeHousehold(): Promise<HouseholdMirror | undefined> {
     const closing = open;
     open = null;
     closing?.loop.stop();
-    await closing?.replica.close();
-    return closing?.replica;
+    await closing?.mirror.close();
+    return closing?.mirror;
   }
 
   /** Opens the data of whoever the session now says is signed in. */
@@ -150,7 +150,7 @@ export function createStore(device: Device): Store {
     const ending = session.current;
     if (!ending) return;
     const { userId } = ending.account;
-    const disk = open?.replica.place.disk ?? diskOf(userId);
+    const disk = open?.mirror.place.disk ?? diskOf(userId);
     await adoptSession(null);
     // Offline, the server's session is left to expire: no copy of its tokens remains.
     postLogOut(api, ending.refreshToken).catch(device.warn);
@@ -166,7 +166,7 @@ export function createStore(device: Device): Store {
     await started;
     await session.reread();
     await inTurn(async () => {
-      await Promise.all([open?.replica.rescan(), values.load(account?.userId ?? null)]);
+      await Promise.all([open?.mirror.rescan(), values.load(account?.userId ?? null)]);
     });
     listeners.forEach((listener) => listener());
   }
@@ -180,14 +180,14 @@ export function createStore(device: Device): Store {
     if (latest?.membership) await adoptAccount(latest);
   }
 
-  function openReplica(): Replica {
+  function openMirror(): HouseholdMirror {
     if (!open) throw new Error('Not saved. Please sign in again.');
-    return open.replica;
+    return open.mirror;
   }
 
   async function discardRefused(id: string): Promise<void> {
     const refused = state.refused.find((save) => save.id === id);
-    if (refused) await openReplica().discard(refused.keys);
+    if (refused) await openMirror().discard(refused.keys);
   }
 
   const started = Promise.all([loadDeviceId(device), session.reread()]).then(([id]) => {
@@ -220,11 +220,11 @@ export function createStore(device: Device): Store {
     adoptSession,
     adoptAccount,
     signOut,
-    save: async (edits) => ({ undo: await openReplica().save(edits) }),
-    loadHistory: async ({ start }) => open?.replica.loadHistory(start),
+    save: async (edits) => ({ undo: await openMirror().save(edits) }),
+    loadHistory: async ({ start }) => open?.mirror.loadHistory(start),
     syncNow: () => started.then(() => open?.loop.sync()),
     async retryRefused(id) {
-      await openReplica().save(state.refused.find((save) => save.id === id)?.edits ?? []);
+      await openMirror().save(state.refused.find((save) => save.id === id)?.edits ?? []);
       await discardRefused(id);
     },
     discardRefused,

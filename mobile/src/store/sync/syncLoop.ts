@@ -2,7 +2,7 @@ import { MINUTE } from '@family-calendar/shared/time';
 import { CallError, failedWith } from '../../api/callError';
 import { USUAL_TIMEOUT_MS, type ApiClient } from '../../api/client';
 import type { Unsubscribe } from '../../platform/ports';
-import type { Replica } from '../replica';
+import type { HouseholdMirror } from '../householdMirror';
 import { backOffMs } from './backOff';
 import { HintLine } from './hintLine';
 import { syncRound } from './syncRound';
@@ -32,14 +32,14 @@ export class SyncLoop {
   private subscriptions: Unsubscribe[] = [];
 
   constructor(
-    private readonly replica: Replica,
+    private readonly mirror: HouseholdMirror,
     private readonly connections: Connections,
   ) {
-    this.hints = new HintLine(replica.place.device, connections.accessToken, () => this.sync());
+    this.hints = new HintLine(mirror.place.device, connections.accessToken, () => this.sync());
   }
 
   start(): void {
-    const { surroundings } = this.replica.place.device;
+    const { surroundings } = this.mirror.place.device;
     this.subscriptions = [
       surroundings.onForegroundChange((inForeground) => {
         this.inForeground = inForeground;
@@ -75,11 +75,11 @@ export class SyncLoop {
   }
 
   private async round(): Promise<void> {
-    const { replica, connections } = this;
-    const { timers, warn } = replica.place.device;
-    if (replica.isClosed) return;
+    const { mirror, connections } = this;
+    const { timers, warn } = mirror.place.device;
+    if (mirror.isClosed) return;
     try {
-      await syncRound(replica, {
+      await syncRound(mirror, {
         call: (call) => connections.api.call({ timeoutMs: this.timeoutMs, ...call }),
       });
       this.failures = 0;
@@ -88,11 +88,10 @@ export class SyncLoop {
       this.failures += 1;
       // A slow line must get a large page through in the end.
       if (failedWith(error, 'timedOut')) this.timeoutMs = Math.min(2 * this.timeoutMs, LONGEST_TIMEOUT_MS);
-      if (failedWith(error, 'noHousehold') && !replica.isClosed)
-        await connections.onNoHousehold().catch(warn);
+      if (failedWith(error, 'noHousehold') && !mirror.isClosed) await connections.onNoHousehold().catch(warn);
       if (!(error instanceof CallError)) warn(error);
     }
-    if (replica.isClosed) return;
+    if (mirror.isClosed) return;
     this.online = this.failures === 0;
     connections.onChange();
     if (!this.inForeground) return;

@@ -6,7 +6,7 @@ import type { ApiClient } from '../../api/client';
 import { pullRows, pushChanges, recoverRows } from '../../api/sync';
 import { LocalCopy, type Timed } from '../copy/localCopy';
 import type { QueuedChange } from '../queue/queueFormat';
-import type { Replica } from '../replica';
+import type { HouseholdMirror } from '../householdMirror';
 
 /** A copy that cannot be kept is rebuilt this often in one round, and then after a pause. */
 const MOST_REBUILDS = 3;
@@ -18,14 +18,14 @@ function nextChanges(waiting: readonly QueuedChange[]): QueuedChange[] {
 }
 
 /** Pushes all that waits and pulls all that is new. It throws when the server cannot be reached. */
-export async function syncRound(replica: Replica, api: ApiClient): Promise<void> {
-  const { place, queue } = replica;
+export async function syncRound(mirror: HouseholdMirror, api: ApiClient): Promise<void> {
+  const { place, queue } = mirror;
   const { householdId } = place;
 
   async function timed<Reply extends PullReply>(call: Promise<Reply>): Promise<Timed<Reply>> {
     const askedAt = place.device.timers.now();
     const reply = await call;
-    if (reply.memberId !== place.memberId || replica.isClosed) {
+    if (reply.memberId !== place.memberId || mirror.isClosed) {
       throw new CallError('noHousehold', 'You are no longer in this household.');
     }
     return { ...reply, askedAt, receivedAt: place.device.timers.now() };
@@ -37,10 +37,10 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
 
   /** Gives a server that has lost history every row that this device holds. */
   async function giveBack(copy: LocalCopy): Promise<void> {
-    await replica.loadHistory(ALL_TIME.start).catch(place.device.warn);
+    await mirror.loadHistory(ALL_TIME.start).catch(place.device.warn);
     const held = copy.rows.all().map(({ wire }) => wire);
     for (const rows of inBatches(held.filter(isSealed))) await recoverRows(api, householdId, rows);
-    replica.needsRebuild = true;
+    mirror.needsRebuild = true;
     // Its cursor points into history that is gone, and would pass for being ahead of the new copy's.
     await place.disk.erase().catch(place.device.warn);
   }
@@ -53,14 +53,14 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
       await copy.absorb(reply);
       more = reply.more;
     }
-    await replica.replaceCopy(copy);
+    await mirror.replaceCopy(copy);
   }
 
   /** False if the copy has to be rebuilt first. */
   async function readToEnd(copy: LocalCopy, first: Timed<PullReply>): Promise<boolean> {
     for (let reply = first; ; reply = await pull(copy)) {
       if (reply.restored) await giveBack(copy);
-      if (reply.restored || !(await replica.absorb(reply))) return false;
+      if (reply.restored || !(await mirror.absorb(reply))) return false;
       if (!reply.more) return true;
     }
   }
@@ -92,16 +92,14 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
       if (!failedWith(error, 'tooLarge', 'invalid')) throw error;
       if (changes.length > 1) return push(copy, [first]);
       const { message } = error as CallError;
-      return replica.settle(queueId, seq, [
-        { seq, status: 400, code: 'invalid', message, editIndexes: null },
-      ]);
+      return mirror.settle(queueId, seq, [{ seq, status: 400, code: 'invalid', message, editIndexes: null }]);
     }
     if (!(await readToEnd(copy, reply))) return;
     if (reply.handled < seq) throw new Error('The server takes no more until its refusals are stored.');
-    await replica.settle(queueId, reply.handled, reply.refusals);
+    await mirror.settle(queueId, reply.handled, reply.refusals);
     if (reply.refusals.length > 0 && !queue.waiting.some((change) => change.queueId === queueId)) {
       // No later push of this queue may come to say that its refusals have been stored.
-      await replica.commit();
+      await mirror.commit();
       // Another tab may have pushed further, and only that tab can store those refusals.
       await send(copy, queueId, Math.min(reply.handled, changes.at(-1)?.seq ?? seq), []);
     }
@@ -109,12 +107,12 @@ export async function syncRound(replica: Replica, api: ApiClient): Promise<void>
 
   let rebuilds = 0;
   do {
-    const { copy } = replica;
-    if (!copy || replica.needsRebuild) {
+    const { copy } = mirror;
+    if (!copy || mirror.needsRebuild) {
       if (++rebuilds > MOST_REBUILDS) throw new Error('The local copy cannot be rebuilt.');
       await rebuild();
     } else if (queue.waiting.length > 0) await push(copy, nextChanges(queue.waiting));
     else await readToEnd(copy, await pull(copy));
-    await replica.commit();
-  } while (!replica.isClosed && (replica.needsRebuild || queue.waiting.length > 0));
+    await mirror.commit();
+  } while (!mirror.isClosed && (mirror.needsRebuild || queue.waiting.length > 0));
 }

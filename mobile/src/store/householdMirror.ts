@@ -24,7 +24,7 @@ function keysEditedBy(changes: readonly { edits: readonly RowEdit[] }[]): string
 }
 
 /** One member's household on this device: the local copy, the queue, and what they show together. */
-export class Replica {
+export class HouseholdMirror {
   readonly queue: ChangeQueue;
   /** Null until there is a whole one. A damaged one stays on the screen until its successor is ready. */
   copy: LocalCopy | null = null;
@@ -141,7 +141,7 @@ export class Replica {
     return this.queueTurn(() => this.copyTurn(async () => undefined));
   }
 
-  /** For a closed replica whose member is gone. Unsent changes stay, and are shown as refused. */
+  /** For a closed mirror whose member is gone. Unsent changes stay, and are shown as refused. */
   async leave(): Promise<void> {
     const { disk, memberId } = this.place;
     const leaving = this.queue.waiting.filter(({ edits }) =>
