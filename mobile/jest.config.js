@@ -6,6 +6,8 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', './src/testing/setup.ts'],
+  // Jest misreads this package's exports map.
+  moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
   testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
   transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(nativewind|@formatjs|'), ...otherPatterns],
 };
