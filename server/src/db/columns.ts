@@ -32,7 +32,7 @@ function kindOf(schema: z.core.$ZodType): Column['kind'] {
 const columnsByEntity = new Map<EntityName, Column[]>();
 
 /** A column for each declared field. */
-export function fieldColumns(entity: EntityName): readonly Column[] {
+function fieldColumns(entity: EntityName): readonly Column[] {
   let columns = columnsByEntity.get(entity);
   if (!columns) {
     const declared = Object.entries(ENTITIES[entity].fields);

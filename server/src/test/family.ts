@@ -11,7 +11,7 @@ import { newAdult, newOrganiser } from './people';
 import { SyncDevice } from './syncDevice';
 
 /** Monday 4 March 2030 at 10:00 in London: always ahead of the tests' clock. */
-export const MONDAY_AT_TEN = Date.parse('2030-03-04T10:00Z');
+const MONDAY_AT_TEN = Date.parse('2030-03-04T10:00Z');
 
 export function hoursAfterTen(from: number, to: number): { start: number; end: number } {
   return { start: MONDAY_AT_TEN + from * HOUR, end: MONDAY_AT_TEN + to * HOUR };
@@ -77,7 +77,7 @@ export function takeDuty(eventId: string, fields: RowFields<'duty'>): RowEdit {
   });
 }
 
-export interface Family {
+interface Family {
   /** The organiser. */
   alex: SyncDevice;
   /** Another adult. */

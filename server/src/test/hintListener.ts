@@ -2,7 +2,7 @@ import { on, once } from 'node:events';
 import { HINTS_PATH } from '@family-calendar/shared/protocol';
 import { WebSocket } from 'ws';
 
-export interface HintListener {
+interface HintListener {
   messages: string[];
   /** Waits for the next hint that has not been waited for. */
   next(): Promise<unknown>;

@@ -6,7 +6,7 @@ import { build } from 'esbuild';
 
 const ROOT = join(import.meta.dirname, '../../..');
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   pid: number;
   kill(signal?: NodeJS.Signals): Promise<void>;

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { temporaryPostgres } from './temporaryPostgres';
 
-export interface TemporaryData {
+interface TemporaryData {
   /** Settings for any number of servers, one after another or side by side. */
   env: { DATA_DIR: string; DATABASE_URL?: string };
   remove(): Promise<void>;

@@ -56,14 +56,16 @@ function fieldDenial({ entity, before, after, fields }: Write): Denial | null {
 }
 
 /** Only ids that the edit changes are checked, so that a row stays editable when what it points at has gone. */
-function pointerDenial({ entity, rows, before, after }: Write): Denial | null {
+function pointerDenial(write: Write): Denial | null {
+  const { entity, rows, before, after } = write;
   const idsIn = (row: object | undefined, field: string): string[] =>
     [(row as FieldValues | undefined)?.[field] ?? []].flat() as string[];
   for (const [field, targets = []] of Object.entries(shapeOf(entity).declaration.points ?? {})) {
     const known = idsIn(before, field);
     for (const id of idsIn(after, field).filter((given) => !known.includes(given))) {
       const found = targets.map((target) => rows.get(target, id)).find((row) => row !== undefined);
-      if (targets.includes('member') && (!found || (found.deleted && field === 'memberId'))) {
+      const hasLeft = field === 'memberId' && found?.deleted === true && !isCarriedOver(write);
+      if (targets.includes('member') && (!found || hasLeft)) {
         return { code: 'missing', message: 'That person is not in the household.' };
       }
       if (!found) return { code: 'missing', message: 'This belongs to something that was not saved.' };

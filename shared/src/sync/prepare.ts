@@ -25,7 +25,7 @@ function rowAfter(before: AnyRow | undefined, { entity, id, fields }: CheckedEdi
   return { ...after, ...declaration.derived?.(before, after) };
 }
 
-function changedFields(entity: EntityName, before: AnyRow | undefined, after: AnyRow): FieldValues {
+function fieldsToSend(entity: EntityName, before: AnyRow | undefined, after: AnyRow): FieldValues {
   const { names, groups, defaults, declaration } = shapeOf(entity);
   // A new row says so, in case another device has made and deleted it meanwhile.
   const fields: Record<string, unknown> = before ? {} : { deleted: after.deleted };
@@ -53,7 +53,7 @@ export function prepareEdits(storedRow: StoredRowLookup, edits: readonly RowEdit
     const after = rowAfter(before, checked);
     const problem = rowProblem(entity, after);
     if (problem) return { problem, edit };
-    const fields = changedFields(entity, before, after);
+    const fields = fieldsToSend(entity, before, after);
     if (Object.keys(fields).length > 0) prepared.push({ entity, id, fields });
   }
   return { edits: prepared };

@@ -19,7 +19,7 @@ interface FeedRange {
   upTo: number;
 }
 
-export interface FeedLine {
+interface FeedLine {
   version: number;
   /** A wire row as JSON, or null if this member is not to know of it. */
   text: string | null;

@@ -12,7 +12,7 @@ export interface RowChange {
   after: StampedRow;
 }
 
-export interface RowKey {
+interface RowKey {
   entity: EntityName;
   id: string;
 }

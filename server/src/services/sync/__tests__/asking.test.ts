@@ -110,3 +110,14 @@ test('an agreed duty is carried over when its series is split, and at no other t
   assert.equal(await tryTo(alex, ending, later, takeDuty(later.id, { memberId: kim.memberId })), 'forbidden');
   await alex.save(ending, later, copy);
 });
+
+test('a series can be split after the adult who held its duty has been removed', async () => {
+  const eventId = await club();
+  const lee = await SyncDevice.of(await newAdult(server, alex.user, { displayName: 'Lee' }));
+  await lee.save(takeDuty(eventId, { memberId: lee.memberId }));
+  await alex.save(edit('member', lee.memberId, { deleted: true }));
+  const earlier = newEvent(childId);
+  const copy = takeDuty(earlier.id, { memberId: lee.memberId });
+  assert.equal(await tryTo(alex, edit('event', eventId, { title: 'Diving' }), earlier, copy), 'ok');
+  assert.equal(await tryTo(sam, takeDuty(eventId, { memberId: sam.memberId })), 'ok');
+});
