@@ -11,7 +11,12 @@ export default {
   darkMode: 'class',
   theme: {
     // Replaced, not extended: a colour or size outside the theme has no class.
-    colors: { transparent: 'transparent', ...Object.fromEntries(colours) },
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(colours),
+      // Tailwind's reset paints placeholders in this one, over the colour that a field asks for.
+      gray: { 400: 'var(--placeholderTextColor)' },
+    },
     fontSize: Object.fromEntries(sizes),
   },
 } satisfies Config;

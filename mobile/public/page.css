@@ -17,9 +17,3 @@ input[type='date'],
 input[type='time'] {
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
-
-/* Outranks Tailwind's reset, whose grey is too faint on a light ground. */
-body input::placeholder,
-body textarea::placeholder {
-  color: var(--placeholderTextColor);
-}

@@ -17,7 +17,7 @@ function TabScene({ children }: PropsWithChildren): ReactElement {
   // A browser leaves the other tabs underneath, where the keyboard could still reach them.
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View className={`flex-1 ${hidden ? 'web:invisible' : ''}`}>
+    <View className={`flex-1 ${hidden ? 'web:[content-visibility:hidden]' : ''}`}>
       <SafeAreaInsetsContext value={aboveTabBar}>{children}</SafeAreaInsetsContext>
     </View>
   );
