@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { includesChild } from '@family-calendar/shared/events';
 import { membersInOrder } from '@family-calendar/shared/rows';
-import { stopLocation } from '@family-calendar/shared/schedule';
-import { FormNumber, FormSegments, FormText, FormToggle, RowGroup } from '../../components';
+import { FormSegments, FormText, FormToggle, RowGroup } from '../../components';
 import { useHousehold } from '../../hooks';
+import { LocationField } from '../travel/LocationField';
 import { DRAIN_OPTIONS } from './drainOptions';
 import type { FormPartProps } from './formParts';
 import { PeopleField } from './PeopleField';
@@ -14,16 +14,13 @@ import { TimeFields } from './TimeFields';
 export function EventFields({ form, isNew }: FormPartProps & { isNew: boolean }): ReactElement {
   const { rows, zone } = useHousehold();
   const { control } = form;
-  const [location, allDay, memberIds] = useWatch({ control, name: ['location', 'allDay', 'memberIds'] });
+  const [allDay, memberIds] = useWatch({ control, name: ['allDay', 'memberIds'] });
   const members = membersInOrder(rows);
   return (
     <>
       <RowGroup>
         <FormText control={control} name="title" label="Title" autoFocus={isNew} />
-        <FormText control={control} name="location" label="Location" />
-        {!allDay && stopLocation(location) !== null && (
-          <FormNumber control={control} name="travelMin" label="Travel time" unit="min" />
-        )}
+        <LocationField control={control} travels={!allDay} />
       </RowGroup>
       <TimeFields form={form} />
       <RepeatFields form={form} zone={zone} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DateRange } from '@family-calendar/shared/model';
 import { shiftDate, type LocalDate } from '@family-calendar/shared/time';
-import { AppText, DatePicker, IconButton, ItemRow, PickerRow } from '../../components';
+import { DateRow, IconButton, ItemRow } from '../../components';
 
 const USUAL_DAYS = 7;
 
@@ -20,21 +20,30 @@ export function PauseRows({ pauses, from, onChange }: Props): ReactElement {
   return (
     <View>
       {pauses.map((pause, index) => (
-        <PickerRow key={index} label="Paused">
-          <DatePicker
-            label="Paused from"
+        <View key={index}>
+          <ItemRow
+            title="Paused"
+            action={
+              <IconButton
+                icon="close"
+                label="Remove this pause"
+                tone="muted"
+                onPress={() => replace(index)}
+              />
+            }
+          />
+          <DateRow
+            label="First day off"
             value={pause.from}
             onChange={(date) => replace(index, { from: date, to: date > pause.to ? date : pause.to })}
           />
-          <AppText variant="note">to</AppText>
-          <DatePicker
-            label="Paused until"
+          <DateRow
+            label="Last day off"
             value={pause.to}
             min={pause.from}
             onChange={(date) => replace(index, { from: date < pause.from ? date : pause.from, to: date })}
           />
-          <IconButton icon="close" label="Remove this pause" tone="muted" onPress={() => replace(index)} />
-        </PickerRow>
+        </View>
       ))}
       <ItemRow title="Pause for some dates" tone="accent" onPress={() => onChange([...pauses, added])} />
     </View>
