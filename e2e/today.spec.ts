@@ -1,4 +1,5 @@
-import { at, expect, expectAccessible, newEvent, newRow, test } from './support';
+import { at, expect, expectAccessible, newChild, newEvent, newRow, test } from './support';
+import { timelineMeasured } from './support/timeline';
 
 test(
   'Check 08: back-to-back events show buffers, and slots avoid them',
@@ -44,7 +45,7 @@ test('Today draws trips, the drained day and all-day events, and moves between d
   const page = await world.open(me, '/', { timezoneId: 'America/New_York' });
   const trip = page.getByRole('img', { name: '15 min short · Listening time · leave 08:45 to Mill Lane' });
   await expect(trip).toBeVisible();
-  expect((await trip.boundingBox())?.height).toBeCloseTo(25, 0);
+  expect((await trip.boundingBox())?.height).toBeCloseTo(30, 0);
   await expect(page.getByRole('button', { name: 'Bin day, all day' })).toBeVisible();
   await expect(page.getByText('Drained day')).toBeVisible();
   await expect(page.getByText('Times are in London time')).toBeVisible();
@@ -66,7 +67,8 @@ test('holding empty time starts an event on that quarter hour', async ({ world }
   const me = await world.organiser();
   const page = await world.open(me);
   await expect(page.getByText('Nothing planned.')).toBeVisible();
-  await page.getByTestId('time-grid').hover({ position: { x: 200, y: 9 * 60 + 35 } });
+  await timelineMeasured(page);
+  await page.getByTestId('time-grid').hover({ position: { x: 200, y: 9.6 * 72 } });
   await page.mouse.down();
   await expect(page.getByTestId('drag-ghost')).toContainText('09:30');
   await page.mouse.up();
@@ -75,4 +77,41 @@ test('holding empty time starts an event on that quarter hour', async ({ world }
   await expect
     .poll(async () => (await world.stored(me)).event)
     .toMatchObject([{ start: at('09:30'), end: at('10:30') }]);
+});
+
+test('a school run for two children is one block between its two trips', async ({ world }) => {
+  const me = await world.organiser({ pro: true });
+  const edits = ['Maya', 'Leo'].flatMap((name) => {
+    const child = newChild(name);
+    const school = {
+      ...newEvent(child.id, 'School', '07:15', '09:00', { location: 'School', travelMin: 10 }),
+      id: `school-${name}`,
+    };
+    const duty = {
+      eventId: school.id,
+      occurrenceKey: '*',
+      kind: 'collect',
+      cover: 'adult',
+      memberId: me.memberId,
+    } as const;
+    return [child, school, newRow('duty', duty, `${school.id}|*|collect`)];
+  });
+  await world.save(me, edits);
+  const page = await world.open(me);
+  const timeline = page.getByTestId('time-grid');
+  const block = timeline.getByRole('button', { name: /^Collect Leo and Maya from School/ });
+  await expect(block).toBeVisible();
+  const [there, duty, home] = await Promise.all(
+    [
+      timeline.getByRole('img', { name: 'leave 08:50 to School' }),
+      block,
+      timeline.getByRole('img', { name: 'leave 09:05 for home' }),
+    ].map((part) => part.boundingBox()),
+  );
+  expect([there?.width, home?.width]).toEqual([duty?.width, duty?.width]);
+  expect([there?.height, home?.height]).toEqual([12, 12]);
+
+  await block.click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Collect Maya from School' }).click();
+  await expect(page.getByRole('heading', { name: 'Collect Maya from School' })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { at, expect, expectAccessible, newEvent, newRow, newTask, test } from './support';
+import { timelineMeasured } from './support/timeline';
 
 const HOUR_POINTS = 52;
 
@@ -7,6 +8,7 @@ const block = (page: Page, title: string) =>
   page.getByTestId('time-grid').getByRole('button', { name: title });
 
 async function pathOf(from: Locator, days: number, hours: number) {
+  await timelineMeasured(from.page());
   await from.hover();
   const box = (await from.boundingBox()) ?? { x: 0, y: 0, width: 0, height: 0 };
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];

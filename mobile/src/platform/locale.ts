@@ -14,6 +14,6 @@ export function deviceZone(): string {
 }
 
 /** The device's ISO country code, where it names one. */
-export function deviceCountry(): string | null {
+export function countryOfDevice(): string | null {
   return getLocales()[0]?.regionCode ?? null;
 }

@@ -5,5 +5,5 @@ export const deviceDateFormat: typeof Phone.deviceDateFormat = (options) =>
 
 export const deviceZone: typeof Phone.deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-export const deviceCountry: typeof Phone.deviceCountry = () =>
+export const countryOfDevice: typeof Phone.countryOfDevice = () =>
   new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).maximize().region ?? null;

@@ -2,7 +2,7 @@ export { agendaOf, agendasOf, commitmentOf, itemOf, widened } from './agenda';
 export { clashOf } from './clashes';
 export { coverOf, type Cover, type DutyCover } from './cover';
 export { drainAmong, drainOf, drainsOf, type DayDrain } from './drain';
-export { dutySpan } from './duties';
+export { childrenAt, dutySpan, dutyTitle } from './duties';
 export { checkEvent, type EventCheck, type EventProblem } from './eventCheck';
 export { gapsIn, type Gap } from './gaps';
 export { ItemReader, inItemOrder } from './items';

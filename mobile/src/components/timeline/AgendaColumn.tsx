@@ -1,21 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
-import type { DayLayout } from './dayLayout';
+import type { PlacedAgenda } from './dayLayout';
 import { ItemBlock, type PieceProps } from './ItemBlock';
 import { TripBand } from './TripBand';
 
 const ROOM_FOR_LABEL = 13;
 
 interface Props extends Omit<PieceProps, 'piece'> {
-  layout: DayLayout;
+  layout: PlacedAgenda;
 }
 
 function Backdrop({
   layout: { waits, buffers },
   narrow,
 }: {
-  layout: DayLayout;
+  layout: PlacedAgenda;
   narrow: boolean;
 }): ReactElement {
   const label = (height: number, words: string): ReactElement | null =>
@@ -36,13 +36,13 @@ function Backdrop({
         </View>
       ))}
       {!narrow &&
-        buffers.map((extent, index) => (
+        buffers.map(({ byTrip, ...extent }, index) => (
           <View
             key={index}
             className="absolute inset-x-0 items-end justify-center rounded-md border border-dashed border-rim px-2"
             style={extent}
           >
-            {label(extent.height, 'Buffer')}
+            {!byTrip && label(extent.height, 'Buffer')}
           </View>
         ))}
     </>

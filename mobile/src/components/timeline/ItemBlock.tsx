@@ -1,5 +1,5 @@
 import type { HouseholdView } from '@family-calendar/shared/rows';
-import type { Item } from '@family-calendar/shared/schedule';
+
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatTime, formatTimeRange } from '../../lib/format';
@@ -7,7 +7,7 @@ import { usePalette, useTint } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import type { Piece } from './dayLayout';
-import { boxOf, colourOfItem, iconOfItem, spokenItem, stateOfItem } from './itemLook';
+import { boxOf, colourOfItem, iconOfItem, spokenItem, stateOfItem, titleOfBlock } from './itemLook';
 
 /** The heights at which a block has room for more lines. */
 const ROOM_FOR = { time: 38, place: 54, secondTitleLine: 76 };
@@ -19,7 +19,7 @@ export interface PieceProps {
   piece: Piece;
   /** For one of several columns side by side: the name of its day. */
   narrowDay?: string;
-  onOpen?: (item: Item) => void;
+  onOpen?: (piece: Piece) => void;
 }
 
 export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): ReactElement {
@@ -28,6 +28,7 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
   const tint = useTint(colourOfItem(view, item));
   const isContext = item.occurrence?.context === true;
   const colour = isContext || item.done ? palette.muted : tint.text;
+  const title = titleOfBlock(view, piece);
   const icon = iconOfItem(item);
   const state = item.kind === 'task' ? null : stateOfItem(item);
   const struck = item.done ? 'line-through' : '';
@@ -43,10 +44,11 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
       variant="tiny"
       fixed
       colour={colour}
-      numberOfLines={Math.max(1, Math.floor((height - 4) / NARROW_LINE))}
-      className={`leading-[13px] web:!break-normal ${struck}`}
+      // Cut at a whole line, with no ellipsis: it would take half of the few letters that fit.
+      style={{ maxHeight: NARROW_LINE * Math.floor((height - 3) / NARROW_LINE) }}
+      className={`overflow-hidden leading-[13px] web:!break-normal ${struck}`}
     >
-      {item.title}
+      {title}
     </AppText>
   ) : (
     <>
@@ -59,7 +61,7 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
           numberOfLines={height < ROOM_FOR.secondTitleLine ? 1 : 2}
           className={`shrink leading-4 ${struck}`}
         >
-          {item.title}
+          {title}
         </AppText>
         {height < ROOM_FOR.time && piece.width === 1 && (
           <AppText variant="caption" fixed colour={colour} className="leading-4">
@@ -92,9 +94,9 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
   return (
     <Pressable
       role="button"
-      aria-label={spokenItem(view.zone, item) + (narrowDay ? `, ${narrowDay}` : '')}
+      aria-label={spokenItem(view.zone, item, title) + (narrowDay ? `, ${narrowDay}` : '')}
       hitSlop={{ top: reach, bottom: reach }}
-      onPress={() => onOpen(item)}
+      onPress={() => onOpen(piece)}
       className={`${frame} active:opacity-70`}
       style={[boxOf(piece), ground]}
     >

@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import type { PieceProps } from './ItemBlock';
 import { boxOf, colourOfItem, wordsOfTrip } from './itemLook';
 
-const ROOM_FOR_LABEL = 10;
+const ROOM_FOR_LABEL = 11;
 
 export function TripBand({
   view,
@@ -38,10 +38,10 @@ export function TripBand({
   if (narrowDay) return <View {...band}>{icon}</View>;
   return (
     // A band is too thin to be a control of its own: it widens the target of its item's block.
-    <Pressable {...band} tabIndex={-1} onPress={() => onOpen?.(trip.item)}>
+    <Pressable {...band} tabIndex={-1} onPress={() => onOpen?.(piece)}>
       {icon}
       {hasRoom && (
-        <AppText variant="tiny" fixed colour={colour} numberOfLines={1} className="shrink">
+        <AppText variant="tiny" fixed colour={colour} numberOfLines={1} className="shrink leading-3">
           {words}
         </AppText>
       )}

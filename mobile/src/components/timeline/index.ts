@@ -1,5 +1,5 @@
 export { AgendaColumn } from './AgendaColumn';
-export { blockAt, blockExtent, layOutAgenda, type DayLayout } from './dayLayout';
+export { blockAt, blockExtent, layOutAgenda, type Piece, type PlacedAgenda } from './dayLayout';
 export { HourRules, LABELS_WIDTH } from './HourRules';
 export { colourOfItem, spokenItem } from './itemLook';
 export { lanesOf, shareWidth } from './lanes';

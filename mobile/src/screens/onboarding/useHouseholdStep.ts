@@ -11,7 +11,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { checkInviteCode, postHousehold, postJoin } from '../../api/households';
 import { useServerForm } from '../../hooks/useServerForm';
-import { deviceCountry, deviceZone } from '../../platform/locale';
+import { countryOfDevice, deviceZone } from '../../platform/locale';
 import { appStore } from '../../store/appStore';
 import { useCountries } from '../settings/useCountries';
 import { guessCountry, guessName } from './guesses';
@@ -48,13 +48,15 @@ export function useHouseholdStep(
     defaultValues: {
       name: 'Our household',
       timeZone: deviceZone(),
-      country: deviceCountry() ?? 'US',
+      country: countryOfDevice() ?? 'US',
       region: null,
     },
   });
   useEffect(() => {
     if (countries && !details.getFieldState('country').isDirty) {
-      details.resetField('country', { defaultValue: guessCountry(countries, deviceZone(), deviceCountry()) });
+      details.resetField('country', {
+        defaultValue: guessCountry(countries, deviceZone(), countryOfDevice()),
+      });
     }
   }, [countries, details]);
 

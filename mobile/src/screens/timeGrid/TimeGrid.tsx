@@ -1,8 +1,8 @@
-import type { Item } from '@family-calendar/shared/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Platform, RefreshControl, ScrollView, View } from 'react-native';
-import { AgendaColumn, LABELS_WIDTH, type HourMark } from '../../components/timeline';
+import { askToChoose } from '../../components';
+import { AgendaColumn, LABELS_WIDTH, type HourMark, type Piece } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { formatDay } from '../../lib/format';
 import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
@@ -38,9 +38,11 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
 
   const gestureEndedAt = useRef(0);
   const open = useCallback(
-    (item: Item) => {
-      if (Date.now() - gestureEndedAt.current > CLICK_AFTER_GESTURE_MS)
-        navigation.navigate('ItemDetail', item.ref);
+    async ({ item, others }: Piece) => {
+      if (Date.now() - gestureEndedAt.current <= CLICK_AFTER_GESTURE_MS) return;
+      const options = [item, ...others].map((one) => ({ value: one, label: one.title }));
+      const chosen = others.length === 0 ? item : await askToChoose({ title: 'Open which one?', options });
+      if (chosen) navigation.navigate('ItemDetail', chosen.ref);
     },
     [navigation],
   );

@@ -11,7 +11,7 @@ interface ShownDate {
 }
 
 /** The date in the tab's address. With none it follows today, past midnight too. Pressing the open tab returns there. */
-export function useShownDate({ navigation, route }: TabProps<'Today' | 'Week'>): ShownDate {
+export function useShownDate({ navigation, route }: TabProps<'Today' | 'Week' | 'Family'>): ShownDate {
   const today = useToday();
   const asked = route.params?.date;
   useEffect(

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { TomorrowCard } from '../family/TomorrowCard';
 import { RepairCard } from '../tasks/RepairCard';
 import { UpNextCard } from '../upNext/UpNextCard';
 import { PermissionBanner } from '../calendars/PermissionBanner';
@@ -13,6 +14,7 @@ export const TodayNotices = memo(function TodayNotices(): ReactElement {
       alwaysBounceVertical={false}
     >
       <UpNextCard />
+      <TomorrowCard />
       <PermissionBanner />
       <RepairCard />
     </ScrollView>

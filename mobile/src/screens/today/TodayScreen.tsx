@@ -20,8 +20,8 @@ import { TimeGrid } from '../timeGrid/TimeGrid';
 import { useShownDate } from '../timeGrid/useShownDate';
 import { TodayNotices } from './TodayNotices';
 
-const HOUR_POINTS = 60;
-const NOW_FROM_TOP = 0.3;
+const HOUR_POINTS = 72;
+const NOW_FROM_TOP = 0.2;
 const EMPTY_DAY_OPENS_AT = 8 * 60;
 
 export function TodayScreen(props: TabProps<'Today'>): ReactElement {
