@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { tintOf, useScheme } from '../theme';
 import { Icon } from './Icon';
+import { InitialDisc } from './InitialDisc';
 import type { Option } from './option';
 
 interface Props {
   label: string;
-  /** Each colour with the name that a screen reader says. */
-  options: readonly Option<string>[];
+  /** Each colour with the name that a screen reader says. One that is taken shows its holder's initial. */
+  options: readonly (Option<string> & { takenBy?: string })[];
   value: string;
   onChange: (colour: string) => void;
 }
@@ -16,7 +17,7 @@ export function Swatches({ label, options, value, onChange }: Props): ReactEleme
   const scheme = useScheme();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1 p-2.5">
-      {options.map(({ value: colour, label: name }) => {
+      {options.map(({ value: colour, label: name, takenBy = '' }) => {
         const chosen = colour.toUpperCase() === value.toUpperCase();
         return (
           <Pressable
@@ -31,7 +32,11 @@ export function Swatches({ label, options, value, onChange }: Props): ReactEleme
               className="flex-1 items-center justify-center rounded-full"
               style={{ backgroundColor: colour }}
             >
-              {chosen && <Icon name="checkmark" colour={tintOf(colour, scheme).onSolid} />}
+              {chosen ? (
+                <Icon name="checkmark" colour={tintOf(colour, scheme).onSolid} />
+              ) : (
+                <InitialDisc name={takenBy} colour={colour} size={36} />
+              )}
             </View>
           </Pressable>
         );

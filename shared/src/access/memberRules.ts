@@ -1,3 +1,4 @@
+import type { Row } from '../model';
 import { isChild } from '../rows';
 import { looksAfter, may } from './roles';
 import { forbidden, nameOf, unless, writesOnly, type Denial, type Write, type WriteRule } from './write';
@@ -7,14 +8,17 @@ export const householdRule: WriteRule<'household'> = ({ me, before, after }) => 
   return unless(may(me.role, 'editHousehold'), 'Only an organiser can change the household’s settings.');
 };
 
+/** Why this member's child flag cannot be switched. */
+export function childFlagRefusal(member: Row<'member'>): string {
+  return isChild(member)
+    ? `${member.displayName} becomes an adult by accepting an invite made for them.`
+    : `${member.displayName} has a login, so cannot be marked as a child.`;
+}
+
 function roleDenial({ me, before, after }: Write<'member'>): Denial | null {
   if (!may(me.role, 'changeRoles')) return forbidden('Only an organiser can change roles.');
   if (isChild(before) === isChild(after)) return null;
-  return forbidden(
-    isChild(after)
-      ? `${after.displayName} has a login, so cannot be marked as a child.`
-      : `${after.displayName} becomes an adult by accepting an invite made for them.`,
-  );
+  return forbidden(childFlagRefusal({ ...after, role: before?.role ?? after.role }));
 }
 
 function removalDenial({ me, before, after }: Write<'member'>): Denial | null {
