@@ -1,16 +1,7 @@
-import type { Page } from '@playwright/test';
 import { at, expect, expectAccessible, newChild, newRow, test } from './support';
+import { calendarFile, chooseFile, event } from './support/calendarFile';
 import { press } from './support/controls';
 
-const event = (uid: string, title: string, ...lines: string[]) => [
-  'BEGIN:VEVENT',
-  `UID:${uid}`,
-  `SUMMARY:${title}`,
-  ...lines,
-  'END:VEVENT',
-];
-const calendarFile = (...events: string[][]) =>
-  ['BEGIN:VCALENDAR', 'X-WR-CALNAME:Work', ...events.flat(), 'END:VCALENDAR'].join('\r\n');
 const STANDUP = event(
   'a',
   'Café standup',
@@ -19,14 +10,6 @@ const STANDUP = event(
   'RRULE:FREQ=DAILY;COUNT=3',
 );
 const review = (time: string) => event('b', 'Review', `DTSTART:20270302T${time}00Z`, 'DURATION:PT1H');
-
-async function chooseFile(page: Page, button: string, content: string | Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button }).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'export.ics', mimeType: 'text/calendar', buffer: Buffer.from(content) });
-}
 
 const connected = (memberId: string, title: string, createdAt: number) =>
   newRow('calendar', {

@@ -1,3 +1,10 @@
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  minutesInDay,
+} from 'date-fns/constants';
+
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
 /** A calendar date with no zone, as `YYYY-MM-DD`. */
@@ -7,10 +14,10 @@ export type WallMinutes = number;
 /** Days since 1970-01-01: a LocalDate in the form that arithmetic wants. */
 export type DayNumber = number;
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
-export const MINUTES_PER_DAY = 1440;
+export const MINUTE = millisecondsInMinute;
+export const HOUR = millisecondsInHour;
+export const DAY = millisecondsInDay;
+export const MINUTES_PER_DAY = minutesInDay;
 
 /** Half-open, so two spans that touch do not overlap. */
 export interface Span {
