@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { TomorrowCard } from '../family/TomorrowCard';
+import { AskedOfYou } from '../duties/AskedOfYou';
 import { RepairCard } from '../tasks/RepairCard';
 import { UpNextCard } from '../upNext/UpNextCard';
 import { PermissionBanner } from '../calendars/PermissionBanner';
@@ -14,6 +15,7 @@ export const TodayNotices = memo(function TodayNotices(): ReactElement {
       alwaysBounceVertical={false}
     >
       <UpNextCard />
+      <AskedOfYou />
       <TomorrowCard />
       <PermissionBanner />
       <RepairCard />

@@ -1,0 +1,121 @@
+import { may } from '@family-calendar/shared/access';
+import { familyDay, hoursWorthShowing } from '@family-calendar/shared/family';
+import { datesFrom, shiftDate, spanOfDates } from '@family-calendar/shared/time';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Platform, RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import {
+  ActionButton,
+  EmptyNotice,
+  IconButton,
+  LoadingRows,
+  Page,
+  RowGroup,
+  TabHeading,
+} from '../../components';
+import { useHistory, useHousehold, useNow } from '../../hooks';
+import { useHolidays } from '../../hooks/useHolidays';
+import { formatDay, weekOpeningOf } from '../../lib/format';
+import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
+import { Decisions } from '../duties/Decisions';
+import type { TabProps } from '../routeTypes';
+import { DayHeads } from '../timeGrid/DayHeads';
+import { DayNotes } from '../timeGrid/DayNotes';
+import { pagesSwiped, sidewaysPan } from '../timeGrid/swipe';
+import { useShownDate } from '../timeGrid/useShownDate';
+import { axisAcross } from './axis';
+import { AxisLabels } from './AxisLabels';
+import { MemberRow, ROW_INSET } from './MemberRow';
+
+const WIDE_FROM = 720;
+const NAMES_WIDTH = 250;
+/** From the screen's edge to a track's: the page's padding, the card's hairline and the row's inset. */
+const TRACK_MARGIN = 16 + 1 + ROW_INSET;
+const DATES_AND_AXIS = 1;
+
+export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
+  const { navigation } = props;
+  const view = useHousehold();
+  const { zone, me } = view;
+  const now = useNow();
+  const refresh = useRefreshCalendars();
+  const { today, date, show } = useShownDate(props);
+  const holidays = useHolidays(date);
+  const isLoaded = useHistory(spanOfDates(zone, shiftDate(date, -1)));
+  const days = useMemo(() => familyDay(view, me, date, now), [view, me, date, now]);
+
+  // The window's width serves for the first paint, which then needs no second pass.
+  const windowWidth = useWindowDimensions().width;
+  const [unusable, setUnusable] = useState(0);
+  const width = windowWidth - unusable;
+  const wide = width >= WIDE_FROM;
+  const trackWidth = width - 2 * TRACK_MARGIN - (wide ? NAMES_WIDTH : 0);
+  const axis = axisAcross(zone, hoursWorthShowing(zone, date, days, now), trackWidth);
+
+  // Each row marks its own drained day, so the dates mark nobody's.
+  const week = datesFrom(weekOpeningOf(date, view.household.country), 7).map((one) => ({
+    date: one,
+    drain: 0,
+    drained: false,
+    lowEnergy: false,
+  }));
+  const step = (count: number): void => show(shiftDate(date, count));
+  const openHousehold = (): void => navigation.navigate('HouseholdMembers');
+
+  return (
+    <Page scroll={false}>
+      <TabHeading title="Family" overline={formatDay(date, 'long')}>
+        {date !== today && <ActionButton compact kind="link" label="Today" onPress={() => show(today)} />}
+        <IconButton icon="chevron-back" label="Previous day" onPress={() => step(-1)} />
+        <IconButton icon="chevron-forward" label="Next day" onPress={() => step(1)} />
+        <IconButton icon="people-outline" label="Household" onPress={openHousehold} />
+      </TabHeading>
+      <ScrollView
+        stickyHeaderIndices={[DATES_AND_AXIS]}
+        refreshControl={Platform.OS === 'web' ? undefined : <RefreshControl {...refresh} />}
+        // A browser reports no width while another screen covers this one.
+        onContentSizeChange={(inner) => inner > 0 && setUnusable(Math.round(windowWidth - inner))}
+      >
+        <View className="px-4 py-1">{days.length > 1 && <Decisions />}</View>
+        <View className="bg-page">
+          <GestureDetector
+            touchAction="pan-y"
+            gesture={sidewaysPan().onEnd((event) => step(7 * pagesSwiped(event)))}
+          >
+            <View collapsable={false} style={{ paddingHorizontal: 8 }}>
+              <DayHeads days={week} holidays={holidays} today={today} chosen={date} onChoose={show} />
+            </View>
+          </GestureDetector>
+          <DayNotes zone={zone} days={week.filter((day) => day.date === date)} holidays={holidays} />
+          <View className="items-end" style={{ paddingRight: TRACK_MARGIN }}>
+            <AxisLabels zone={zone} axis={axis} now={date === today ? now : null} />
+          </View>
+        </View>
+        <GestureDetector
+          touchAction="pan-y"
+          gesture={sidewaysPan().onEnd((event) => step(pagesSwiped(event)))}
+        >
+          <View testID="family-rows" collapsable={false} style={{ paddingHorizontal: 16, paddingBottom: 24 }}>
+            {isLoaded ? (
+              <RowGroup>
+                {days.map((day) => (
+                  <MemberRow key={day.member.id} view={view} day={day} axis={axis} now={now} wide={wide} />
+                ))}
+              </RowGroup>
+            ) : (
+              <LoadingRows />
+            )}
+          </View>
+        </GestureDetector>
+        {days.length === 1 && (
+          <EmptyNotice
+            icon="people"
+            title="Just you so far"
+            message={`Add a child${may(me.role, 'invite') ? ' or invite another adult' : ''} to see who is where, and who takes whom.`}
+            action={{ label: 'Add someone', onPress: openHousehold }}
+          />
+        )}
+      </ScrollView>
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import type { MemberDay } from '@family-calendar/shared/family';
+import type { Item, Trip } from '@family-calendar/shared/schedule';
+import type { Span } from '@family-calendar/shared/time';
+import { lanesOf } from '../../components/timeline';
+import type { Axis } from './axis';
+
+const MOST_LANES = 3;
+const LEAST_WIDTH = 3;
+
+export interface Place {
+  lane: number;
+  left: number;
+  width: number;
+}
+
+export interface TrackLayout {
+  lanes: number;
+  bars: (Place & { item: Item })[];
+  /** Takes and collects. Those too close to tell apart share one. */
+  handovers: (Place & { items: Item[] })[];
+  bands: (Place & { trip: Trip })[];
+  /** How many items have no lane. The row's list still has them. */
+  leftOut: number;
+}
+
+function isHandover(item: Item): boolean {
+  return item.kind === 'duty' && item.duty.kind !== 'stay';
+}
+
+export function layOutTrack({ items, trips }: Pick<MemberDay, 'items' | 'trips'>, axis: Axis): TrackLayout {
+  const across = ({ start, end }: Span): Omit<Place, 'lane'> => {
+    const width = Math.max(axis.topOf(end) - axis.topOf(start), LEAST_WIDTH);
+    return { left: Math.min(axis.topOf(start), axis.height - width), width };
+  };
+  const timed = items.filter(({ allDay }) => !allDay);
+  // Lanes go by time and not by drawn width, so a second lane always means a real overlap.
+  const lanes = lanesOf(
+    timed
+      .filter((item) => !isHandover(item))
+      .map((item) => ({ item, top: item.start, height: Math.max(1, item.end - item.start) })),
+  );
+  const bars = lanes
+    .slice(0, MOST_LANES)
+    .flatMap((pieces, lane) => pieces.map(({ item }) => ({ item, lane, ...across(item) })));
+
+  const handovers: TrackLayout['handovers'] = [];
+  for (const item of timed.filter(isHandover)) {
+    const place = across(item);
+    const last = handovers[handovers.length - 1];
+    if (last && place.left - last.left < 4 * LEAST_WIDTH) last.items.push(item);
+    else handovers.push({ items: [item], lane: 0, ...place });
+  }
+
+  const laneOf = new Map(bars.map(({ item, lane }) => [item.id, lane]));
+  return {
+    lanes: Math.min(Math.max(lanes.length, 1), MOST_LANES),
+    bars,
+    handovers,
+    bands: trips.map((trip) => ({ trip, lane: laneOf.get(trip.item.id) ?? 0, ...across(trip) })),
+    leftOut: lanes.slice(MOST_LANES).flat().length,
+  };
+}
