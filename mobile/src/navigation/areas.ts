@@ -3,7 +3,6 @@ import type { TabParams } from '../screens/routeTypes';
 import type { Area, StackRoute } from './area';
 import { calendarsArea } from './routes/calendars';
 import { checklistsArea } from './routes/checklists';
-import { dutiesArea } from './routes/duties';
 import { eventArea } from './routes/event';
 import { familyArea } from './routes/family';
 import { householdArea } from './routes/household';
@@ -45,7 +44,6 @@ const AREAS: Area[] = [
   checklistsArea,
   hyperfocusArea,
   householdArea,
-  dutiesArea,
 ];
 
 // Area has matched each screen to its route's params. The navigators take them all as one list.

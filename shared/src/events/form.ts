@@ -1,8 +1,10 @@
 import * as z from 'zod';
+import { dutyChoice } from '../duties';
 import {
   TEXT_LIMITS,
   dateRange,
   drainScore,
+  dutyKind,
   itemTitle,
   localDate,
   locationText,
@@ -67,6 +69,8 @@ export const eventForm = z
     drainScore,
     private: z.boolean(),
     notes: textUpTo(TEXT_LIMITS.notes),
+    /** Only the duties that were chosen since the form was opened. */
+    duties: z.partialRecord(dutyKind, dutyChoice),
   })
   .superRefine((form, context) => {
     if (form.allDay ? form.endDate < form.startDate : wallLength(form) <= 0) {
@@ -118,6 +122,7 @@ export function blankEventForm(zone: Zone, start: Instant, memberId: string): Ev
     drainScore: USUAL_DRAIN,
     private: false,
     notes: '',
+    duties: {},
   };
 }
 
@@ -137,6 +142,7 @@ export function formOfOccurrence(zone: Zone, occurrence: Occurrence): EventForm 
     drainScore: occurrence.drainScore,
     private: event.private,
     notes: event.notes,
+    duties: {},
   };
 }
 

@@ -7,7 +7,7 @@ export { checkEvent, type EventCheck, type EventProblem } from './eventCheck';
 export { gapsIn, type Gap } from './gaps';
 export { ItemReader, inItemOrder } from './items';
 export { HIDDEN_HOME_KEY, isHome, nameKey, stopLocation } from './locations';
-export { fallsIn, occurrenceOf, occurrencesIn } from './occurrences';
+export { fallsIn, gatherOccurrences, occurrenceOf, occurrencesIn } from './occurrences';
 export { MINUTES_FIELD, PlaceBook, placeFor, savedMinutes } from './places';
 export { influenceMin, newlyShort, travelAmong } from './trips';
 export type * from './types';

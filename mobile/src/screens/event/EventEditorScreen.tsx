@@ -69,7 +69,7 @@ function Editor({
   });
   return (
     <Page>
-      <EventFields form={form} isNew={occurrence === null} />
+      <EventFields form={form} opened={opened} occurrence={current} />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { includesChild } from '@family-calendar/shared/events';
 import { membersInOrder } from '@family-calendar/shared/rows';
@@ -6,12 +6,13 @@ import { FormSegments, FormText, FormToggle, RowGroup } from '../../components';
 import { useHousehold } from '../../hooks';
 import { LocationField } from '../travel/LocationField';
 import { DRAIN_OPTIONS } from './drainOptions';
-import type { FormPartProps } from './formParts';
+import { DutyFields } from './DutyFields';
 import { PeopleField } from './PeopleField';
 import { RepeatFields } from './RepeatFields';
 import { TimeFields } from './TimeFields';
 
-export function EventFields({ form, isNew }: FormPartProps & { isNew: boolean }): ReactElement {
+export function EventFields(props: ComponentProps<typeof DutyFields>): ReactElement {
+  const { form, occurrence } = props;
   const { rows, zone } = useHousehold();
   const { control } = form;
   const [allDay, memberIds] = useWatch({ control, name: ['allDay', 'memberIds'] });
@@ -19,13 +20,18 @@ export function EventFields({ form, isNew }: FormPartProps & { isNew: boolean })
   return (
     <>
       <RowGroup>
-        <FormText control={control} name="title" label="Title" autoFocus={isNew} />
+        <FormText control={control} name="title" label="Title" autoFocus={occurrence === null} />
         <LocationField control={control} travels={!allDay} />
       </RowGroup>
       <TimeFields form={form} />
       <RepeatFields form={form} zone={zone} />
+      {members.length > 1 && (
+        <RowGroup>
+          <PeopleField form={form} members={members} />
+        </RowGroup>
+      )}
+      <DutyFields {...props} />
       <RowGroup>
-        {members.length > 1 && <PeopleField form={form} members={members} />}
         <FormSegments
           control={control}
           name="drainScore"

@@ -10,10 +10,16 @@ interface Props {
   pauses: readonly DateRange[];
   /** A new pause begins the week after this date. */
   from: LocalDate;
+  addLabel?: string;
   onChange: (pauses: DateRange[]) => void;
 }
 
-export function PauseRows({ pauses, from, onChange }: Props): ReactElement {
+export function PauseRows({
+  pauses,
+  from,
+  addLabel = 'Pause for some dates',
+  onChange,
+}: Props): ReactElement {
   const replace = (index: number, ...next: DateRange[]): void =>
     onChange(pauses.flatMap((pause, position) => (position === index ? next : [pause])));
   const added = { from: shiftDate(from, USUAL_DAYS), to: shiftDate(from, 2 * USUAL_DAYS - 1) };
@@ -45,7 +51,7 @@ export function PauseRows({ pauses, from, onChange }: Props): ReactElement {
           />
         </View>
       ))}
-      <ItemRow title="Pause for some dates" tone="accent" onPress={() => onChange([...pauses, added])} />
+      <ItemRow title={addLabel} tone="accent" onPress={() => onChange([...pauses, added])} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
+import { chosenDuties } from '@family-calendar/shared/duties';
 import {
   NO_OWNER,
   changeEvent,
@@ -26,14 +27,22 @@ export function useEventSaving(
   const view = useHousehold();
   const save = useSave();
 
+  function withDuties(saving: EventSave, { duties }: EventForm, everyDate: boolean): EventSave {
+    const asker = { memberId: view.me.id, now: Date.now() };
+    return {
+      ...saving,
+      edits: [...saving.edits, ...chosenDuties(view, { ...saving, everyDate }, duties, asker)],
+    };
+  }
+
   async function editsFor(after: EventForm): Promise<EventSave | null> {
     const editor = { memberId: view.me.id, newId };
-    if (occurrence === null) return createEvent(view, after, editor);
+    if (occurrence === null) return withDuties(createEvent(view, after, editor), after, true);
     const change = { before: opened, after };
     const scope = await askScope('Which dates should change?', scopesFor(view.zone, occurrence, change));
     // A split copies the changes that were made to earlier dates.
     if (scope === 'later') await appStore.loadHistory(reachOf('event', occurrence.event));
-    return scope && changeEvent(view, occurrence, change, scope, editor);
+    return scope && withDuties(changeEvent(view, occurrence, change, scope, editor), after, scope !== 'this');
   }
 
   async function isWantedAnyway(saving: EventSave): Promise<boolean> {

@@ -5,8 +5,10 @@ import { ActionButton, MiniTimeline, Page } from '../../components';
 import { useHousehold } from '../../hooks';
 import { whyFixed } from '../../lib/moving/planMove';
 import { ChecklistPanel } from '../checklists/ChecklistPanel';
+import { DutyPanel } from '../duties/DutyPanel';
 import type { ScreenProps } from '../routeTypes';
 import { BlockPanel } from '../tasks/BlockPanel';
+import { TripPanel } from '../trip/TripPanel';
 import { DeleteEvent } from './DeleteEvent';
 import { EventFacts } from './EventFacts';
 import { ItemGone } from './ItemGone';
@@ -34,7 +36,9 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
     <Page>
       <ItemHeading item={item} />
       <BlockPanel item={item} />
+      <DutyPanel item={item} />
       {!item.allDay && <MiniTimeline view={view} memberId={item.ref.memberId} focus={item} />}
+      <TripPanel item={item} />
       <ChecklistPanel item={item} />
       {occurrence && <EventFacts occurrence={occurrence} />}
       {whyFixed(view, item) === null && (

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { TomorrowCard } from '../family/TomorrowCard';
 import { AskedOfYou } from '../duties/AskedOfYou';
 import { RepairCard } from '../tasks/RepairCard';
+import { LearnedTimeOffer } from '../trip/LearnedTimeOffer';
 import { UpNextCard } from '../upNext/UpNextCard';
 import { PermissionBanner } from '../calendars/PermissionBanner';
 
@@ -19,6 +20,7 @@ export const TodayNotices = memo(function TodayNotices(): ReactElement {
       <TomorrowCard />
       <PermissionBanner />
       <RepairCard />
+      <LearnedTimeOffer />
     </ScrollView>
   );
 });

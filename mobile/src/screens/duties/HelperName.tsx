@@ -1,0 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { helperForm } from '@family-calendar/shared/duties';
+import { ActionButton, FormText } from '../../components';
+
+export function HelperName({ onNamed }: { onNamed: (name: string) => void }): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(helperForm),
+    defaultValues: { helperName: '' },
+  });
+  const submit = (): void => void handleSubmit(({ helperName }) => onNamed(helperName))();
+  return (
+    <View className="flex-row items-center pr-2">
+      <FormText
+        control={control}
+        name="helperName"
+        label="Helper’s name"
+        className="flex-1"
+        autoFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <ActionButton compact kind="soft" label="Done" onPress={submit} />
+    </View>
+  );
+}
