@@ -12,4 +12,12 @@ export {
   type Place,
 } from './savedPlaces';
 export { knownLocations, suggestLocations, type KnownLocation } from './suggestions';
-export { canRemember, choiceEdit, formOfTrip, tripEdits, tripForm, type TripForm } from './tripForm';
+export {
+  canRemember,
+  choiceEdit,
+  formOfTrip,
+  tripEdits,
+  tripForm,
+  tripWith,
+  type TripForm,
+} from './tripForm';

@@ -11,8 +11,8 @@ import {
   type RowEdit,
   type RowFields,
 } from '../model';
-import type { HouseholdRows, HouseholdView } from '../rows';
-import { savedMinutes, type Item, type Stop, type Trip } from '../schedule';
+import { withEdits, type HouseholdRows, type HouseholdView } from '../rows';
+import { commitmentOf, itemOf, savedMinutes, type Item, type Stop, type Trip } from '../schedule';
 import { newPlace, pairEdits, rememberMinutes, withoutParking } from './savedPlaces';
 
 export const tripForm = z.object({
@@ -119,4 +119,22 @@ export function tripEdits(
       ? [choiceEdit(rows, item.ref, NO_CHOICE)]
       : [];
   return [...remembered, choiceEdit(rows, ref, chosen), ...datesOwn];
+}
+
+/** The trip to an item by that mode and route, when the form's minutes are left blank. */
+export function tripWith(
+  view: HouseholdView,
+  item: Item,
+  { mode, route }: Pick<TripForm, 'mode' | 'route'>,
+): Trip | null {
+  const blank: TripForm = { minutes: null, mode, route, scope: 'this', remember: false };
+  const edited = {
+    ...view,
+    rows: withEdits(
+      view.rows,
+      tripEdits(view, item, blank, null, () => ''),
+    ),
+  };
+  const changed = itemOf(edited, item.ref);
+  return changed && (commitmentOf(edited, changed)?.tripThere ?? null);
 }
