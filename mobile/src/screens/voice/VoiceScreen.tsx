@@ -31,7 +31,7 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>): ReactElement 
   });
   const { isSubmitting } = useFormState({ control });
   const hasWords = useWatch({ control, name: 'text' }).trim() !== '';
-  const context = useReadingContext(hasWords);
+  const context = useReadingContext();
   const release = useUnsavedGuard(hasWords);
   const dictation = useDictation((words) => setValue('text', `${getValues('text')} ${words}`.trim()));
   const { denied, problem, phase } = dictation;
