@@ -14,7 +14,9 @@ interface Props extends DutyTarget {
 
 export function AskAnswer({ ask, occurrence, kind, everyDate, onAnswered }: Props): ReactElement {
   const view = useHousehold();
-  const [now, today, save] = [useNow(), useToday(), useSave()];
+  const now = useNow();
+  const today = useToday();
+  const save = useSave();
   const mine = useMemo(
     () => whoCan(view, { occurrence, kind, everyDate }, now).find(({ member }) => member.id === view.me.id),
     [view, occurrence, kind, everyDate, now],

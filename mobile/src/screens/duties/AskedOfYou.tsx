@@ -7,7 +7,7 @@ import { useDeviceValue, useHousehold, useNow, useSyncStatus, useToday } from '.
 import { appStore } from '../../store/appStore';
 import type { DeviceValue } from '../../store/deviceValues';
 import { DutySheet } from './DutySheet';
-import { dutyInSentence, titleOfDuty, whenOfDuty } from './dutyWords';
+import { KIND_LABELS, dutyInSentence, titleOfDuty, whenOfDuty } from './dutyWords';
 import { useMarkSeen } from './useMarkSeen';
 
 const DISMISSED: DeviceValue<string[]> = {
@@ -29,7 +29,8 @@ function ClaimLost(): ReactElement | null {
   return (
     <Banner
       icon="people"
-      message={`${rows.get('event', duty.eventId)?.title ?? 'An event'}, ${duty.kind}: ${lost.message}`}
+      title={`${KIND_LABELS[duty.kind]} · ${rows.get('event', duty.eventId)?.title ?? 'An event'}`}
+      message={lost.message}
       onDismiss={() => appStore.discardRefused(lost.id).catch(showProblem)}
     />
   );
@@ -38,7 +39,8 @@ function ClaimLost(): ReactElement | null {
 /** One line on Today: the next ask to answer, or else an ask of yours that was declined. */
 export function AskedOfYou(): ReactElement {
   const view = useHousehold();
-  const [now, today] = [useNow(), useToday()];
+  const now = useNow();
+  const today = useToday();
   const [dismissed, setDismissed] = useDeviceValue(DISMISSED);
   const [opened, setOpened] = useState<OpenDuty | null>(null);
   const [ask] = useMemo(() => asksOf(view, view.me.id, now), [view, now]);

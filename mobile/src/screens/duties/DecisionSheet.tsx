@@ -6,7 +6,6 @@ import { useHousehold } from '../../hooks';
 import { TripFixes } from '../travel/TripFixes';
 import { titleOfGap, wordsOfGap } from './decisionWords';
 import { DutyFixes } from './DutyFixes';
-import { dutyInSentence } from './dutyWords';
 
 interface Props {
   decision: Decision;
@@ -29,9 +28,7 @@ export function DecisionSheet({ decision: { gap, duty, everyDate }, onClose }: P
           {!looksAfter(view.rows, view.me, gap.memberId) && (
             <AppText variant="note">Only {nameOf(view.rows, gap.memberId)} can change their trips.</AppText>
           )}
-          {duty && (
-            <GroupLabel>{`Who else could ${dutyInSentence(view, duty.occurrence, duty.kind)}`}</GroupLabel>
-          )}
+          {duty && <GroupLabel>{`Or someone else could ${duty.kind}`}</GroupLabel>}
         </>
       )}
       {duty && <DutyFixes {...duty} everyDate={everyDate} onDone={onClose} />}

@@ -16,9 +16,10 @@ interface Props extends DutyTarget {
 
 /** Everyone who could have a duty instead of whoever has it now, each one tap away. */
 export function DutyChoices({ view, occurrence, kind, everyDate, onChoose }: Props): ReactElement {
-  const [now, today] = [useNow(), useToday()];
+  const now = useNow();
+  const today = useToday();
   const [isNaming, setNaming] = useState(false);
-  const current = coverOf(view, occurrence)?.[kind];
+  const current = useMemo(() => coverOf(view, occurrence)?.[kind], [view, occurrence, kind]);
   const candidates = useMemo(
     () => whoCan(view, { occurrence, kind, everyDate }, now),
     [view, occurrence, kind, everyDate, now],

@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { nameOf } from '@family-calendar/shared/access';
 import { giveDuty, type DutyChoice, type DutyTarget } from '@family-calendar/shared/duties';
 import { EVERY_DATE } from '@family-calendar/shared/model';
+import { describeRepeat, seriesStartOf } from '@family-calendar/shared/repeat';
 import { coverOf, type DutyCover } from '@family-calendar/shared/schedule';
 import { dateAt } from '@family-calendar/shared/time';
 import { ActionButton, AppText, Segments, showProblem, showToast } from '../../components';
 import { useHousehold, useProGate, useSave, useToday, type MyHousehold } from '../../hooks';
-import { formatDayInSentence } from '../../lib/format';
+import { formatDay, formatDayInSentence } from '../../lib/format';
 import { shareText } from '../../platform/share';
 import { AskAnswer } from './AskAnswer';
+import { askingNow } from './askingNow';
 import { DutyChoices } from './DutyChoices';
 import { messageOfAsk, whenOfDuty, wordsOfCover } from './dutyWords';
 
@@ -34,10 +36,14 @@ export function DutyFixes({ occurrence, kind, onDone, ...opened }: Props): React
   const hasDates =
     occurrence.occurrenceKey !== EVERY_DATE && (ask === null || ask.occurrenceKey === EVERY_DATE);
   const thisDate = `Only ${formatDayInSentence(dateAt(view.zone, occurrence.start), today)}`;
+  const { event } = occurrence;
+  const repeats =
+    hasDates && event.repeat && describeRepeat(event.repeat, seriesStartOf(view.zone, event), formatDay);
+  const who = wordsOfCover(view, duty);
 
   async function choose(choice: DutyChoice): Promise<void> {
     if (choice.cover !== 'nobody' && !mayUse('family')) return onDone();
-    const edits = giveDuty(view.rows, target, choice, { memberId: view.me.id, now: Date.now() });
+    const edits = giveDuty(view.rows, target, choice, askingNow(view));
     if (await save(edits, { undoMessage: wordsOfSaved(view, choice) })) onDone();
   }
 
@@ -55,8 +61,7 @@ export function DutyFixes({ occurrence, kind, onDone, ...opened }: Props): React
           {[whenOfDuty(view, occurrence, kind, today), occurrence.location].filter(Boolean).join(' · ')}
         </AppText>
         <AppText variant="note">
-          {duty.state === 'agreed' ? 'Agreed: ' : ''}
-          {wordsOfCover(view, duty)}
+          {[duty.state === 'agreed' ? `${who} agreed` : who, repeats].filter(Boolean).join(' · ')}
         </AppText>
       </View>
       {hasDates && (

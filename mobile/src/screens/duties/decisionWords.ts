@@ -10,7 +10,7 @@ import { titleOfDuty, whenOfDuty, wordsOfCover } from './dutyWords';
 export function wordsOfGap(view: MyHousehold, gap: Gap): string {
   const who = gap.memberId === view.me.id ? 'You have' : `${nameOf(view.rows, gap.memberId)} has`;
   if (gap.kind === 'clash') return `${who} ${gap.other.redacted ? 'something else' : gap.other.title} then`;
-  if (gap.kind === 'short') return `${who} ${gap.trip.shortMin} min too little to get there`;
+  if (gap.kind === 'short') return `Trip is ${gap.trip.shortMin} min short`;
   const duty =
     gap.kind === 'asked'
       ? coverOf(view, gap.item.occurrence)?.[gap.item.duty.kind]
@@ -23,12 +23,12 @@ export function titleOfGap(view: MyHousehold, gap: Gap): string {
   return gap.kind === 'short' ? gap.squeeze.after.title : gap.item.title;
 }
 
-/** "Today, 16:00", and how many more dates of the coming week it comes up on. */
+/** "Today, 16:00", and whether it comes up again. */
 export function whenOfDecision(view: MyHousehold, decision: Decision, today: LocalDate): string {
-  const { gap, duty, dateCount } = decision;
+  const { gap, duty, dateCount, everyDate } = decision;
   const when =
     duty && gap.kind !== 'short'
       ? whenOfDuty(view, duty.occurrence, duty.kind, today)
       : formatDayTime(view.zone, gap.at, today);
-  return dateCount > 1 ? `${when} and ${dateCount - 1} more` : when;
+  return dateCount > 1 || everyDate ? `${when}, repeats` : when;
 }

@@ -19,6 +19,7 @@ import {
 } from '@family-calendar/shared/schedule';
 import { RowGroup, Sheet, showToast } from '../../components';
 import { newId, useHousehold, useProGate, type MyHousehold } from '../../hooks';
+import { askingNow } from '../duties/askingNow';
 import { DutyChoices } from '../duties/DutyChoices';
 import { DutyRow } from '../duties/DutyRow';
 import { titleOfDuty, wordsOfChoice, wordsOfCover } from '../duties/dutyWords';
@@ -68,7 +69,7 @@ export function DutyFields({ form, opened, occurrence }: Props): ReactElement | 
       occurrence && scope
         ? changeEvent(view, occurrence, change, scope, editor)
         : createEvent(view, after, editor);
-    const chosen = chosenDuties(view, { ...saving, everyDate: true }, duties, { ...editor, now: Date.now() });
+    const chosen = chosenDuties(view, { ...saving, everyDate: true }, duties, askingNow(view));
     const saved = { ...view, rows: withEdits(view.rows, [...saving.edits, ...chosen]) };
     const outing = occurrenceOf(saved, saving.eventId, saving.occurrenceKey);
     if (outing && coverOf(saved, outing)) setPreview({ view: saved, occurrence: outing, kind });

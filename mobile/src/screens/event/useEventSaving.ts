@@ -16,6 +16,7 @@ import { askToConfirm } from '../../components';
 import { newId, useHousehold, useSave } from '../../hooks';
 import { problemInWords } from '../../lib/moving/planMove';
 import { appStore } from '../../store/appStore';
+import { askingNow } from '../duties/askingNow';
 import { askScope } from './askScope';
 
 /** Asks what a save needs asking, then saves. Gives null when the form is to stay open. */
@@ -28,10 +29,10 @@ export function useEventSaving(
   const save = useSave();
 
   function withDuties(saving: EventSave, { duties }: EventForm, everyDate: boolean): EventSave {
-    const asker = { memberId: view.me.id, now: Date.now() };
+    const chosen = chosenDuties(view, { ...saving, everyDate }, duties, askingNow(view));
     return {
       ...saving,
-      edits: [...saving.edits, ...chosenDuties(view, { ...saving, everyDate }, duties, asker)],
+      edits: [...saving.edits, ...chosen],
     };
   }
 
