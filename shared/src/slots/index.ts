@@ -3,4 +3,4 @@ export { diaryOf, type Diary, type DiaryDay } from './diary';
 export { latestEndOf } from './inquiry';
 export { findSlots, findSlotsIn } from './pick';
 export type { Blocker, Slot, SlotFacts, SlotOptions } from './types';
-export { checkSlot, checkSlotIn, spanNeededFor } from './validity';
+export { checkSlot, checkSlotIn } from './validity';

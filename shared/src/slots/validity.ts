@@ -1,6 +1,6 @@
 import type { HouseholdView } from '../rows';
 import { widened, type Trip } from '../schedule';
-import { DAY, MINUTE, dayAt, instantOnDay, overlaps, type Instant, type Span } from '../time';
+import { MINUTE, dayAt, instantOnDay, overlaps, type Instant, type Span } from '../time';
 import { diaryOf, type Diary, type DiaryDay } from './diary';
 import { hoursAround, nextStartInside } from './hours';
 import { inquiryOf, type Inquiry } from './inquiry';
@@ -96,9 +96,4 @@ export function checkSlot(
   options?: SlotOptions,
 ): Blocker | null {
   return checkSlotIn(diaryOf(view, task.memberId), task, slot, now, options);
-}
-
-/** Dated rows outside this span have no bearing on `checkSlot`. */
-export function spanNeededFor(slot: Span): Span {
-  return widened(slot, 2 * DAY);
 }
