@@ -1,3 +1,3 @@
 export { familyDay, hoursWorthShowing, type MemberDay } from './familyDay';
 export { presenceAt, type Presence } from './presence';
-export { tomorrowFrom, type Outing, type Tomorrow } from './tomorrow';
+export { tomorrowFrom, type Tomorrow } from './tomorrow';

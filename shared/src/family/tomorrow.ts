@@ -5,9 +5,12 @@ import { dateAt, shiftDate, spanOfDates, wallMinutesAt, type Instant, type Local
 
 const EVENING_FROM = 17 * 60;
 
-export interface Outing {
+interface Outing {
   occurrence: Occurrence;
   cover: Cover;
+  /** It began before tomorrow, so only collecting is left. */
+  overnight: boolean;
+  uncovered: boolean;
   /** Its checklist, when the viewer is the one who brings the child. */
   toPack: ChecklistEntry[];
 }
@@ -33,13 +36,15 @@ export function tomorrowFrom(view: HouseholdView, memberId: string, now: Instant
     agendaOf(view, memberId, span).trips.find(({ leg, start }) => leg === 'there' && start >= span.start) ??
     null;
   const outings = occurrencesIn(view, span)
-    .filter(({ start }) => start >= span.start)
+    .filter(({ start, end }) => start >= span.start || end <= span.end)
     .flatMap((occurrence) => {
       const cover = coverOf(view, occurrence);
       if (!cover) return [];
-      const isMine = isBroughtBy(memberId, occurrence, cover);
+      const overnight = occurrence.start < span.start;
+      const uncovered = overnight ? cover.missing.includes('collect') : cover.missing.length > 0;
+      const isMine = !overnight && isBroughtBy(memberId, occurrence, cover);
       const toPack = isMine ? checklistFor(rows, occurrence.event.id, occurrence.occurrenceKey) : [];
-      return { occurrence, cover, toPack };
+      return { occurrence, cover, overnight, uncovered, toPack };
     });
   return firstTrip || outings.length > 0 ? { date, firstTrip, outings } : null;
 }

@@ -25,10 +25,10 @@ import { pagesSwiped, sidewaysPan } from '../timeGrid/swipe';
 import { useShownDate } from '../timeGrid/useShownDate';
 import { axisAcross } from './axis';
 import { AxisLabels } from './AxisLabels';
-import { MemberRow, ROW_INSET } from './MemberRow';
+import { FamilyRow, ROW_INSET } from './FamilyRow';
 
 const WIDE_FROM = 720;
-const NAMES_WIDTH = 250;
+const NAMES_WIDTH = 270;
 /** From the screen's edge to a track's: the page's padding, the card's hairline and the row's inset. */
 const TRACK_MARGIN = 16 + 1 + ROW_INSET;
 const DATES_AND_AXIS = 1;
@@ -99,7 +99,7 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
             {isLoaded ? (
               <RowGroup>
                 {days.map((day) => (
-                  <MemberRow key={day.member.id} view={view} day={day} axis={axis} now={now} wide={wide} />
+                  <FamilyRow key={day.member.id} view={view} day={day} axis={axis} now={now} wide={wide} />
                 ))}
               </RowGroup>
             ) : (

@@ -2,7 +2,8 @@ import type { HouseholdRows } from '@family-calendar/shared/rows';
 import type { DutyCover } from '@family-calendar/shared/schedule';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, InitialDisc } from '../../components';
+import { AppText, Icon } from '../../components';
+import { tintOf, useScheme } from '../../theme';
 import { holderName } from './familyWords';
 
 export const PIN_SIZE = 20;
@@ -17,29 +18,30 @@ export function pinOfDuty(rows: HouseholdRows, duty: DutyCover): Pin {
   return { name: holderName(rows, duty) ?? '', colour, asked: duty.state === 'asked' };
 }
 
+const LOOKS = {
+  open: { ground: 'bg-warning', tone: 'page' },
+  asked: { ground: 'border border-dashed border-warning bg-warning-soft', tone: 'warning' },
+  settled: { ground: 'bg-well', tone: 'ink' },
+} as const;
+
 function PinFace({ pin }: { pin: Pin }): ReactElement {
-  const disc = 'h-[18px] w-[18px] items-center justify-center rounded-full';
-  if (pin === 'alone') {
-    return (
-      <View className={`${disc} bg-well`}>
-        <Icon name="walk" size={12} tone="ink" />
-      </View>
-    );
-  }
-  if (pin !== 'open' && pin.colour !== null && !pin.asked)
-    return <InitialDisc name={pin.name} colour={pin.colour} size={PIN_SIZE - 2} />;
-  const [initial = ''] = pin === 'open' ? '?' : pin.name.trim();
-  const [ground, tone] =
-    pin === 'open'
-      ? (['bg-warning', 'page'] as const)
-      : pin.asked
-        ? (['border border-dashed border-warning bg-warning-soft', 'warning'] as const)
-        : (['bg-well', 'ink'] as const);
+  const scheme = useScheme();
+  const person = typeof pin === 'string' ? null : pin;
+  const { ground, tone } = LOOKS[pin === 'open' ? pin : person?.asked ? 'asked' : 'settled'];
+  const tint = person?.colour && !person.asked ? tintOf(person.colour, scheme) : undefined;
+  const [initial = ''] = person?.name.trim() ?? '?';
   return (
-    <View className={`${disc} ${ground}`}>
-      <AppText variant="tiny" tone={tone} allowFontScaling={false}>
-        {initial.toUpperCase()}
-      </AppText>
+    <View
+      className={`h-[18px] w-[18px] items-center justify-center rounded-full ${ground}`}
+      style={tint && { backgroundColor: tint.solid }}
+    >
+      {pin === 'alone' ? (
+        <Icon name="walk" size={12} tone={tone} />
+      ) : (
+        <AppText variant="tiny" tone={tone} colour={tint?.onSolid} allowFontScaling={false}>
+          {initial.toUpperCase()}
+        </AppText>
+      )}
     </View>
   );
 }

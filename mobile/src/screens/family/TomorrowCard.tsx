@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { mayEdit } from '@family-calendar/shared/access';
 import { tickEdit } from '@family-calendar/shared/checklists';
 import { tomorrowFrom, type Tomorrow } from '@family-calendar/shared/family';
-import type { Zone } from '@family-calendar/shared/time';
+import { MINUTE, type Zone } from '@family-calendar/shared/time';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ActionButton, Banner, CheckRow, InitialDisc, ItemRow, RowGroup, Sheet } from '../../components';
 import { useHousehold, useNow, useSave } from '../../hooks';
 import { formatCount, formatDay, formatTime, formatTimeRange } from '../../lib/format';
-import { wordsOfCover } from './familyWords';
+import { shortTitle, wordsOfCover } from './familyWords';
 
-const QUARTER_HOUR = 15 * 60_000;
+const QUARTER_HOUR = 15 * MINUTE;
 
 function summaryOf(zone: Zone, { firstTrip, outings }: Tomorrow): string {
-  const open = outings.filter(({ cover }) => cover.missing.length > 0).length;
+  const open = outings.filter(({ uncovered }) => uncovered).length;
   const unticked = outings.flatMap(({ toPack }) => toPack).filter(({ done }) => !done).length;
   const parts = [
     firstTrip ? `leave at ${formatTime(zone, firstTrip.start)}` : 'no trips for you',
@@ -50,20 +51,20 @@ export function TomorrowCard(): ReactElement | null {
             <ItemRow
               icon="exit-outline"
               title={`Leave at ${formatTime(view.zone, firstTrip.start)}`}
-              subtitle={firstTrip.item.title}
+              subtitle={`For ${shortTitle(firstTrip.item)}`}
             />
           </RowGroup>
         )}
         {outings.length > 0 && (
           <RowGroup title="Who takes whom">
-            {outings.map(({ occurrence, cover }) => (
+            {outings.map(({ occurrence, cover, overnight }) => (
               <ItemRow
                 key={occurrence.event.id + occurrence.occurrenceKey}
                 leading={cover.children.slice(0, 1).map(({ id, displayName, colour }) => (
                   <InitialDisc key={id} name={displayName} colour={colour} />
                 ))}
                 title={`${cover.children.map(({ displayName }) => displayName).join(' and ')}: ${occurrence.title}`}
-                subtitle={`${formatTimeRange(view.zone, occurrence)} · ${wordsOfCover(view, cover)}`}
+                subtitle={`${overnight ? `Until ${formatTime(view.zone, occurrence.end)}` : formatTimeRange(view.zone, occurrence)} · ${wordsOfCover(view, cover)}`}
               />
             ))}
           </RowGroup>
@@ -77,6 +78,7 @@ export function TomorrowCard(): ReactElement | null {
                   key={entry.id}
                   title={entry.text}
                   checked={entry.done}
+                  disabled={!mayEdit(view, view.me, tickEdit(event.id, occurrenceKey, entry))}
                   onChange={(done) => void save([tickEdit(event.id, occurrenceKey, { ...entry, done })])}
                 />
               ))}

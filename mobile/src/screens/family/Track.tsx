@@ -1,6 +1,5 @@
 import type { MemberDay } from '@family-calendar/shared/family';
-import { isChild } from '@family-calendar/shared/rows';
-import type { Item } from '@family-calendar/shared/schedule';
+import { childrenAt, type Item } from '@family-calendar/shared/schedule';
 import type { Instant } from '@family-calendar/shared/time';
 import type { ReactElement } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
@@ -9,15 +8,13 @@ import { colourOfItem } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { tintOf, usePalette, useScheme } from '../../theme';
 import type { Axis } from './axis';
-import { dutyAtEnd, spokenInFamily } from './familyWords';
+import { dutyAtEnd, shortTitle, spokenInFamily } from './familyWords';
 import { PIN_SIZE, pinOfDuty, Pins, type Pin } from './Pins';
-import { layOutTrack, type Place } from './trackLayout';
+import { layOutTrack, LEAST_BUTTON_WIDTH, type Place } from './trackLayout';
 
 const LANE_HEIGHT = 32;
 const LANE_STEP = LANE_HEIGHT + 3;
 const BAND_HEIGHT = 6;
-/** A narrower bar has no room for a word or a thumb, so a tap there unfolds the row's list. */
-const LEAST_BUTTON_WIDTH = 44;
 
 interface Props {
   view: MyHousehold;
@@ -33,7 +30,7 @@ interface Props {
 export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactElement {
   const scheme = useScheme();
   const palette = usePalette();
-  const { lanes, bars, handovers, bands, leftOut } = layOutTrack(day, axis);
+  const { lanes, bars, handovers, bands, captions, leftOut } = layOutTrack(day, axis, now);
   const laneStep = LANE_STEP + (day.covers.size > 0 ? PIN_SIZE / 4 : 0);
   const height = (lanes - 1) * laneStep + LANE_HEIGHT;
   const boxAt = ({ lane, left, width }: Place): ViewStyle => ({
@@ -51,12 +48,11 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
     backgroundColor,
   });
   const childrenOf = ({ occurrence, duty }: Item): Pin[] =>
-    (occurrence?.memberIds ?? []).flatMap((id) => {
-      const child = view.rows.get('member', id);
-      return child && isChild(child)
-        ? { name: child.displayName, colour: child.colour, asked: duty?.state === 'asked' }
-        : [];
-    });
+    (occurrence ? childrenAt(view.rows, occurrence) : []).map(({ displayName, colour }) => ({
+      name: displayName,
+      colour,
+      asked: duty?.state === 'asked',
+    }));
 
   return (
     <View style={{ width: axis.height }}>
@@ -104,7 +100,7 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
               style={style}
             >
               <AppText variant="small" colour={tint.text} fixed numberOfLines={1}>
-                {item.title}
+                {shortTitle(item)}
               </AppText>
             </Pressable>
           );
@@ -126,7 +122,8 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
             const cover = day.covers.get(item.id);
             const reach = Math.max(width, PIN_SIZE - 4) / 2;
             return (['take', 'collect'] as const).map((end) => {
-              const duty = cover && dutyAtEnd(cover, end);
+              const isOnAxis = end === 'take' ? item.start >= axis.span.start : item.end <= axis.span.end;
+              const duty = cover && isOnAxis ? dutyAtEnd(cover, end) : null;
               const centre = left + width / 2 + (end === 'take' ? -reach : reach);
               return (
                 duty && (
@@ -142,6 +139,23 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
           })}
         </View>
       </View>
+      {captions.length > 0 && (
+        <View aria-hidden className="-mb-1.5 mt-0.5 h-4">
+          {captions.map(({ item, left, width }) => (
+            <AppText
+              key={item.id}
+              variant="caption"
+              colour={tintOf(colourOfItem(view, item), scheme).text}
+              fixed
+              numberOfLines={1}
+              className="absolute pr-1"
+              style={{ left, width }}
+            >
+              {shortTitle(item)}
+            </AppText>
+          ))}
+        </View>
+      )}
       {leftOut > 0 && (
         <AppText variant="caption" tone="muted" className="pt-1 text-right">
           {`${leftOut} more in the list`}

@@ -1,17 +1,24 @@
 import { presenceAt, type MemberDay, type Presence } from '@family-calendar/shared/family';
 import type { DutyKind, Row } from '@family-calendar/shared/model';
 import type { HouseholdRows, HouseholdView } from '@family-calendar/shared/rows';
-import { stopLocation, type Cover, type DutyCover, type Item } from '@family-calendar/shared/schedule';
-import { dateAt, type Instant, type LocalDate, type Zone } from '@family-calendar/shared/time';
+import {
+  childrenAt,
+  dutyTitle,
+  stopLocation,
+  type Cover,
+  type DutyCover,
+  type Item,
+} from '@family-calendar/shared/schedule';
+import { dateAt, type Instant, type Zone } from '@family-calendar/shared/time';
 import { formatDayInSentence, formatTime, formatTimeRange } from '../../lib/format';
+import { ROLE_WORDS } from '../household/roleWords';
 
 type Viewer = HouseholdView & { me: { id: string } };
 
-const ROLE_NAMES = { organiser: 'Organiser', adult: 'Adult', child: 'Child' };
 const DOING: Record<DutyKind, string> = { take: 'taking', collect: 'collecting', stay: 'staying' };
 
 export function labelOrRole({ label, role }: Row<'member'>): string {
-  return label || ROLE_NAMES[role];
+  return label || ROLE_WORDS[role].name;
 }
 
 /** The helper or adult who has a duty, or has been asked. */
@@ -43,18 +50,36 @@ export function wordsOfCover(view: Viewer, cover: Cover): string {
   return duties.map((duty) => (duty ? wordsOfDuty(view, duty) : 'With an adult')).join(' · ');
 }
 
+/** A duty goes by its event's title where room is short. */
+export function shortTitle({ occurrence, title }: Item): string {
+  return occurrence?.title ?? title;
+}
+
 /** An address is known by its first line. */
 function shortPlace(name: string | null | undefined): string | undefined {
   return name?.split(/[,\n]/)[0]?.trim() || undefined;
 }
 
-function whereabouts(item: Item): string {
-  if (item.kind === 'duty' || item.atHome) return item.title;
+/** The school run is one errand, however many children it is for. */
+function jointTitle(rows: HouseholdRows, { items }: MemberDay, item: Item): string {
+  if (item.kind !== 'duty') return item.title;
+  const { title } = item.occurrence;
+  const children = items.flatMap(({ start, duty, occurrence }) =>
+    start === item.start && duty?.kind === item.duty.kind && occurrence?.title === title
+      ? childrenAt(rows, occurrence)
+      : [],
+  );
+  return dutyTitle([...new Set(children)], title, item.duty.kind);
+}
+
+function whereabouts(rows: HouseholdRows, day: MemberDay, item: Item): string {
+  if (item.kind === 'duty' || item.atHome) return jointTitle(rows, day, item);
   const place = shortPlace(item.stop ? item.stop.name : stopLocation(item.location));
   return place ? `At ${place}` : item.title;
 }
 
-function wordsOfDoing(zone: Zone, doing: Presence['doing'], today: LocalDate): string {
+function wordsOfDoing({ rows, zone }: Viewer, day: MemberDay, doing: Presence['doing']): string {
+  const today = day.drain.date;
   const until = (at: Instant): string => {
     const date = dateAt(zone, at - 1);
     return `until ${date > today ? `${formatDayInSentence(date, today)} ` : ''}${formatTime(zone, at)}`;
@@ -63,7 +88,7 @@ function wordsOfDoing(zone: Zone, doing: Presence['doing'], today: LocalDate): s
     case 'item':
       return doing.item.allDay
         ? `${doing.item.title}, all day`
-        : `${whereabouts(doing.item)} ${until(doing.item.leavesAt)}`;
+        : `${whereabouts(rows, day, doing.item)} ${until(doing.item.leavesAt)}`;
     case 'trip': {
       const place = shortPlace(doing.trip.to?.name);
       const goal = doing.trip.leg === 'home' ? ' home' : place ? ` to ${place}` : '';
@@ -76,31 +101,36 @@ function wordsOfDoing(zone: Zone, doing: Presence['doing'], today: LocalDate): s
   }
 }
 
-export interface Headline {
+function lineOf(notes: readonly (string | false | null | undefined)[]): string | null {
+  return notes.filter(Boolean).join(' · ') || null;
+}
+
+interface Headline {
   first: string;
   second: string | null;
 }
 
 /** Today: where they are, and what is next. Another day: what it holds. */
 export function headlineOf(view: Viewer, day: MemberDay, now: Instant): Headline {
-  const { zone } = view;
-  const today = dateAt(zone, now);
-  const timeAndTitle = ({ start, title }: Item): string => `${formatTime(zone, start)} ${title}`;
+  const { rows, zone } = view;
+  const timeAndTitle = (item: Item): string =>
+    `${formatTime(zone, item.start)} ${jointTitle(rows, day, item)}`;
   if (day.items.length === 0) return { first: 'Nothing planned', second: null };
-  if (day.drain.date !== today) {
-    const [opening, ...later] = day.items.filter(({ allDay }) => !allDay);
+  if (day.drain.date !== dateAt(zone, now)) {
+    const timed = day.items.filter(({ allDay }) => !allDay);
+    const [opening] = timed;
     if (!opening) return { first: 'Nothing at a set time', second: null };
+    const later = [...new Set(timed.map((item) => jointTitle(rows, day, item)))].slice(1);
+    const cover = day.covers.get(opening.id);
     const isCarriedOver = dateAt(zone, opening.start) < day.drain.date;
-    return {
-      first: isCarriedOver ? opening.title : timeAndTitle(opening),
-      second: later.length > 0 ? `Then ${later.map(({ title }) => title).join(', ')}` : null,
-    };
+    const notes = [cover && wordsOfCover(view, cover), later.length > 0 && `Then ${later.join(', ')}`];
+    return { first: isCarriedOver ? opening.title : timeAndTitle(opening), second: lineOf(notes) };
   }
   const { doing, next } = presenceAt(day, now);
   const cover = doing.kind === 'item' ? day.covers.get(doing.item.id) : undefined;
   const collect = cover && dutyAtEnd(cover, 'collect');
   const notes = [collect && wordsOfDuty(view, collect), next && `Next: ${timeAndTitle(next)}`];
-  return { first: wordsOfDoing(zone, doing, today), second: notes.filter(Boolean).join(' · ') || null };
+  return { first: wordsOfDoing(view, day, doing), second: lineOf(notes) };
 }
 
 export function wordsOfStaleness(zone: Zone, { lastSyncAt }: Row<'calendar'>, now: Instant): string {

@@ -23,7 +23,7 @@ interface Props {
   wide: boolean;
 }
 
-export function MemberRow({ view, day, axis, now, wide }: Props): ReactElement {
+export function FamilyRow({ view, day, axis, now, wide }: Props): ReactElement {
   const navigation = useNavigation();
   const [unfolded, setUnfolded] = useState(false);
   const { member, drain, staleCalendar } = day;
