@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -45,7 +45,7 @@ interface Props extends TextProps {
   fixed?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   tone,
   colour,
@@ -63,4 +63,4 @@ export function AppText({
       {...rest}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { usePalette } from '../theme';
 import type { Tone } from './AppText';
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Decoration only: the text or control beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'muted', colour }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'muted', colour }: Props): ReactElement {
   const palette = usePalette();
   return <Ionicons aria-hidden selectable={false} name={name} size={size} color={colour ?? palette[tone]} />;
-}
+});
