@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText, Icon, Spinner } from '../../components';
-import type { Dictation } from './useDictation';
+import type { Dictation } from './useSpokenWords';
 
 const STATUS: Record<Dictation['phase'], string> = {
   idle: 'Hold to speak, or tap to start',

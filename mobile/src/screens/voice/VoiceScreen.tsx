@@ -19,7 +19,7 @@ import { appStore } from '../../store/appStore';
 import type { ScreenProps } from '../routeTypes';
 import { useReadingContext } from '../suggest/useReadingContext';
 import { RecordButton } from './RecordButton';
-import { useDictation } from './useDictation';
+import { useSpokenWords } from './useSpokenWords';
 
 const spokenRequest = parseRequest.pick({ text: true });
 
@@ -33,7 +33,7 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>): ReactElement 
   const hasWords = useWatch({ control, name: 'text' }).trim() !== '';
   const context = useReadingContext();
   const release = useUnsavedGuard(hasWords);
-  const dictation = useDictation((words) => setValue('text', `${getValues('text')} ${words}`.trim()));
+  const dictation = useSpokenWords((words) => setValue('text', `${getValues('text')} ${words}`.trim()));
   const { denied, problem, phase } = dictation;
 
   useEffect(() => {

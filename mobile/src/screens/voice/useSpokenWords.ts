@@ -21,7 +21,7 @@ export interface Dictation {
   release(): void;
 }
 
-export function useDictation(onWords: (words: string) => void): Dictation {
+export function useSpokenWords(onWords: (words: string) => void): Dictation {
   const microphone = useMicrophone();
   const [phase, setPhase] = useState<Phase>('idle');
   const [denied, setDenied] = useState(false);
