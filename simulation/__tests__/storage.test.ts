@@ -101,6 +101,15 @@ describe('a device’s storage', () => {
     assert.deepEqual(titles((await relaunchOffline()).rows.all('task')), ['Renamed']);
   });
 
+  test('changes that a full disk keeps in the queue stay in order when the clock is put right', async () => {
+    phone.beforeStorage = failing('disk');
+    phone.skew = 5 * DAY;
+    await phone.save(task('synced', { title: 'First' }));
+    phone.isOnline = false;
+    await phone.save(task('synced', { title: 'Second' }));
+    assert.deepEqual(titles((await phone.launch()).rows.all('task')), ['Second']);
+  });
+
   test('5,000 imported events fit Android’s storage offline, and importing them again queues nothing', async () => {
     const [calendarId, memberId] = [randomUUID(), randomUUID()];
     const details = {

@@ -153,7 +153,7 @@ export class HouseholdMirror {
   }
 
   private nextStamp(copy: LocalCopy): Stamp {
-    const last = Math.max(copy.clock.last, this.queue.waiting.at(-1)?.stamp ?? 0);
+    const last = Math.max(copy.clock.last, this.queue.latestStoredStamp());
     copy.clock = tickClock({ ...copy.clock, last }, this.place.device.timers.now());
     return copy.clock.last;
   }

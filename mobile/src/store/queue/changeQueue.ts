@@ -146,6 +146,12 @@ export class ChangeQueue {
     }
   }
 
+  /** A new change is stamped later than this, so that the next launch reads the queue in the order of saving. */
+  latestStoredStamp(): Stamp {
+    const settled = [...this.settled].map(({ change }) => change);
+    return [...settled, ...this.waiting].reduce((latest, { stamp }) => Math.max(latest, stamp), 0);
+  }
+
   /** The number up to which the server may forget this queue's outcomes. */
   acknowledged(queueId: string, handled: number): number {
     const unstored = [...this.settled].filter(({ change }) => change.queueId === queueId);

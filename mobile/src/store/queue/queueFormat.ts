@@ -26,7 +26,7 @@ export type QueuedChange = z.infer<typeof storedChange> & { key: string };
 export const storedRefusal = saved.extend(changeRefusal.pick({ code: true, message: true }).shape);
 export type StoredRefusal = z.infer<typeof storedRefusal>;
 
-/** The order of saving. Each save is stamped later than every change that is still waiting. */
+/** The order of saving. Each save is stamped later than every change that is still stored. */
 export function bySaveOrder(a: QueuedChange, b: QueuedChange): number {
   if (a.stamp !== b.stamp) return a.stamp - b.stamp;
   return a.queueId === b.queueId ? a.seq - b.seq : a.queueId < b.queueId ? -1 : 1;
