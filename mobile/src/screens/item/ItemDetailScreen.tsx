@@ -9,6 +9,7 @@ import { DutyPanel } from '../duties/DutyPanel';
 import type { ScreenProps } from '../routeTypes';
 import { BlockPanel } from '../tasks/BlockPanel';
 import { TripPanel } from '../trip/TripPanel';
+import { ArrivalPanel } from '../upNext/ArrivalPanel';
 import { DeleteEvent } from './DeleteEvent';
 import { EventFacts } from './EventFacts';
 import { ItemGone } from './ItemGone';
@@ -35,6 +36,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   return (
     <Page>
       <ItemHeading item={item} />
+      <ArrivalPanel item={item} />
       <BlockPanel item={item} />
       <DutyPanel item={item} />
       {!item.allDay && <MiniTimeline view={view} memberId={item.ref.memberId} focus={item} />}

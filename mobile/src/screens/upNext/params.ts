@@ -1,0 +1,7 @@
+export {};
+
+declare global {
+  interface AppRoutes {
+    NudgeSettings: undefined;
+  }
+}
