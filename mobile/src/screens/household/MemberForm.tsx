@@ -12,6 +12,10 @@ import { MemberHeading } from './MemberHeading';
 import { askToStepDown } from './memberQuestions';
 import { RoleRows } from './RoleRows';
 
+function addedNow(id: string, details: MemberDetails): RowEdit {
+  return { entity: 'member', id, fields: { ...details, createdAt: Date.now() } };
+}
+
 /** With no member, it adds a child. */
 export function MemberForm({ member }: { member?: Row<'member'> }): ReactElement {
   const view = useHousehold();
@@ -25,7 +29,7 @@ export function MemberForm({ member }: { member?: Row<'member'> }): ReactElement
   const [name, colour] = useWatch({ control, name: ['displayName', 'colour'] });
 
   async function editsFor(values: MemberDetails): Promise<RowEdit[] | null> {
-    if (!member) return [{ entity: 'member', id, fields: { ...values, createdAt: Date.now() } }];
+    if (!member) return [addedNow(id, values)];
     const fields = changedValues(opened, values);
     const edits: RowEdit[] = [{ entity: 'member', id, fields }];
     return fields.role === 'adult' ? askToStepDown(view, member, edits) : edits;

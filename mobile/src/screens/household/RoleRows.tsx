@@ -24,7 +24,17 @@ export function RoleRows({ member, value, onChange }: Props): ReactElement {
   const [refusal, setRefusal] = useState<string>();
   const { name, meaning } = ROLE_WORDS[value];
   const mayChange = may(view.me.role, 'changeRoles');
-  const isFixed = !mayChange || value === 'child' || isOnlyOrganiser(view, member);
+  const flag = (
+    <ToggleRow
+      label="Child"
+      subtitle={value === 'child' ? meaning : undefined}
+      value={value === 'child'}
+      error={refusal}
+      onChange={() => setRefusal(childFlagRefusal(member))}
+    />
+  );
+  if (mayChange && value === 'child') return <RowGroup>{flag}</RowGroup>;
+  const isFixed = !mayChange || isOnlyOrganiser(view, member);
   return (
     <RowGroup>
       {isFixed ? (
@@ -38,14 +48,7 @@ export function RoleRows({ member, value, onChange }: Props): ReactElement {
           onChange={onChange}
         />
       )}
-      {mayChange && (
-        <ToggleRow
-          label="Child"
-          value={value === 'child'}
-          error={refusal}
-          onChange={() => setRefusal(childFlagRefusal(member))}
-        />
-      )}
+      {mayChange && flag}
     </RowGroup>
   );
 }
