@@ -24,6 +24,8 @@ export interface Connection {
   listColumns(db: Database): Promise<Map<string, string[]>>;
   /** Keeps other servers from migrating until the transaction ends. */
   lockSchema(trx: Database): Promise<void>;
+  /** Clears what was just erased out of the engine's files, as far as it allows. Not for use in a transaction. */
+  scrubFiles(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -73,6 +73,8 @@ export async function connectPostgres(url: string): Promise<Connection> {
     async lockSchema(trx) {
       await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx);
     },
+    // Old row versions and the log are left to PostgreSQL's own vacuum and recycling.
+    scrubFiles: async () => {},
     async close() {
       await stopListening();
       await db.destroy();

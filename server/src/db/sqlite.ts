@@ -63,6 +63,8 @@ export function connectSqlite(path: string): Connection {
       return columnsByTable(rows);
     },
     lockSchema: async () => {},
+    // The log still holds each page as it was before the erase.
+    scrubFiles: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
     async close() {
       await db.destroy();
       file.close();

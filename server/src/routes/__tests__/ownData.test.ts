@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { after, test } from 'node:test';
 import ICAL from 'ical.js';
 import {
@@ -135,4 +137,32 @@ test('the last organiser hands over first, and the last adult takes the househol
   await alex.delete('/account').expect(204);
   await sam.delete('/account').expect(204);
   assert.deepEqual(await tablesHolding(alex.householdId), []);
+});
+
+test('erased words are gone from SQLite’s files, with its free pages and its log', async (t) => {
+  const { connection, settings } = server.context;
+  if (connection.engine !== 'sqlite') return t.skip('PostgreSQL keeps its own files.');
+  const isOnDisk = async (word) => {
+    const names = await readdir(settings.DATA_DIR);
+    const files = await Promise.all(names.map((name) => readFile(join(settings.DATA_DIR, name))));
+    return files.some((file) => file.includes(word));
+  };
+  const alex = await newOrganiser(server);
+  const sam = await newAdult(server, alex);
+  const writeThenReword = async (user, word) => {
+    const secret = { private: true, notes: `${word} `.repeat(400) };
+    await saveEdits(
+      user,
+      Array.from({ length: 20 }, (_, n) => event(`${user.memberId}-${n}`, user.memberId, word, secret)),
+    );
+    await saveEdits(user, [{ entity: 'event', id: `${user.memberId}-0`, fields: { notes: 'Reworded' } }]);
+    assert.equal(await isOnDisk(word), true);
+  };
+  await writeThenReword(alex, 'Numbat');
+  await writeThenReword(sam, 'Pangolin');
+
+  await sam.delete('/account').expect(204);
+  assert.deepEqual(await Promise.all(['Pangolin', sam.email, 'Numbat'].map(isOnDisk)), [false, false, true]);
+  await alex.delete(`/households/${alex.householdId}`).expect(200);
+  assert.equal(await isOnDisk('Numbat'), false);
 });

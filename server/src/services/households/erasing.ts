@@ -7,7 +7,19 @@ import type { Database } from '../../db/database';
 import { describeAccount } from '../accounts/sessions';
 import { ApiError } from '../apiError';
 import type { MemberCaller, ServerContext } from '../context';
+import { describeFault } from '../faults';
 import { eraseHousehold, eraseMember, lockHousehold } from '../sync';
+
+async function eraseForGood(
+  { db, connection, logger }: ServerContext,
+  erase: (trx: Database) => Promise<void>,
+): Promise<void> {
+  await db.transaction().execute(erase);
+  // The erase is committed, so a failure here must not tell the user that it was not.
+  await connection.scrubFiles().catch((error: unknown) => {
+    logger.warn({ fault: describeFault(error) }, 'Erased data could not be cleared from the database log.');
+  });
+}
 
 async function eraseWithInvites(context: ServerContext, trx: Database, householdId: string): Promise<void> {
   await deleteInvitesOf(trx, householdId);
@@ -21,7 +33,7 @@ export async function closeHousehold(
   householdId: string,
 ): Promise<AccountReply> {
   if (householdId !== caller.householdId) throw new ApiError('notFound', 'That is not your household.');
-  await context.db.transaction().execute(async (trx) => {
+  await eraseForGood(context, async (trx) => {
     await lockHousehold(trx, householdId);
     await eraseWithInvites(context, trx, householdId);
   });
@@ -45,7 +57,7 @@ async function takeOutOfHousehold(context: ServerContext, trx: Database, userId:
 
 /** The household goes too when no other adult is in it. */
 export async function closeAccount(context: ServerContext, userId: string): Promise<void> {
-  await context.db.transaction().execute(async (trx) => {
+  await eraseForGood(context, async (trx) => {
     const account = await holdAccount(trx, userId);
     if (!account) return;
     await takeOutOfHousehold(context, trx, userId);
