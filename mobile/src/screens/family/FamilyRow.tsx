@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { MemberDay } from '@family-calendar/shared/family';
 import type { Item } from '@family-calendar/shared/schedule';
 import { dateAt, type Instant } from '@family-calendar/shared/time';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText, Icon, InitialDisc, Tag } from '../../components';
 import type { MyHousehold } from '../../hooks';
@@ -23,7 +23,7 @@ interface Props {
   wide: boolean;
 }
 
-export function FamilyRow({ view, day, axis, now, wide }: Props): ReactElement {
+export const FamilyRow = memo(function FamilyRow({ view, day, axis, now, wide }: Props): ReactElement {
   const navigation = useNavigation();
   const [unfolded, setUnfolded] = useState(false);
   const { member, drain, staleCalendar } = day;
@@ -94,4 +94,4 @@ export function FamilyRow({ view, day, axis, now, wide }: Props): ReactElement {
       {unfolded && <DayList view={view} day={day} onOpen={open} />}
     </View>
   );
-}
+});

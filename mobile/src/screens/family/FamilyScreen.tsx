@@ -1,7 +1,7 @@
 import { may } from '@family-calendar/shared/access';
 import { familyDay, hoursWorthShowing } from '@family-calendar/shared/family';
 import { datesFrom, shiftDate, spanOfDates } from '@family-calendar/shared/time';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Platform, RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import {
@@ -32,6 +32,8 @@ const NAMES_WIDTH = 270;
 /** From the screen's edge to a track's: the page's padding, the card's hairline and the row's inset. */
 const TRACK_MARGIN = 16 + 1 + ROW_INSET;
 const DATES_AND_AXIS = 1;
+/** The least that the heading, decisions, dates and tab bar take, and the least height of a row. */
+const HEIGHTS = { frame: 260, row: 104, wideRow: 60 };
 
 export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
   const { navigation } = props;
@@ -45,12 +47,21 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
   const days = useMemo(() => familyDay(view, me, date, now), [view, me, date, now]);
 
   // The window's width serves for the first paint, which then needs no second pass.
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height } = useWindowDimensions();
   const [unusable, setUnusable] = useState(0);
   const width = windowWidth - unusable;
   const wide = width >= WIDE_FROM;
   const trackWidth = width - 2 * TRACK_MARGIN - (wide ? NAMES_WIDTH : 0);
-  const axis = axisAcross(zone, hoursWorthShowing(zone, date, days, now), trackWidth);
+  const axis = useMemo(
+    () => axisAcross(zone, hoursWorthShowing(zone, date, days, now), trackWidth),
+    [zone, date, days, now, trackWidth],
+  );
+  // The first paint does not wait for the rows below the fold.
+  const rowsInView = Math.max(
+    1,
+    Math.ceil((height - HEIGHTS.frame) / (wide ? HEIGHTS.wideRow : HEIGHTS.row)),
+  );
+  const rowCount = useDeferredValue(Infinity, rowsInView);
 
   // Each row marks its own drained day, so the dates mark nobody's.
   const week = datesFrom(weekOpeningOf(date, view.household.country), 7).map((one) => ({
@@ -76,7 +87,9 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
         // A browser reports no width while another screen covers this one.
         onContentSizeChange={(inner) => inner > 0 && setUnusable(Math.round(windowWidth - inner))}
       >
-        <View className="px-4 py-1">{days.length > 1 && <Decisions />}</View>
+        <View className="px-4 py-1">
+          <Decisions />
+        </View>
         <View className="bg-page">
           <GestureDetector
             touchAction="pan-y"
@@ -98,7 +111,7 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
           <View testID="family-rows" collapsable={false} style={{ paddingHorizontal: 16, paddingBottom: 24 }}>
             {isLoaded ? (
               <RowGroup>
-                {days.map((day) => (
+                {days.slice(0, rowCount).map((day) => (
                   <FamilyRow key={day.member.id} view={view} day={day} axis={axis} now={now} wide={wide} />
                 ))}
               </RowGroup>

@@ -19,12 +19,12 @@ export function pinOfDuty(rows: HouseholdRows, duty: DutyCover): Pin {
 }
 
 const LOOKS = {
-  open: { ground: 'bg-warning', tone: 'page' },
-  asked: { ground: 'border border-dashed border-warning bg-warning-soft', tone: 'warning' },
-  settled: { ground: 'bg-well', tone: 'ink' },
+  open: { ground: 'border-card bg-warning', tone: 'page' },
+  asked: { ground: 'border-dashed border-warning bg-warning-soft', tone: 'warning' },
+  settled: { ground: 'border-card bg-well', tone: 'ink' },
 } as const;
 
-function PinFace({ pin }: { pin: Pin }): ReactElement {
+function PinDisc({ pin, left, top }: { pin: Pin; left: number; top: number }): ReactElement {
   const scheme = useScheme();
   const person = typeof pin === 'string' ? null : pin;
   const { ground, tone } = LOOKS[pin === 'open' ? pin : person?.asked ? 'asked' : 'settled'];
@@ -32,8 +32,8 @@ function PinFace({ pin }: { pin: Pin }): ReactElement {
   const [initial = ''] = person?.name.trim() ?? '?';
   return (
     <View
-      className={`h-[18px] w-[18px] items-center justify-center rounded-full ${ground}`}
-      style={tint && { backgroundColor: tint.solid }}
+      className={`absolute h-5 w-5 items-center justify-center rounded-full border ${ground}`}
+      style={[{ left, top }, tint && { backgroundColor: tint.solid }]}
     >
       {pin === 'alone' ? (
         <Icon name="walk" size={12} tone={tone} />
@@ -59,13 +59,7 @@ export function Pins({ pins, centre, top }: Props): ReactElement {
   return (
     <>
       {pins.map((pin, index) => (
-        <View
-          key={index}
-          className="absolute rounded-full bg-card p-px"
-          style={{ left: left + index * step, top: top - PIN_SIZE / 2 }}
-        >
-          <PinFace pin={pin} />
-        </View>
+        <PinDisc key={index} pin={pin} left={left + index * step} top={top - PIN_SIZE / 2} />
       ))}
     </>
   );

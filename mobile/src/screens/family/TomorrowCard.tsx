@@ -7,7 +7,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ActionButton, Banner, CheckRow, InitialDisc, ItemRow, RowGroup, Sheet } from '../../components';
 import { useHousehold, useNow, useSave } from '../../hooks';
 import { formatCount, formatDay, formatTime, formatTimeRange } from '../../lib/format';
-import { shortTitle, wordsOfCover } from './familyWords';
+import { shortTitle, wordsOfOuting } from './familyWords';
 
 const QUARTER_HOUR = 15 * MINUTE;
 
@@ -64,7 +64,7 @@ export function TomorrowCard(): ReactElement | null {
                   <InitialDisc key={id} name={displayName} colour={colour} />
                 ))}
                 title={`${cover.children.map(({ displayName }) => displayName).join(' and ')}: ${occurrence.title}`}
-                subtitle={`${overnight ? `Until ${formatTime(view.zone, occurrence.end)}` : formatTimeRange(view.zone, occurrence)} · ${wordsOfCover(view, cover)}`}
+                subtitle={`${overnight ? `Until ${formatTime(view.zone, occurrence.end)}` : formatTimeRange(view.zone, occurrence)} · ${wordsOfOuting(view, cover)}`}
               />
             ))}
           </RowGroup>

@@ -141,14 +141,14 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
       </View>
       {captions.length > 0 && (
         <View aria-hidden className="-mb-1.5 mt-0.5 h-4">
-          {captions.map(({ item, left, width }) => (
+          {captions.map(({ item, left, width, flushRight }) => (
             <AppText
               key={item.id}
               variant="caption"
               colour={tintOf(colourOfItem(view, item), scheme).text}
               fixed
               numberOfLines={1}
-              className="absolute pr-1"
+              className={`absolute ${flushRight ? 'text-right' : 'pr-1'}`}
               style={{ left, width }}
             >
               {shortTitle(item)}

@@ -44,7 +44,7 @@ export function dutyAtEnd(cover: Cover, end: 'take' | 'collect'): DutyCover | nu
 }
 
 /** "Sam takes · Nobody collecting yet". */
-export function wordsOfCover(view: Viewer, cover: Cover): string {
+export function wordsOfOuting(view: Viewer, cover: Cover): string {
   if (cover.missing.length === 2) return 'Nobody taking or collecting yet';
   const duties = [...new Set([dutyAtEnd(cover, 'take'), dutyAtEnd(cover, 'collect')])];
   return duties.map((duty) => (duty ? wordsOfDuty(view, duty) : 'With an adult')).join(' · ');
@@ -123,7 +123,7 @@ export function headlineOf(view: Viewer, day: MemberDay, now: Instant): Headline
     const later = [...new Set(timed.map((item) => jointTitle(rows, day, item)))].slice(1);
     const cover = day.covers.get(opening.id);
     const isCarriedOver = dateAt(zone, opening.start) < day.drain.date;
-    const notes = [cover && wordsOfCover(view, cover), later.length > 0 && `Then ${later.join(', ')}`];
+    const notes = [cover && wordsOfOuting(view, cover), later.length > 0 && `Then ${later.join(', ')}`];
     return { first: isCarriedOver ? opening.title : timeAndTitle(opening), second: lineOf(notes) };
   }
   const { doing, next } = presenceAt(day, now);
@@ -153,7 +153,7 @@ export function notesOn(view: Viewer, { covers, trips }: MemberDay, item: Item):
     item.kind === 'task' && (item.done ? 'Done' : 'Task'),
     item.duty?.state === 'asked' && 'Asked, not agreed yet',
     item.occurrence?.context && 'Context only',
-    cover && wordsOfCover(view, cover),
+    cover && wordsOfOuting(view, cover),
     ...legs,
   ].filter((note) => typeof note === 'string');
 }

@@ -20,6 +20,8 @@ interface Caption {
   item: Item;
   left: number;
   width: number;
+  /** Its bar is too near the end of the axis for it to start there. */
+  flushRight: boolean;
 }
 
 interface TrackLayout {
@@ -45,7 +47,7 @@ function captionsOf(bars: TrackLayout['bars'], axis: Axis, now: Instant | null):
   for (const bar of narrow.sort((a, b) => isPast(a) - isPast(b) || a.left - b.left)) {
     const left = Math.min(bar.left, axis.height - LEAST_CAPTION_WIDTH);
     if (named.every((other) => Math.abs(other.left - left) >= LEAST_CAPTION_WIDTH))
-      named.push({ item: bar.item, left });
+      named.push({ item: bar.item, left, flushRight: left < bar.left });
   }
   return named
     .sort((a, b) => a.left - b.left)

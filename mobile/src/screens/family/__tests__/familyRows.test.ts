@@ -1,7 +1,7 @@
 import { familyDay, hoursWorthShowing } from '@family-calendar/shared/family';
 import { TestHousehold, TODAY } from '../../../../../shared/src/schedule/__tests__/household';
 import { axisAcross } from '../axis';
-import { headlineOf, wordsOfCover } from '../familyWords';
+import { headlineOf, wordsOfOuting } from '../familyWords';
 import { layOutTrack } from '../trackLayout';
 
 jest.mock('../../../platform/locale', () => ({
@@ -16,7 +16,7 @@ function rowOf(home: TestHousehold, memberId: string, time: string) {
   const axis = axisAcross(home.zone, hoursWorthShowing(home.zone, TODAY, days, now), 260);
   return {
     lines: Object.values(headlineOf(view, day, now)),
-    covers: [...day.covers.values()].map((cover) => wordsOfCover(view, cover)),
+    covers: [...day.covers.values()].map((cover) => wordsOfOuting(view, cover)),
     track: layOutTrack(day, axis, now),
   };
 }
