@@ -1,58 +1,61 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
-import type { NoticePayload, NoticePermission, Notifier } from './notifierPort';
+import { Platform } from 'react-native';
+import type { NoticePermission, Notifier } from './notifierPort';
 
 const CHANNEL = 'nudges';
-/** Android 13 grants USE_EXACT_ALARM for good. On these two the user can withdraw SCHEDULE_EXACT_ALARM. */
-const ANDROID_12 = [31, 32];
 
-const prepared = new Set<string>();
+// In the foreground the app shows the nudge itself, so the system adds only the sound.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: false,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
 
-/** On Android the sound belongs to the channel, and the permission prompt needs one to exist. */
-async function prepareChannel(): Promise<void> {
+/** Android needs the channel before it will ask for permission. */
+async function ensureChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Nudges',
-    description: 'Get ready, time to leave and running late',
     importance: Notifications.AndroidImportance.HIGH,
     vibrationPattern: [0, 120],
-    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
+    showBadge: false,
   });
 }
 
-async function prepare({ category, actions }: NoticePayload): Promise<void> {
-  if (prepared.has(category)) return;
-  await prepareChannel();
-  // A closed app hears of an action only if the action opens it.
-  const buttons = actions.map(({ id, label }) => ({
-    identifier: id,
-    buttonTitle: label,
-    options: { opensAppToForeground: true },
-  }));
-  if (buttons.length > 0) await Notifications.setNotificationCategoryAsync(category, buttons);
-  prepared.add(category);
-}
-
-function permissionFrom({
+function permissionOf({
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NoticePermission {
   if (granted) return 'granted';
-  return canAskAgain ? 'notAsked' : 'denied';
+  return canAskAgain ? 'askable' : 'denied';
 }
 
 export const notifier: Notifier = {
   async schedule(id, at, payload) {
-    await prepare(payload);
     const { title, body, category, actions, data } = payload;
+    await ensureChannel();
+    if (actions.length > 0) {
+      await Notifications.setNotificationCategoryAsync(
+        category,
+        // An app that has been closed hears of an action only if the action opens it.
+        actions.map((action) => ({
+          identifier: action.id,
+          buttonTitle: action.label,
+          options: { opensAppToForeground: true },
+        })),
+      );
+    }
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
         body,
-        data,
         sound: true,
         ...(actions.length > 0 && { categoryIdentifier: category }),
+        data: { about: data, payload: JSON.stringify(payload) },
       },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
     });
@@ -63,57 +66,36 @@ export const notifier: Notifier = {
     await Notifications.dismissNotificationAsync(id);
   },
 
-  permission: async () => permissionFrom(await Notifications.getPermissionsAsync()),
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
   async askPermission() {
-    await prepareChannel();
-    return permissionFrom(
+    await ensureChannel();
+    return permissionOf(
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
     );
   },
 
+  needsTapToAsk: false,
+
   async held() {
-    const waiting = await Notifications.getAllScheduledNotificationsAsync();
-    const showing = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request);
-    return [...waiting, ...showing].map(({ identifier, content: { title, body } }) => ({
-      id: identifier,
-      title,
-      body,
-    }));
+    const pending = await Notifications.getAllScheduledNotificationsAsync();
+    const delivered = await Notifications.getPresentedNotificationsAsync();
+    const requests = [...delivered.map(({ request }) => request), ...pending];
+    return new Map(requests.map(({ identifier, content }) => [identifier, String(content.data?.payload)]));
   },
 
-  listen(listener) {
-    Notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: false,
-        shouldShowList: false,
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
-    });
-    let lastHeard: string | undefined;
-    // The response that opened the app can arrive both ways.
-    const hear = (response: Notifications.NotificationResponse | null): void => {
-      if (response === null) return;
-      const {
-        actionIdentifier: action,
-        notification: { request },
-      } = response;
+  onResponse(listener) {
+    const report = ({ actionIdentifier, notification }: Notifications.NotificationResponse): void => {
+      // Left in place, it would be acted on again at the next launch.
       Notifications.clearLastNotificationResponse();
-      if (lastHeard === request.identifier + action) return;
-      lastHeard = request.identifier + action;
-      const actionId = action === Notifications.DEFAULT_ACTION_IDENTIFIER ? null : action;
-      listener({ id: request.identifier, actionId, data: request.content.data });
+      listener({
+        data: String(notification.request.content.data?.about),
+        actionId: actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER ? null : actionIdentifier,
+      });
     };
-    const subscription = Notifications.addNotificationResponseReceivedListener(hear);
-    hear(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    const opening = Notifications.getLastNotificationResponse();
+    if (opening) report(opening);
     return () => subscription.remove();
-  },
-
-  openSettings: () => Linking.openSettings(),
-
-  get openAlarmSettings() {
-    if (Platform.OS !== 'android' || !ANDROID_12.includes(Platform.Version)) return null;
-    return () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
   },
 };

@@ -1,47 +1,56 @@
+import { MINUTE } from '@family-calendar/shared/time';
 import type { NoticePayload, NoticePermission, NoticeResponse, Notifier } from './notifierPort';
-import { atInstant } from './wallClockTimer';
 
-const notices = new Map<string, { payload: NoticePayload; remove: () => void }>();
+/** A timer that slept with the computer for longer than this has nothing useful to say. */
+const TOO_LATE = 5 * MINUTE;
+const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'askable' } as const;
+
+const held = new Map<string, { payload: NoticePayload; stop: () => void }>();
 const listeners = new Set<(response: NoticeResponse) => void>();
 
-async function permission(): Promise<NoticePermission> {
-  // Browsers on Android show notifications only for a service worker, and none does on plain http.
-  if (!window.isSecureContext || !('Notification' in window) || /Android/.test(navigator.userAgent))
-    return 'unavailable';
-  return Notification.permission === 'default' ? 'notAsked' : Notification.permission;
+function currentPermission(): NoticePermission {
+  const isOffered = 'Notification' in window && window.isSecureContext;
+  return isOffered ? PERMISSIONS[Notification.permission] : 'unavailable';
 }
 
-/** It has no buttons: a click brings up the tab, where the nudge has them. */
 function show(id: string, payload: NoticePayload): void {
-  if (document.hasFocus() || Date.now() >= payload.until) return;
-  // The tag makes one notification of those that several tabs show.
-  const shown = new Notification(payload.title, { body: payload.body, tag: id });
-  shown.onclick = () => {
-    window.focus();
-    shown.close();
-    listeners.forEach((listener) => listener({ id, actionId: null, data: payload.data }));
-  };
-  notices.set(id, { payload, remove: () => shown.close() });
+  try {
+    // With one tag, several tabs show one notification.
+    const shown = new Notification(payload.title, { body: payload.body, tag: id });
+    shown.onclick = () => {
+      window.focus();
+      shown.close();
+      listeners.forEach((listener) => listener({ data: payload.data, actionId: null }));
+    };
+    held.set(id, { payload, stop: () => shown.close() });
+  } catch (error) {
+    // Phones' browsers allow only a service worker to notify. The nudge still shows in the page.
+    console.warn(error);
+  }
 }
 
-/** Works for as long as a tab is open. */
+/** Works while a tab is open. A page's notifications have no buttons; a click opens the item. */
 export const notifier: Notifier = {
   async schedule(id, at, payload) {
-    notices.get(id)?.remove();
-    notices.set(id, { payload, remove: atInstant(at, () => show(id, payload)) });
+    held.get(id)?.stop();
+    const timer = setTimeout(() => {
+      if (!document.hasFocus() && Date.now() - at < TOO_LATE) show(id, payload);
+    }, at - Date.now());
+    held.set(id, { payload, stop: () => clearTimeout(timer) });
   },
   async cancel(id) {
-    notices.get(id)?.remove();
-    notices.delete(id);
+    held.get(id)?.stop();
+    held.delete(id);
   },
-  permission,
-  askPermission: () => Notification.requestPermission().then(permission),
-  held: async () =>
-    [...notices].map(([id, { payload }]) => ({ id, title: payload.title, body: payload.body })),
-  listen(listener) {
+  permission: async () => currentPermission(),
+  async askPermission() {
+    if (currentPermission() === 'askable') await Notification.requestPermission();
+    return currentPermission();
+  },
+  needsTapToAsk: true,
+  held: async () => new Map([...held].map(([id, { payload }]) => [id, JSON.stringify(payload)])),
+  onResponse(listener) {
     listeners.add(listener);
-    return () => listeners.delete(listener);
+    return () => void listeners.delete(listener);
   },
-  openSettings: null,
-  openAlarmSettings: null,
 };

@@ -1,52 +1,50 @@
-import { ENTITIES, type ItemRef } from '@family-calendar/shared/model';
-import type { Instant, Zone } from '@family-calendar/shared/time';
-import type { Nudge } from '@family-calendar/shared/upNext';
+import { itemPart, type ItemRef } from '@family-calendar/shared/model';
+import type { Zone } from '@family-calendar/shared/time';
+import { REPLIES, type Nudge, type NudgeKind, type Reply } from '@family-calendar/shared/upNext';
 import * as z from 'zod';
-import type { NoticePayload, Notifier } from '../../platform/notifierPort';
-import { NUDGE_REPLIES, REPLY_LABELS, wordsOfNudge } from './words';
+import type { NoticePayload, NoticeResponse } from '../../platform/notifierPort';
+import { readStored } from '../../store/stored';
+import { formatTime } from '../format';
+import { NUDGE_REPLIES, REPLY_LABELS } from './replies';
 
-const noticeData = z
-  .object(ENTITIES.arrival.fields)
-  .pick({ memberId: true, sourceId: true, occurrenceKey: true, part: true });
+const MOST_LISTED = 5;
 
-export function itemRefIn(data: unknown): ItemRef | null {
-  return noticeData.safeParse(data).data ?? null;
+const itemRef = z.object({
+  memberId: z.string(),
+  sourceId: z.string(),
+  occurrenceKey: z.string(),
+  part: itemPart,
+});
+
+function wordsOfUnticked(unticked: readonly string[]): string {
+  if (unticked.length === 0) return '';
+  const more = unticked.length - MOST_LISTED;
+  return `\nStill to pack: ${unticked.slice(0, MOST_LISTED).join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
 }
 
-export interface Notice {
-  id: string;
-  at: Instant;
-  payload: NoticePayload;
-}
-
-export function noticeOf(zone: Zone, nudge: Nudge): Notice {
-  const { id, at, kind, until, commitment } = nudge;
-  const actions = NUDGE_REPLIES[kind].map((reply) => ({ id: reply, label: REPLY_LABELS[reply] }));
-  return {
-    id,
-    at,
-    payload: {
-      ...wordsOfNudge(zone, nudge),
-      category: kind,
-      actions,
-      until,
-      data: { ...commitment.item.ref },
+/** What a nudge says, in the app and as a notification. */
+export function noticeOf(zone: Zone, { kind, commitment, unticked }: Nudge): NoticePayload {
+  const { item, leaveBy } = commitment;
+  const start = formatTime(zone, item.start);
+  const what = `${item.title} at ${start}`;
+  const words: Record<NudgeKind, { title: string; body: string }> = {
+    getReady: {
+      title: 'Time to get ready',
+      body: leaveBy === null ? what : `${what} · leave ${formatTime(zone, leaveBy)}`,
     },
+    leave: { title: 'Time to leave', body: item.stop?.name ? `${what} · ${item.stop.name}` : what },
+    late: { title: 'A gentle reminder', body: `${item.title} began at ${start}.` },
+  };
+  return {
+    title: words[kind].title,
+    body: words[kind].body + wordsOfUnticked(unticked),
+    category: kind,
+    actions: NUDGE_REPLIES[kind].map((id) => ({ id, label: REPLY_LABELS[id] })),
+    data: JSON.stringify(item.ref),
   };
 }
 
-/** Touches only what differs. Nothing is scheduled for the past, and one failure does not stop the rest. */
-export async function reconcileNotices(
-  notifier: Notifier,
-  wanted: readonly Notice[],
-  now: () => Instant,
-): Promise<void> {
-  const held = new Map((await notifier.held()).map((notice) => [notice.id, notice]));
-  const wantedIds = new Set(wanted.map(({ id }) => id));
-  for (const id of held.keys()) if (!wantedIds.has(id)) await notifier.cancel(id).catch(console.warn);
-  if ((await notifier.permission()) !== 'granted') return;
-  for (const { id, at, payload } of wanted) {
-    const isHeld = held.get(id)?.title === payload.title && held.get(id)?.body === payload.body;
-    if (!isHeld && at > now()) await notifier.schedule(id, at, payload).catch(console.warn);
-  }
+export function readResponse({ data, actionId }: NoticeResponse): { ref: ItemRef; reply?: Reply } | null {
+  const ref = readStored(data, itemRef);
+  return ref ? { ref, reply: REPLIES.find((reply) => reply === actionId) } : null;
 }

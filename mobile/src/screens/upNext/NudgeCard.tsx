@@ -1,56 +1,65 @@
 import type { Nudge, NudgeKind } from '@family-calendar/shared/upNext';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { ActionButton, AppText, IconButton, IconDisc, showProblem, type IconName } from '../../components';
-import { useHousehold } from '../../hooks';
-import { putAway } from '../../lib/nudges/liveNudges';
-import { NUDGE_REPLIES, REPLY_LABELS, wordsOfNudge } from '../../lib/nudges/words';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionButton, AppText, Icon, IconButton, PAGE_COLUMN, type IconName } from '../../components';
+import { currentHousehold } from '../../hooks/useHousehold';
+import { noticeOf } from '../../lib/nudges/notices';
+import { dismissNudge } from '../../lib/nudges/nudger';
+import { NUDGE_REPLIES, REPLY_LABELS } from '../../lib/nudges/replies';
 import { useReply } from './useReply';
 
 const ICONS: Record<NudgeKind, IconName> = {
   getReady: 'hourglass-outline',
   leave: 'walk',
-  late: 'heart-outline',
+  late: 'leaf-outline',
 };
 
+/** Takes its own room under the screen, so it covers no control and interrupts no typing. */
 export function NudgeCard({ nudge }: { nudge: Nudge }): ReactElement {
-  const { zone } = useHousehold();
+  const { bottom, left, right } = useSafeAreaInsets();
   const send = useReply();
-  const { title, body } = wordsOfNudge(zone, nudge);
+  const { title, body } = noticeOf(currentHousehold().zone, nudge);
   const replies = NUDGE_REPLIES[nudge.kind];
-  const close = (): void => void putAway(nudge.id).catch(showProblem);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body]);
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <View
       testID="nudge"
-      className="w-full max-w-md rounded-2xl border border-rim bg-floating shadow-lg shadow-scrim/25"
+      role="alert"
+      className="border-t border-line bg-accent-soft"
+      style={{ paddingBottom: Math.max(bottom, 10), paddingLeft: left, paddingRight: right }}
     >
-      <View className="flex-row items-start">
-        <View role="status" className="flex-1 flex-row gap-3 py-3 pl-3">
-          <IconDisc icon={ICONS[nudge.kind]} size={36} />
-          <View className="flex-1 gap-0.5">
+      <View className={`${PAGE_COLUMN} gap-2`}>
+        <View className="flex-row items-start pl-4 pr-1">
+          <View className="pt-3">
+            <Icon name={ICONS[nudge.kind]} tone="accent" />
+          </View>
+          <View className="flex-1 gap-0.5 pl-2.5 pt-2.5">
             <AppText variant="strong">{title}</AppText>
-            <AppText variant="note" tone="ink" numberOfLines={5}>
+            <AppText variant="note" tone="ink" numberOfLines={4}>
               {body}
             </AppText>
           </View>
+          <IconButton icon="close" label="Dismiss nudge" tone="muted" onPress={() => dismissNudge(nudge)} />
         </View>
-        <IconButton icon="close" label="Dismiss" tone="muted" onPress={close} />
+        {replies.length > 0 && (
+          <View className="flex-row gap-2 px-4">
+            {replies.map((reply, index) => (
+              <ActionButton
+                key={reply}
+                compact
+                kind={index === 0 ? 'filled' : 'outlined'}
+                label={REPLY_LABELS[reply]}
+                className="flex-1"
+                onPress={() => {
+                  dismissNudge(nudge);
+                  send(nudge.commitment.item, reply);
+                }}
+              />
+            ))}
+          </View>
+        )}
       </View>
-      {replies.length > 0 && (
-        <View className="flex-row gap-2 px-3 pb-3">
-          {replies.map((reply, index) => (
-            <ActionButton
-              key={reply}
-              compact
-              kind={index === 0 ? 'filled' : 'outlined'}
-              className="flex-1"
-              label={REPLY_LABELS[reply]}
-              onPress={() => void send(nudge.commitment.item, reply).then((isSaved) => isSaved && close())}
-            />
-          ))}
-        </View>
-      )}
     </View>
   );
 }

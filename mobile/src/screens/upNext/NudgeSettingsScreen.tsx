@@ -1,44 +1,54 @@
 import { profileOf } from '@family-calendar/shared/rows';
-import type { ReactElement } from 'react';
-import { Page, RowGroup, ToggleRow } from '../../components';
+import { nudgeSettingsForm } from '@family-calendar/shared/upNext';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormText, FormToggle, Page, RowGroup, useFormHeader } from '../../components';
 import { useHousehold, useSave } from '../../hooks';
-import { formatDuration } from '../../lib/format';
-import { ListeningLink } from './ListeningLink';
-import { PermissionRows } from './PermissionRows';
+import { changedValues } from '../settings/changedValues';
+import { PermissionRow } from './PermissionRow';
+
+const SWITCHES = [
+  { name: 'nudgeGetReady', label: 'Get ready', subtitle: 'When the buffer before something begins' },
+  { name: 'nudgeLeave', label: 'Time to leave', subtitle: 'When a trip begins, with what is still to pack' },
+  { name: 'nudgeLate', label: 'Late alert', subtitle: 'Once, 5 minutes in, unless you said “I’m Here”' },
+  { name: 'nudgeBreak', label: 'Take a break', subtitle: 'After a long stretch in the app' },
+] as const;
 
 export function NudgeSettingsScreen(): ReactElement {
   const { rows, me } = useHousehold();
   const save = useSave();
-  const profile = profileOf(rows, me.id);
-  const { bufferMin, hyperfocusMin } = profile;
-  const switches = [
-    [
-      'nudgeGetReady',
-      'Get ready',
-      bufferMin > 0 ? `${bufferMin} min before you leave or start` : 'Needs a buffer in your energy profile',
-    ],
-    ['nudgeLeave', 'Time to leave', 'With what is still to pack'],
-    ['nudgeLate', 'Running late', 'Once, 5 min after the start'],
-    ['nudgeBreak', 'Take a break', `After ${formatDuration(hyperfocusMin)} in the app`],
-  ] as const;
+  const [opened] = useState(() => nudgeSettingsForm.parse(profileOf(rows, me.id)));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(nudgeSettingsForm),
+    defaultValues: { ...opened, listeningUrl: opened.listeningUrl ?? '' },
+  });
+  const { close } = useFormHeader({
+    dirty: formState.isDirty,
+    saving: formState.isSubmitting,
+    onSave: handleSubmit(async (values) => {
+      if (await save([{ entity: 'profile', id: me.id, fields: changedValues(opened, values) }])) close();
+    }),
+  });
   return (
     <Page>
-      <PermissionRows />
-      <RowGroup
-        title="Nudges"
-        note="“I'm Here” cancels an item’s nudges. The late alert can also be turned off for one series or calendar."
-      >
-        {switches.map(([field, label, subtitle]) => (
-          <ToggleRow
-            key={field}
-            label={label}
-            subtitle={subtitle}
-            value={profile[field]}
-            onChange={(isOn) => void save([{ entity: 'profile', id: me.id, fields: { [field]: isOn } }])}
-          />
+      <PermissionRow />
+      <RowGroup title="Nudges" note="These are yours alone, and apply on all your devices.">
+        {SWITCHES.map((row) => (
+          <FormToggle key={row.name} control={control} {...row} />
         ))}
       </RowGroup>
-      <ListeningLink />
+      <RowGroup title="Listening time" note="A podcast or playlist. Each of your trips can open it.">
+        <FormText
+          control={control}
+          name="listeningUrl"
+          label="Listening link"
+          placeholder="https://"
+          keyboardType="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </RowGroup>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import type { Reply } from '@family-calendar/shared/upNext';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../components';
-import { REPLY_LABELS } from '../../lib/nudges/words';
+import { REPLY_LABELS } from '../../lib/nudges/replies';
 import { useReply } from './useReply';
 
 /** 34 points to the eye and 44 to the thumb. */
@@ -20,7 +20,7 @@ export function ReplyPill({
   return (
     <Pressable
       role="button"
-      onPress={() => void send(item, reply)}
+      onPress={() => send(item, reply)}
       className="min-h-11 justify-center active:opacity-70"
     >
       <View
