@@ -54,6 +54,13 @@ test('dragging saves only a valid time, says why not, and can be undone', async 
     Object.fromEntries(((await world.stored(me)).event ?? []).map(({ title, start }) => [title, start]));
   const before = await storedStarts();
 
+  // Put back where it was, it neither moves nor opens.
+  const path = await pathOf(block(page, 'Yoga'), 1, 2);
+  await page.mouse.down();
+  for (const { x, y } of [...path, ...path.toReversed()]) await page.mouse.move(x, y);
+  await page.mouse.up();
+  await expect(page).toHaveURL(/\/week$/);
+
   await drag(page, 'Yoga', 1, 0);
   await expect(toast).toContainText(/Not moved.*Board/);
   await expect(page.getByTestId('drag-ghost')).toHaveCount(0);

@@ -36,10 +36,15 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
     if (isMeasured) scrollToOpening();
   }, [isMeasured, openingKey]);
 
-  const gestureEndedAt = useRef(0);
+  // A timer, not a timestamp: on a slow phone the drop itself can outlast any fixed wait.
+  const justGestured = useRef(false);
+  const ignoreNextClick = (): void => {
+    justGestured.current = true;
+    setTimeout(() => (justGestured.current = false), CLICK_AFTER_GESTURE_MS);
+  };
   const open = useCallback(
     async ({ item, others }: Piece) => {
-      if (Date.now() - gestureEndedAt.current <= CLICK_AFTER_GESTURE_MS) return;
+      if (justGestured.current) return;
       const options = [item, ...others].map((one) => ({ value: one, label: one.title }));
       const chosen = others.length === 0 ? item : await askToChoose({ title: 'Open which one?', options });
       if (chosen) navigation.navigate('ItemDetail', chosen.ref);
@@ -61,12 +66,7 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
       // A browser reports no height while another screen covers this one.
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeightInView(layout.height)}
     >
-      <DragSurface
-        view={view}
-        columns={columns}
-        onSwipe={onSwipe}
-        onGestureEnd={() => (gestureEndedAt.current = Date.now())}
-      >
+      <DragSurface view={view} columns={columns} onSwipe={onSwipe} onGestureEnd={ignoreNextClick}>
         <RuledHours zone={view.zone} marks={marks} columns={columns}>
           <View className="flex-1 flex-row" style={{ paddingLeft: LABELS_WIDTH }}>
             {columns.map(({ date, layout }, index) => (
