@@ -3,10 +3,9 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { ChoiceRow, type ChoiceRowProps } from './ChoiceRow';
 import { DateRow } from './DateRow';
 import { NumberRow, type NumberRowProps } from './NumberRow';
-import type { DatePickerProps, PickerProps } from './pickerProps';
+import type { DatePickerProps } from './pickerProps';
 import { SegmentsRow, type SegmentsRowProps } from './SegmentsRow';
 import { TextBox, type TextBoxProps } from './TextBox';
-import { TimeRow } from './TimeRow';
 import { ToggleRow, type ToggleRowProps } from './ToggleRow';
 
 /** A row's props, with a react-hook-form field in place of its value, change handler and error. */
@@ -78,17 +77,6 @@ export function FormDate<Form extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <DateRow value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...rest} />
-  );
-}
-
-export function FormTime<Form extends FieldValues, Output>({
-  control,
-  name,
-  ...rest
-}: Bound<Form, Output, PickerProps<number>>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TimeRow value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...rest} />
   );
 }
 
