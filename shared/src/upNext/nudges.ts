@@ -14,7 +14,7 @@ const PLANNED_AHEAD = 14 * DAY;
 export type NudgeKind = 'getReady' | 'leave' | 'late';
 
 export interface Nudge {
-  /** The same on every device, and different once its time changes. */
+  /** The same on every device, and different once it or its item has moved. */
   id: string;
   kind: NudgeKind;
   at: Instant;
@@ -54,7 +54,7 @@ function nudgesFor(
   const nudges: Nudge[] = [];
   const add = (kind: NudgeKind, { start: at, end: until }: Span): void => {
     const unticked = kind === 'late' ? [] : [...new Set(items.flatMap((one) => untickedFor(rows, one)))];
-    nudges.push({ id: `${kind}|${at}|${item.id}`, kind, at, until, commitment, unticked });
+    nudges.push({ id: `${kind}|${at}|${item.start}|${item.id}`, kind, at, until, commitment, unticked });
   };
 
   const lateAt = item.start + LATE_AFTER;

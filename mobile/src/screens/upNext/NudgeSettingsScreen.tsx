@@ -11,7 +11,7 @@ import { PermissionRow } from './PermissionRow';
 const SWITCHES = [
   { name: 'nudgeGetReady', label: 'Get ready', subtitle: 'When the buffer before something begins' },
   { name: 'nudgeLeave', label: 'Time to leave', subtitle: 'When a trip begins, with what is still to pack' },
-  { name: 'nudgeLate', label: 'Late alert', subtitle: 'Once, 5 minutes in, unless you said “I’m Here”' },
+  { name: 'nudgeLate', label: 'Late alert', subtitle: 'Once, 5 minutes after the start' },
   { name: 'nudgeBreak', label: 'Take a break', subtitle: 'After a long stretch in the app' },
 ] as const;
 
