@@ -17,11 +17,13 @@ import { useRefreshCalendars } from '../../../screens/calendars/useRefreshCalend
 import { appStore } from '../../../store/appStore';
 import { loneOrganiser } from '../../../testing/loneOrganiser';
 import { storeWithRows } from '../../../testing/storeWithRows';
+import { replanNudges } from '../../nudges/nudger';
 import '../backgroundSync';
 import { LAST_READS } from '../importReading';
 import { refreshCalendars } from '../refresh';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+jest.mock('../../nudges/nudger', () => ({ replanNudges: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   ...jest.requireActual('expo-background-task/src/BackgroundTask.types'),
@@ -269,6 +271,7 @@ test('calendars are read at once, hourly while open, on each return and by the b
 
   expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith('refresh-calendars', { minimumInterval: 60 });
   expect(await backgroundTask()).toBe(BackgroundTask.BackgroundTaskResult.Success);
+  expect(replanNudges).toHaveBeenCalledTimes(1);
   expect(reads).toHaveLength(4);
 });
 
