@@ -82,7 +82,8 @@ export async function signInAgain<User extends TestUser>(server: Reachable, user
   const session = await bodyOf<SessionReply>(
     user.post('/auth/login', { email: user.email, password: TEST_PASSWORD }),
   );
-  return Object.assign(userWith(server, session), session.account.membership) as User;
+  const again: TestUser = Object.assign(userWith(server, session), session.account.membership);
+  return again as User;
 }
 
 async function enter(user: TestUser, path: string, body: object): Promise<TestMember> {
