@@ -8,6 +8,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', './src/testing/setup.ts'],
   // Jest misreads this package's exports map.
   moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
+  // With a cold cache, modules that load inside a test are compiled on its clock.
+  testTimeout: 120_000,
   testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
   transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(nativewind|@formatjs|'), ...otherPatterns],
 };

@@ -51,6 +51,18 @@ test('a screen out of focus does not render for an edit, and catches up when it 
   expect(result.current).toBe('Tax return');
 });
 
+test('an undo leaves alone what has been changed since', async () => {
+  const { result } = await renderHook(useSave);
+  await result.current(rename('Oops'), { undoMessage: 'Renamed' });
+  const [, { undo }] = showToast.mock.lastCall;
+  await store.save(rename('Tax return'));
+  await undo();
+  expect([title(), showToast.mock.lastCall[0]]).toEqual([
+    'Tax return',
+    'That has changed since, so it stays as it is.',
+  ]);
+});
+
 test('a save offers an undo that works', async () => {
   const { result } = await renderHook(useSave);
   expect(await result.current(rename('Oops'), { undoMessage: 'Renamed' })).toBe(true);
