@@ -9,4 +9,6 @@ export function getCalendars(): never[] {
   return [];
 }
 
-export const getLocales = getCalendars;
+export function getLocales(): never[] {
+  return [];
+}
