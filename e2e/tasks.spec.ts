@@ -90,6 +90,8 @@ test('suggestions keep to a child’s day, to working hours, to days away and to
   await expect(page.getByRole('button', { name: /^Tomorrow\s*Away/ })).toBeVisible();
   await press(page, /^Thursday/);
   await page.getByLabel('Hours from').fill('10:30');
+  await press(page, 'Close');
+  await press(page, 'Keep editing');
   await expectAccessible(page);
   await press(page, 'Save');
   await expect(page.getByRole('button', { name: /^Thursday\s*10:30 – 20:00/ })).toBeVisible();

@@ -26,6 +26,10 @@ export interface FreshTime {
   edits: RowEdit[];
   /** Set when the time lies past the old due date, which the edits move. */
   deadline: LocalDate | null;
+  /** The edits drop a day or hour that was named for the task or one of its steps. */
+  dropsNamedTime: boolean;
+  /** The edits open the due day, which is otherwise kept free. */
+  usesDueDay: boolean;
   /** How many later steps move, to stay in order. */
   stepsMoved: number;
 }
@@ -98,12 +102,9 @@ export function freshTime(
   ];
   const due = (change: TaskChange): RowEdit[] => [...unnamed, ...changeTask(rows, root, change)];
   const farOff = due({ deadline: shiftDate(dateAt(zone, now), LOOK_AHEAD_DAYS), dueTime: null });
-  for (const attempt of [
-    resized,
-    unnamed,
-    ...(task.dueTime === null ? [due({ dueTime: MINUTES_PER_DAY })] : []),
-    farOff,
-  ]) {
+  const onDueDay = due({ dueTime: MINUTES_PER_DAY });
+  const hasNamedTime = openPartsOf(rows, root).some(({ limits }) => limits.some(namesATime));
+  for (const attempt of [resized, unnamed, ...(task.dueTime === null ? [onDueDay] : []), farOff]) {
     const placed = bestPlacements(viewAfter(view, attempt), task.id, now);
     const [first, last] = [placed?.[0], placed?.[placed.length - 1]];
     if (!placed || !first || !last) continue;
@@ -113,6 +114,8 @@ export function freshTime(
       time: first.slot,
       edits: [...changes, ...planEdits(rows, placed, now)],
       deadline,
+      dropsNamedTime: hasNamedTime && attempt !== resized,
+      usesDueDay: attempt === onDueDay,
       stepsMoved: placed.length - 1,
     };
   }

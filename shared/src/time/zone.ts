@@ -14,6 +14,7 @@ interface DayOffsets {
 }
 
 function lookUpOffset(name: string, instant: Instant): number {
+  if (!Number.isFinite(instant)) throw new RangeError('That is not a date and time.');
   const minutes = tzOffset(name, new Date(instant));
   if (Number.isNaN(minutes)) throw new RangeError(`Unknown time zone: ${name}`);
   return Math.round(minutes * MINUTE);

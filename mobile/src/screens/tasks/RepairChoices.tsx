@@ -63,9 +63,11 @@ export function RepairChoices({ repair: { task, time, blocker }, onChosen }: Pro
     [view, task, now, smallerMin],
   );
 
-  const describe = ({ time: fresh, deadline, stepsMoved }: FreshTime): string =>
+  const describe = ({ time: fresh, deadline, dropsNamedTime, usesDueDay, stepsMoved }: FreshTime): string =>
     [
       formatDaySpan(zone, fresh, today),
+      dropsNamedTime && 'instead of the time you named',
+      usesDueDay && 'uses the day it is due',
       deadline !== null && `then due ${formatDayInSentence(deadline, today)}`,
       stepsMoved > 0 && `moves ${formatCount(stepsMoved, 'later step')}`,
     ]

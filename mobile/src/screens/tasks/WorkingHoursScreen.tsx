@@ -3,20 +3,11 @@ import { dayPlanIdOf, type RowEdit, type RowFields, type WallHours } from '@fami
 import { ALL_TIME, profileOf } from '@family-calendar/shared/rows';
 import { instantOn, shiftDate, weekdayOfDate, datesFrom, type LocalDate } from '@family-calendar/shared/time';
 import { useState, type ReactElement } from 'react';
-import {
-  ChoiceRow,
-  EmptyNotice,
-  IconButton,
-  ItemRow,
-  Page,
-  RowGroup,
-  Sheet,
-  ToggleRow,
-} from '../../components';
+import { ChoiceRow, EmptyNotice, IconButton, ItemRow, Page, RowGroup, ToggleRow } from '../../components';
 import { useHousehold, useSave, useToday } from '../../hooks';
 import { formatDuration, formatRelativeDay, formatWeekday, weekOpeningOf } from '../../lib/format';
 import type { ScreenProps } from '../routeTypes';
-import { HoursForm, type HoursValues } from './HoursForm';
+import { HoursSheet, type HoursValues } from './HoursSheet';
 import { hoursInWords } from './taskWords';
 
 const CAPS_MIN = [30, 60, 90, 120, 180, 240, 360, 480, 720];
@@ -48,11 +39,12 @@ function WorkingHours({ memberId }: { memberId: string }): ReactElement {
     fields: { memberId, date, ...fields },
   });
   const backToUsual = (date: LocalDate): RowEdit => dateEdit(date, { window: null, away: false });
+  const close = (): void => setEditing(null);
   const saveAndClose = async (edits: RowEdit[]): Promise<void> => {
-    if (await save(edits)) setEditing(null);
+    if (await save(edits)) close();
   };
 
-  function weekdayForm(weekday: number): ReactElement {
+  function weekdaySheet(weekday: number): ReactElement {
     const window = windows[weekday] ?? null;
     const onSave = ({ isOff, hours, reach }: HoursValues): Promise<void> => {
       const isReached = (day: number): boolean =>
@@ -68,15 +60,16 @@ function WorkingHours({ memberId }: { memberId: string }): ReactElement {
     };
     const names = { name: formatWeekday(weekday), alike: isWeekend(weekday) ? 'Weekend' : 'Weekdays' };
     return (
-      <HoursForm
+      <HoursSheet
         weekday={names}
         opened={{ date: today, isOff: !window, hours: window ?? STARTING_HOURS, reach: 'one' }}
         onSave={onSave}
+        onClose={close}
       />
     );
   }
 
-  function dateForm(date: LocalDate): ReactElement {
+  function dateSheet(date: LocalDate): ReactElement {
     const { away = false, window } = planOn(date);
     const onSave = ({ date: chosen, isOff, hours }: HoursValues): Promise<void> =>
       saveAndClose([
@@ -84,7 +77,7 @@ function WorkingHours({ memberId }: { memberId: string }): ReactElement {
         dateEdit(chosen, { away: isOff, window: isOff ? null : hours }),
       ]);
     const hours = window ?? windows[weekdayOfDate(date)] ?? STARTING_HOURS;
-    return <HoursForm opened={{ date, isOff: away, hours, reach: 'one' }} onSave={onSave} />;
+    return <HoursSheet opened={{ date, isOff: away, hours, reach: 'one' }} onSave={onSave} onClose={close} />;
   }
 
   function addDate(): void {
@@ -147,15 +140,7 @@ function WorkingHours({ memberId }: { memberId: string }): ReactElement {
           }
         />
       </RowGroup>
-      {editing && (
-        <Sheet
-          open
-          title={'weekday' in editing ? formatWeekday(editing.weekday) : 'One date'}
-          onClose={() => setEditing(null)}
-        >
-          {'weekday' in editing ? weekdayForm(editing.weekday) : dateForm(editing.date)}
-        </Sheet>
-      )}
+      {editing && ('weekday' in editing ? weekdaySheet(editing.weekday) : dateSheet(editing.date))}
     </Page>
   );
 }

@@ -72,6 +72,20 @@ test('a missed step moves the later ones only when it cannot fit before them', (
   ]);
 });
 
+test('the new time says what it gives up', () => {
+  const home = new TestHousehold();
+  const givenUpAt = (time: string, fields = {}) => {
+    const task = home.task(fields);
+    const fresh = freshTime(home.view, task, home.at(time)) ?? assert.fail();
+    return [fresh.dropsNamedTime, fresh.usesDueDay];
+  };
+  const limits = [{ kind: 'period', from: home.at('06:00'), to: home.at('12:00'), statesHours: true }];
+  assert.deepEqual(givenUpAt('10:00', { limits }), [false, false]);
+  assert.deepEqual(givenUpAt('12:00', { limits }), [true, false]);
+  assert.deepEqual(givenUpAt('21:00'), [false, true]);
+  assert.deepEqual(givenUpAt('21:00', { limits }), [true, true]);
+});
+
 test('smaller is half, on a five-minute mark, and never under five', () => {
   const task = new TestHousehold().task();
   assert.deepEqual(

@@ -3,7 +3,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { ActionButton, FormDate, FormSegments, FormToggle, RowGroup, showProblem } from '../../components';
+import {
+  ActionButton,
+  askToConfirm,
+  FormDate,
+  FormSegments,
+  FormToggle,
+  RowGroup,
+  Sheet,
+  showProblem,
+  useUnsavedGuard,
+} from '../../components';
 import { HoursRow } from './HoursRow';
 
 const hoursForm = z.object({
@@ -19,9 +29,10 @@ interface Props {
   /** For a weekday: its name, and the name of the days that are like it. Without, the form is for one date. */
   weekday?: { name: string; alike: string };
   onSave: (values: HoursValues) => Promise<void>;
+  onClose: () => void;
 }
 
-export function HoursForm({ opened, weekday, onSave }: Props): ReactElement {
+export function HoursSheet({ opened, weekday, onSave, onClose }: Props): ReactElement {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(hoursForm),
     defaultValues: opened,
@@ -33,8 +44,16 @@ export function HoursForm({ opened, weekday, onSave }: Props): ReactElement {
     { value: 'alike', label: weekday.alike },
     { value: 'all', label: 'Every day' },
   ];
+  const { isDirty } = formState;
+  useUnsavedGuard(isDirty);
+
+  async function close(): Promise<void> {
+    const question = { title: 'Discard these hours?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
+    if (!isDirty || (await askToConfirm({ ...question, destructive: true }))) onClose();
+  }
+
   return (
-    <>
+    <Sheet open title={weekday?.name ?? 'One date'} onClose={close}>
       <RowGroup>
         {!weekday && <FormDate control={control} name="date" label="Date" />}
         <FormToggle
@@ -51,6 +70,6 @@ export function HoursForm({ opened, weekday, onSave }: Props): ReactElement {
         busy={formState.isSubmitting}
         onPress={() => handleSubmit(onSave)().catch(showProblem)}
       />
-    </>
+    </Sheet>
   );
 }
