@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { build } from 'esbuild';
@@ -16,19 +17,26 @@ let bundled: Promise<string> | undefined;
 
 /** Bundled, so that it starts quickly and carries no compiler in its memory. */
 async function bundleServer(): Promise<string> {
-  const outfile = join(ROOT, '.cache/server-process/main.mjs');
-  const alias = { '@family-calendar/shared': join(ROOT, 'shared/src') };
-  const entryPoints = [join(ROOT, 'server/src/main.ts')];
-  await build({
-    entryPoints,
-    outfile,
-    alias,
+  const outdir = join(ROOT, '.cache/server-process');
+  const { outputFiles } = await build({
+    entryPoints: ['main.ts', 'adapters/speech/speechWorker.ts'].map((path) => join(ROOT, 'server/src', path)),
+    outdir,
+    entryNames: '[name]',
+    outExtension: { '.js': '.mjs' },
+    alias: { '@family-calendar/shared': join(ROOT, 'shared/src') },
     bundle: true,
     platform: 'node',
     format: 'esm',
     packages: 'external',
+    write: false,
   });
-  return outfile;
+  await mkdir(outdir, { recursive: true });
+  // Test files run side by side, and none may start a bundle that another has half written.
+  for (const { path, contents } of outputFiles) {
+    await writeFile(`${path}.${process.pid}`, contents);
+    await rename(`${path}.${process.pid}`, path);
+  }
+  return join(outdir, 'main.mjs');
 }
 
 /** The real server in a process of its own, on a free port. */

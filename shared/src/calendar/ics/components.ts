@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import type { Pause } from '../source';
-import { BadEventError, CalendarFileError } from './limits';
+import { BadEventError, CalendarFileError, FILE_LIMITS, refuseTooMany } from './limits';
 
 /** A BEGIN…END block, with its lines by property name. A line is parsed only when it is asked for. */
 export interface Component {
@@ -17,11 +17,18 @@ export interface Property {
 const LINES_BETWEEN_PAUSES = 2000;
 const DEEPEST_BLOCK = 8;
 
+function refuseTooManyLines(text: string): void {
+  const lineEnd = /[\r\n]+/g;
+  for (let lines = 1; lineEnd.test(text); lines++) refuseTooMany('lines', lines);
+}
+
 // ICAL.parse gives up on the whole file at its first bad line, so the blocks are found here.
 export async function readCalendars(text: string, pause: Pause): Promise<Component[]> {
+  refuseTooManyLines(text);
   const file: Component = { name: '', lines: new Map(), children: [] };
   const open: Component[] = [];
   let count = 0;
+  let blocks = 0;
   // A folded line goes on after a line end and one space or tab.
   for (const [folded] of text.matchAll(/[^\r\n]+(?:[\r\n]+[ \t][^\r\n]*)*/g)) {
     if (++count % LINES_BETWEEN_PAUSES === 0) await pause();
@@ -36,6 +43,7 @@ export async function readCalendars(text: string, pause: Pause): Promise<Compone
       const depth = open.findIndex((component) => component.name === block);
       if (depth >= 0) open.length = depth;
       if (name === 'END' || open.length >= DEEPEST_BLOCK) continue;
+      refuseTooMany('blocks', ++blocks);
       const component: Component = { name: block, lines: new Map(), children: [] };
       (open[open.length - 1] ?? file).children.push(component);
       open.push(component);
@@ -66,8 +74,17 @@ const AS_TEXT = {
   value: { unknown: ICAL.design.icalendar.value.text, text: ICAL.design.icalendar.value.text },
 };
 
-export function propertiesOf({ lines }: Component, name: string): Property[] {
-  return (lines.get(name) ?? []).flatMap((line) => {
+function refuseOversizeSeries(name: string, lines: readonly string[]): void {
+  if (name.endsWith('RULE') && lines.length > FILE_LIMITS.rulesOfSeries)
+    throw new BadEventError(`It has more than ${FILE_LIMITS.rulesOfSeries} repeat rules.`);
+  if (name.endsWith('DATE') && lines.join('').length > FILE_LIMITS.listedCharactersOfSeries)
+    throw new BadEventError('It lists too many dates.');
+}
+
+export function propertiesOf(component: Component, name: string): Property[] {
+  const lines = component.lines.get(name) ?? [];
+  refuseOversizeSeries(name, lines);
+  return lines.flatMap((line) => {
     try {
       const [, parameters, , value] = ICAL.parse.property(line, AS_TEXT) as [
         string,

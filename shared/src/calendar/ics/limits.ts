@@ -2,6 +2,13 @@ import { RuleError } from '../../repeat';
 
 export const FILE_LIMITS = {
   megabytes: 20,
+  /** Tiny lines and empty blocks take far more memory than their bytes. */
+  lines: 1_000_000,
+  blocks: 200_000,
+  /** RRULE lines, and EXRULE lines. */
+  rulesOfSeries: 10,
+  /** Of its RDATE lines, and of its EXDATE lines: about 30,000 times. */
+  listedCharactersOfSeries: 500_000,
   /** In the range that is read. */
   occurrences: 50_000,
   occurrencesOfSeries: 5000,
@@ -24,6 +31,13 @@ export function refuseOversizeFile(bytes: number): void {
   if (bytes <= FILE_LIMITS.megabytes * 2 ** 20) return;
   throw new CalendarFileError(
     `This file is over ${FILE_LIMITS.megabytes} MB. Export a shorter range of dates.`,
+  );
+}
+
+export function refuseTooMany(part: 'lines' | 'blocks', count: number): void {
+  if (count <= FILE_LIMITS[part]) return;
+  throw new CalendarFileError(
+    `This file has more than ${FILE_LIMITS[part]} ${part}. Export a shorter range of dates.`,
   );
 }
 

@@ -57,10 +57,17 @@ function settingOf(
   };
 }
 
+function refuseTooManyOccurrences(count: number): void {
+  if (count <= FILE_LIMITS.occurrences) return;
+  throw new CalendarFileError(
+    `This calendar has more than ${FILE_LIMITS.occurrences} events in the dates read.`,
+  );
+}
+
 function occurrencesOfUid(
   uid: string,
   entries: readonly Entry[],
-  range: Span,
+  { zone, range }: FileOptions,
   spend: Spend,
 ): SourceOccurrence[] {
   const edits = entries.filter(({ replaces }) => replaces !== null);
@@ -74,10 +81,14 @@ function occurrencesOfUid(
   ];
   const series = distinct.find(({ rules }) => rules.length > 0) ?? distinct[0] ?? null;
   const idOf = (main: Entry | null): string => (main && distinct.length > 1 ? `${uid} ${main.start}` : uid);
-  return [
-    ...occurrencesOf(idOf(series), series, edits, range, spend),
-    ...distinct.flatMap((main) => (main === series ? [] : occurrencesOf(idOf(main), main, [], range, spend))),
-  ];
+  const found: SourceOccurrence[] = [];
+  for (const main of [series, ...distinct.filter((other) => other !== series)]) {
+    for (const occurrence of occurrencesOf(idOf(main), main, main === series ? edits : [], range, spend)) {
+      if (isInRange(zone, occurrence.timing, range)) found.push(occurrence);
+    }
+    refuseTooManyOccurrences(found.length);
+  }
+  return found;
 }
 
 function uidOf(event: Component): string {
@@ -86,7 +97,7 @@ function uidOf(event: Component): string {
 
 /** The occurrences of an .ics text that overlap a range. Throws a CalendarFileError that names the cause. */
 export async function readCalendarFile(text: string, options: FileOptions): Promise<FileReading> {
-  const { zone, range, pause = () => undefined } = options;
+  const { range, pause = () => undefined } = options;
   refuseOversizeFile(text.length);
   const spend = expansionBudget();
   const unknownZones = new Set<string>();
@@ -127,15 +138,11 @@ export async function readCalendarFile(text: string, options: FileOptions): Prom
       orSkip(component, () => [readEntry(component, setting)]),
     );
     for (const occurrence of orSkip(events[0]?.component, () =>
-      occurrencesOfUid(uid, entries, range, spend),
+      occurrencesOfUid(uid, entries, options, spend),
     )) {
-      if (isInRange(zone, occurrence.timing, range)) reading.occurrences.push(occurrence);
+      reading.occurrences.push(occurrence);
     }
-    if (reading.occurrences.length > FILE_LIMITS.occurrences) {
-      throw new CalendarFileError(
-        `This calendar has more than ${FILE_LIMITS.occurrences} events in the dates read.`,
-      );
-    }
+    refuseTooManyOccurrences(reading.occurrences.length);
     await pause();
   }
   return { ...reading, unknownZones: [...unknownZones] };
