@@ -203,7 +203,9 @@ class History {
     for (let round = 0; round < 2; round++) {
       await this.pass(6 * MINUTE);
       await this.comeToRest();
-      for (const phone of this.phones) await this.signIn(phone.apps[0]!, phone.owner);
+      // A session that could not be stored does not reach the other tab, so the user signs in there too.
+      for (const { apps, lostSession, owner } of this.phones)
+        for (const app of lostSession ? apps : apps.slice(0, 1)) await this.signIn(app, owner);
       await this.comeToRest();
     }
   }
