@@ -115,3 +115,18 @@ test('a school run for two children is one block between its two trips', async (
   await page.getByRole('dialog').getByRole('button', { name: 'Collect Maya from School' }).click();
   await expect(page.getByRole('heading', { name: 'Collect Maya from School' })).toBeVisible();
 });
+
+test('coming back hours later shows the present again', async ({ world }) => {
+  const me = await world.organiser();
+  await world.save(me, [
+    newEvent(me.memberId, 'Choir', '20:00', '21:00'),
+    newRow('profile', { nudgeBreak: false }, me.memberId),
+  ]);
+  const page = await world.open(me);
+  const choir = page.getByTestId('time-grid').getByRole('button', { name: /^Choir/ });
+  await expect(choir).toBeAttached();
+  await expect(choir).not.toBeInViewport();
+  await world.skipTo('19:00');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(choir).toBeInViewport();
+});

@@ -38,8 +38,9 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>): ReactElemen
             key={place.id}
             icon={MODES[place.mode].icon}
             title={place.name}
-            subtitle={[place.privateTo !== null && 'Private', ...place.aliases].filter(Boolean).join(' · ')}
-            value={wordsOfUsualTrip(place)}
+            subtitle={[wordsOfUsualTrip(place), place.privateTo !== null && 'Private', ...place.aliases]
+              .filter(Boolean)
+              .join(' · ')}
             onPress={() => edit(place.id)}
           />
         ))}

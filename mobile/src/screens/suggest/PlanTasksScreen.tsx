@@ -66,7 +66,11 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
         title={task.title}
         subtitle={notes.filter(Boolean).join(' · ')}
         leading={
-          <AppText variant="label" tone="accent" className={/\d$/.test(time) ? 'min-w-10' : 'min-w-16'}>
+          <AppText
+            variant="label"
+            tone="accent"
+            className={/\d$/.test(time) ? 'min-w-10 shrink-0' : 'min-w-16 shrink-0'}
+          >
             {time}
           </AppText>
         }

@@ -19,6 +19,7 @@ import { pagesSwiped, sidewaysPan } from '../timeGrid/swipe';
 import { TimeGrid } from '../timeGrid/TimeGrid';
 import { useShownDate } from '../timeGrid/useShownDate';
 import { TodayNotices } from './TodayNotices';
+import { useHourOfReturn } from './useHourOfReturn';
 
 const HOUR_POINTS = 72;
 const NOW_FROM_TOP = 0.2;
@@ -29,6 +30,7 @@ export function TodayScreen(props: TabProps<'Today'>): ReactElement {
   const view = useHousehold();
   const { zone, me } = view;
   const mayUse = useProGate();
+  const hourOfReturn = useHourOfReturn();
   const { today, date, show } = useShownDate(props);
   const holidays = useHolidays(date);
   const first = weekOpeningOf(date, view.household.country);
@@ -83,7 +85,7 @@ export function TodayScreen(props: TabProps<'Today'>): ReactElement {
           view={view}
           columns={columns}
           marks={marks}
-          openingKey={`${date} ${isLoaded}`}
+          openingKey={`${date} ${isLoaded} ${date === today && hourOfReturn}`}
           openingTop={openingTop}
           onSwipe={step}
         />
