@@ -9,6 +9,8 @@ export default {
   content: ['./src/**/*.{ts,tsx}', '!./src/**/__tests__/**'],
   presets: [nativeWindPreset],
   darkMode: 'class',
+  // Otherwise every element is given some fifty variables, and styling it takes four times as long.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // Replaced, not extended: a colour or size outside the theme has no class.
     colors: {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 import { AppText, type Tone } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './primitives';
+import type { TappableProps } from './primitives/props';
 import { Spinner } from './Spinner';
 
 const KINDS = {
@@ -14,7 +15,7 @@ const KINDS = {
   brandLink: { ground: '', tone: 'on-brand' },
 } satisfies Record<string, { ground: string; tone: Tone }>;
 
-interface Props extends Omit<PressableProps, 'children'> {
+interface Props extends Omit<TappableProps, 'children'> {
   label: string;
   kind?: keyof typeof KINDS;
   icon?: IconName;
@@ -37,7 +38,7 @@ export function ActionButton({
   const { ground, tone } = KINDS[kind];
   const size = compact ? 'min-h-11 px-3 py-2' : 'min-h-[50px] px-4 py-3';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -49,6 +50,6 @@ export function ActionButton({
       <AppText variant={compact ? 'row' : 'strong'} tone={tone} className="shrink text-center">
         {label}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }

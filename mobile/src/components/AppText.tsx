@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Words } from './primitives';
+import type { WordsProps } from './primitives/props';
 
 const VARIANTS = {
   display: 'text-3xl font-extrabold',
@@ -35,7 +36,7 @@ export type Tone = keyof typeof TONES;
 export const LARGEST_TEXT_SCALE = 1.5;
 const LARGEST_FIXED_SCALE = 1.1;
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof typeof VARIANTS;
   /** Ink by default; muted for the `note` variant. */
   tone?: Tone;
@@ -56,10 +57,10 @@ export const AppText = memo(function AppText({
 }: Props): ReactElement {
   const toneClass = TONES[tone ?? (variant === 'note' ? 'muted' : 'ink')];
   return (
-    <Text
+    <Words
       maxFontSizeMultiplier={fixed ? LARGEST_FIXED_SCALE : LARGEST_TEXT_SCALE}
       className={`${VARIANTS[variant]} ${toneClass} ${className}`}
-      style={colour ? [{ color: colour }, style] : style}
+      style={colour ? { color: colour, ...style } : style}
       {...rest}
     />
   );

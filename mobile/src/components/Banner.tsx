@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { Box } from './primitives';
 import { SOFT_GROUNDS, type Mood } from './tones';
 
 const ICONS: Record<Mood, IconName> = {
@@ -25,19 +25,19 @@ interface Props {
 
 export function Banner({ title, message, tone = 'accent', icon, action, onDismiss }: Props): ReactElement {
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : undefined}
       className={`min-h-11 flex-row items-center rounded-xl pl-3 ${SOFT_GROUNDS[tone]}`}
     >
       <Icon name={icon ?? ICONS[tone]} tone={tone} />
-      <View className="flex-1 gap-0.5 px-2.5 py-2.5">
+      <Box className="flex-1 gap-0.5 px-2.5 py-2.5">
         {title ? <AppText variant="row">{title}</AppText> : null}
         <AppText variant="note" tone="ink">
           {message}
         </AppText>
-      </View>
+      </Box>
       {action && <ActionButton compact kind="link" className="max-w-[45%]" {...action} />}
       {onDismiss && <IconButton icon="close" label="Dismiss" tone="muted" onPress={onDismiss} />}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { Box } from './primitives';
 
 interface Props {
   icon: IconName;
@@ -15,7 +15,7 @@ interface Props {
 
 export function EmptyNotice({ icon, title, message, action }: Props): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-8">
+    <Box className="grow items-center justify-center gap-2 px-6 py-8">
       <IconDisc icon={icon} size={64} />
       <AppText role="heading" aria-level={2} variant="heading" className="pt-2 text-center">
         {title}
@@ -24,6 +24,6 @@ export function EmptyNotice({ icon, title, message, action }: Props): ReactEleme
         {message}
       </AppText>
       {action && <ActionButton className="mt-3" {...action} />}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './primitives';
 
 interface Props {
   label: string;
@@ -12,7 +12,7 @@ interface Props {
 export function FloatingButton({ label, icon = 'add', onPress }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -20,6 +20,6 @@ export function FloatingButton({ label, icon = 'add', onPress }: Props): ReactEl
       style={{ bottom: 16 + insets.bottom, right: 16 + insets.right }}
     >
       <Icon name={icon} tone="on-accent" size={28} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
 import { usePalette } from '../theme';
+import { Glyph, type IconName } from './primitives/Glyph';
 import type { Tone } from './AppText';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface Props {
   name: IconName;
@@ -15,5 +15,5 @@ interface Props {
 /** Decoration only: the text or control beside it carries the meaning. */
 export const Icon = memo(function Icon({ name, size = 20, tone = 'muted', colour }: Props): ReactElement {
   const palette = usePalette();
-  return <Ionicons aria-hidden selectable={false} name={name} size={size} color={colour ?? palette[tone]} />;
+  return <Glyph name={name} size={size} colour={colour ?? palette[tone]} />;
 });

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
 import type { Tone } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Box, Tappable } from './primitives';
+import type { TappableProps } from './primitives/props';
 import { Spinner } from './Spinner';
 
 const GROUNDS = { bare: '', disc: 'bg-well', filled: 'bg-accent' };
 
-interface Props extends Omit<PressableProps, 'children'> {
+interface Props extends Omit<TappableProps, 'children'> {
   icon: IconName;
   /** What a screen reader says. */
   label: string;
@@ -27,7 +28,7 @@ export function IconButton({
 }: Props): ReactElement {
   const glyphTone = kind === 'filled' ? 'on-accent' : tone;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -35,13 +36,13 @@ export function IconButton({
       className={`h-11 w-11 items-center justify-center active:opacity-60 ${disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >
-      <View className={`h-8 w-8 items-center justify-center rounded-full ${GROUNDS[kind]}`}>
+      <Box className={`h-8 w-8 items-center justify-center rounded-full ${GROUNDS[kind]}`}>
         {busy ? (
           <Spinner tone={glyphTone} />
         ) : (
           <Icon name={icon} tone={glyphTone} size={kind === 'bare' ? 22 : 20} />
         )}
-      </View>
-    </Pressable>
+      </Box>
+    </Tappable>
   );
 }

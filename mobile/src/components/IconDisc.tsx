@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { SOFT_GROUNDS, type Mood } from './tones';
 
 interface Props {
@@ -11,11 +11,11 @@ interface Props {
 
 export function IconDisc({ icon, tone = 'accent', size = 44 }: Props): ReactElement {
   return (
-    <View
+    <Box
       className={`items-center justify-center rounded-full ${SOFT_GROUNDS[tone]}`}
       style={{ width: size, height: size }}
     >
       <Icon name={icon} tone={tone} size={Math.round(size / 2)} />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTint } from '../theme';
 import { AppText } from './AppText';
+import { Box } from './primitives';
 
 interface Props {
   name: string;
@@ -14,7 +14,7 @@ export function InitialDisc({ name, colour, size = 32 }: Props): ReactElement {
   const tint = useTint(colour);
   const [initial = ''] = name.trim();
   return (
-    <View
+    <Box
       aria-hidden
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: tint.solid }}
@@ -27,6 +27,6 @@ export function InitialDisc({ name, colour, size = 32 }: Props): ReactElement {
       >
         {initial.toUpperCase()}
       </AppText>
-    </View>
+    </Box>
   );
 }

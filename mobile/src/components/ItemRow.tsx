@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
 import { AppText, type Tone } from './AppText';
 import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
+import { Box, Tappable } from './primitives';
+import type { TappableProps } from './primitives/props';
 
 interface Props extends Pick<
-  PressableProps,
+  TappableProps,
   'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'testID'
 > {
   title: string;
@@ -43,12 +44,12 @@ export function ItemRow({
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} tone={tone} />)}
-      <View className="shrink grow gap-0.5">
+      <Box className="shrink grow gap-0.5">
         <AppText variant="row" tone={tone}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="note">{subtitle}</AppText> : null}
-      </View>
+      </Box>
       {value ? (
         <AppText variant="plain" tone="muted" numberOfLines={2} className="max-w-[55%] text-right">
           {value}
@@ -58,20 +59,20 @@ export function ItemRow({
     </>
   );
   return (
-    <View>
-      <View className="flex-row items-center">
+    <Box>
+      <Box className="flex-row items-center">
         {onPress ? (
-          <Pressable role="button" onPress={onPress} className={`${frame} active:bg-well`} {...rest}>
+          <Tappable role="button" onPress={onPress} className={`${frame} active:bg-well`} {...rest}>
             {content}
-          </Pressable>
+          </Tappable>
         ) : (
-          <View className={frame} testID={rest.testID}>
+          <Box className={frame} testID={rest.testID}>
             {content}
-          </View>
+          </Box>
         )}
-        {action ? <View className="flex-row items-center pr-1.5">{action}</View> : null}
-      </View>
+        {action ? <Box className="flex-row items-center pr-1.5">{action}</Box> : null}
+      </Box>
       <ErrorText className="px-3.5 pb-2.5">{error}</ErrorText>
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { usePalette } from '../theme';
 import { AppText, LARGEST_TEXT_SCALE } from './AppText';
 import { ErrorText } from './ErrorText';
 import { ItemRow } from './ItemRow';
 import { PillChoices } from './PillChoices';
+import { Box } from './primitives';
 
 export interface NumberRowProps {
   label: string;
@@ -44,12 +45,12 @@ export function NumberRow({
     onChange(readNumber(next));
   };
   return (
-    <View>
+    <Box>
       <ItemRow
         title={label}
         subtitle={subtitle}
         action={
-          <View className="flex-row items-center gap-2 py-1 pr-2">
+          <Box className="flex-row items-center gap-2 py-1 pr-2">
             <TextInput
               aria-label={label}
               aria-invalid={Boolean(error)}
@@ -67,7 +68,7 @@ export function NumberRow({
                 {unit}
               </AppText>
             ) : null}
-          </View>
+          </Box>
         }
       />
       {presets && (
@@ -83,6 +84,6 @@ export function NumberRow({
         />
       )}
       <ErrorText className="px-3.5 pb-2.5">{error}</ErrorText>
-    </View>
+    </Box>
   );
 }

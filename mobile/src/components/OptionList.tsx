@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon } from './Icon';
 import { ItemRow } from './ItemRow';
 import type { Option } from './option';
+import { Box } from './primitives';
 import { RowGroup } from './RowGroup';
 
 interface Props<Value> {
@@ -16,7 +16,7 @@ interface Props<Value> {
 /** A card of rows, with a tick on the chosen one. */
 export function OptionList<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <Box role="radiogroup" aria-label={label}>
       <RowGroup>
         {options.map((option) => (
           <ItemRow
@@ -31,6 +31,6 @@ export function OptionList<Value>({ label, options, value, onChange }: Props<Val
           />
         ))}
       </RowGroup>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,9 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView } from '../platform/keyboard';
+import { Box } from './primitives';
 
 /** Centres content on a tablet. Give it to a list's `contentContainerClassName`. */
 export const PAGE_COLUMN = 'w-full max-w-2xl self-center';
@@ -37,7 +38,7 @@ export function Page({
   const insets = useSafeAreaInsets();
   const hasHeader = Boolean(useContext(HeaderHeightContext));
   return (
-    <View
+    <Box
       className={`flex-1 ${brand ? 'bg-brand' : 'bg-page'}`}
       style={{ paddingTop: hasHeader ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
@@ -52,22 +53,22 @@ export function Page({
             paddingBottom: (floating ? 96 : 32) + (footer ? 0 : insets.bottom),
           }}
         >
-          <View className={`${PAGE_COLUMN} grow gap-4 px-4 pt-2 ${centred ? 'justify-center' : ''}`}>
+          <Box className={`${PAGE_COLUMN} grow gap-4 px-4 pt-2 ${centred ? 'justify-center' : ''}`}>
             {children}
-          </View>
+          </Box>
         </KeyboardAwareScrollView>
       ) : (
-        <View className="flex-1">{children}</View>
+        <Box className="flex-1">{children}</Box>
       )}
       {footer ? (
-        <View
+        <Box
           className={`${PAGE_COLUMN} gap-2 px-4 pt-2`}
           style={{ paddingBottom: Math.max(insets.bottom, 16) }}
         >
           {footer}
-        </View>
+        </Box>
       ) : null}
       {floating}
-    </View>
+    </Box>
   );
 }

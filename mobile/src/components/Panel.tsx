@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { Box, Tappable } from './primitives';
+import type { BoxProps } from './primitives/props';
 import { SOFT_GROUNDS, type Mood } from './tones';
 
-interface Props extends ViewProps {
+interface Props extends Omit<BoxProps, 'pointerEvents'> {
   /** Tints the whole card. */
   tone?: Mood;
   /** Makes the card one button, so it must hold no other control. */
@@ -13,6 +14,6 @@ interface Props extends ViewProps {
 export function Panel({ tone, onPress, className = '', ...rest }: Props): ReactElement {
   const ground = tone ? `border-transparent ${SOFT_GROUNDS[tone]}` : 'border-line bg-card';
   const frame = `gap-2 rounded-2xl border p-4 ${ground} ${className}`;
-  if (!onPress) return <View className={frame} {...rest} />;
-  return <Pressable role="button" onPress={onPress} className={`${frame} active:opacity-70`} {...rest} />;
+  if (!onPress) return <Box className={frame} {...rest} />;
+  return <Tappable role="button" onPress={onPress} className={`${frame} active:opacity-70`} {...rest} />;
 }

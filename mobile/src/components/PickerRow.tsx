@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
+import { Box } from './primitives';
 
 interface Props {
   label: string;
@@ -13,14 +13,14 @@ interface Props {
 /** A label with pickers at its right, which drop to a second line when the row is too narrow. */
 export function PickerRow({ label, error, children }: Props): ReactElement {
   return (
-    <View className="px-3.5 py-1">
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+    <Box className="px-3.5 py-1">
+      <Box className="flex-row flex-wrap items-center justify-end gap-x-2">
         <AppText variant="row" className="shrink grow py-2.5">
           {label}
         </AppText>
-        <View className="shrink flex-row flex-wrap items-center justify-end gap-1.5">{children}</View>
-      </View>
+        <Box className="shrink flex-row flex-wrap items-center justify-end gap-1.5">{children}</Box>
+      </Box>
       <ErrorText className="py-1.5">{error}</ErrorText>
-    </View>
+    </Box>
   );
 }

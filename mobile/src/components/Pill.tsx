@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Box, Tappable } from './primitives';
 
 interface Props {
   label: string;
@@ -20,24 +20,24 @@ interface Props {
 export function Pill({ label, icon, dot, selected, role, disabled, ...rest }: Props): ReactElement {
   const tone = selected ? 'on-accent' : 'ink';
   return (
-    <Pressable
+    <Tappable
       role={role ?? (selected === undefined ? 'button' : 'checkbox')}
       aria-checked={selected}
       disabled={disabled}
       className={`min-h-11 min-w-11 max-w-full justify-center active:opacity-60 ${disabled ? 'opacity-60' : ''}`}
       {...rest}
     >
-      <View
+      <Box
         className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${selected ? 'border-accent bg-accent' : 'border-rim'}`}
       >
         {dot ? (
-          <View className="h-2.5 w-2.5 rounded-full border border-card" style={{ backgroundColor: dot }} />
+          <Box className="h-2.5 w-2.5 rounded-full border border-card" style={{ backgroundColor: dot }} />
         ) : null}
         {icon && <Icon name={icon} size={15} tone={selected ? tone : 'muted'} />}
         <AppText variant="label" tone={tone} numberOfLines={1} className="shrink">
           {label}
         </AppText>
-      </View>
-    </Pressable>
+      </Box>
+    </Tappable>
   );
 }

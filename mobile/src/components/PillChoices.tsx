@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Option } from './option';
 import { Pill } from './Pill';
+import { Box } from './primitives';
 
 interface Props<Value> {
   /** Names the group for a screen reader. */
@@ -20,7 +20,7 @@ export function PillChoices<Value>({
   className = '',
 }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap gap-x-2 ${className}`}>
+    <Box role="radiogroup" aria-label={label} className={`flex-row flex-wrap gap-x-2 ${className}`}>
       {options.map((option) => (
         <Pill
           key={String(option.value)}
@@ -31,6 +31,6 @@ export function PillChoices<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { usePalette } from '../theme';
+import { Box } from './primitives';
 import type { Mood } from './tones';
 
 interface Props {
@@ -15,7 +15,7 @@ export function ProgressBar({ fraction, label, tone = 'accent' }: Props): ReactE
   const palette = usePalette();
   const percent = Math.min(1, Math.max(0, fraction)) * 100;
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-hidden={!label}
@@ -24,10 +24,7 @@ export function ProgressBar({ fraction, label, tone = 'accent' }: Props): ReactE
       aria-valuenow={Math.round(percent)}
       className="h-1.5 overflow-hidden rounded-full bg-well"
     >
-      <View
-        className="h-full rounded-full"
-        style={{ width: `${percent}%`, backgroundColor: palette[tone] }}
-      />
-    </View>
+      <Box className="h-full rounded-full" style={{ width: `${percent}%`, backgroundColor: palette[tone] }} />
+    </Box>
   );
 }

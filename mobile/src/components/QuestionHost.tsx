@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { askInSystemAlert, type Question } from '../platform/dialogs';
 import { ThemeScope } from '../theme';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { createSlot } from './createSlot';
+import { Box } from './primitives';
 
 const asked = createSlot<{ question: Question; answer: (index: number | null) => void }>();
 
@@ -62,8 +63,8 @@ export function QuestionHost(): ReactElement | null {
       onRequestClose={() => answer(null)}
     >
       <ThemeScope>
-        <View className="flex-1 items-center justify-center bg-scrim/60 p-6">
-          <View className="max-h-full w-full max-w-sm rounded-2xl border border-rim bg-card">
+        <Box className="flex-1 items-center justify-center bg-scrim/60 p-6">
+          <Box className="max-h-full w-full max-w-sm rounded-2xl border border-rim bg-card">
             <ScrollView contentContainerClassName="gap-2 p-4">
               <AppText role="heading" aria-level={2} variant="heading" className="pt-1 text-center">
                 {question.title}
@@ -73,7 +74,7 @@ export function QuestionHost(): ReactElement | null {
                   {question.message}
                 </AppText>
               ) : null}
-              <View className="gap-2 pt-2">
+              <Box className="gap-2 pt-2">
                 {question.answers.map(({ label, destructive }, index) => (
                   <ActionButton
                     key={label}
@@ -83,10 +84,10 @@ export function QuestionHost(): ReactElement | null {
                   />
                 ))}
                 <ActionButton label={question.cancelLabel} kind="outlined" onPress={() => answer(null)} />
-              </View>
+              </Box>
             </ScrollView>
-          </View>
-        </View>
+          </Box>
+        </Box>
       </ThemeScope>
     </Modal>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
 import type { Option } from './option';
+import { Box, Tappable } from './primitives';
 
 export interface SegmentsProps<Value> {
   /** Names the group for a screen reader. */
@@ -13,27 +13,27 @@ export interface SegmentsProps<Value> {
 
 export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-well">
+    <Box role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-well">
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             className="min-h-11 flex-1 p-[3px] active:opacity-60"
           >
-            <View
+            <Box
               className={`grow items-center justify-center rounded-[9px] px-1 ${chosen ? 'bg-accent' : ''}`}
             >
               <AppText variant="label" tone={chosen ? 'on-accent' : 'ink'} className="text-center">
                 {option.label}
               </AppText>
-            </View>
-          </Pressable>
+            </Box>
+          </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
+import { Box } from './primitives';
 import { Segments, type SegmentsProps } from './Segments';
 
 export interface SegmentsRowProps<Value> extends SegmentsProps<Value> {
@@ -11,11 +11,11 @@ export interface SegmentsRowProps<Value> extends SegmentsProps<Value> {
 
 export function SegmentsRow<Value>({ subtitle, error, ...segments }: SegmentsRowProps<Value>): ReactElement {
   return (
-    <View className="gap-2 px-3.5 py-3">
+    <Box className="gap-2 px-3.5 py-3">
       <AppText variant="row">{segments.label}</AppText>
       <Segments {...segments} />
       {subtitle ? <AppText variant="note">{subtitle}</AppText> : null}
       <ErrorText>{error}</ErrorText>
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Easing, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Animated, Easing, Modal, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '../platform/keyboard';
 import { ThemeScope, useCalmMotion } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { PAGE_COLUMN } from './Page';
+import { Box, Tappable } from './primitives';
 
 const RISE_MS = 260;
 const RISE_DISTANCE = 240;
@@ -36,21 +37,21 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'open'>): ReactElem
     >
       <ThemeScope>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim/60" />
+          <Tappable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim/60" />
           <Animated.View style={{ maxHeight: '85%', transform: [{ translateY: drop }] }}>
-            <View className={`${PAGE_COLUMN} shrink rounded-t-2xl border border-b-0 border-line bg-page`}>
-              <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2.5 pt-2.5">
+            <Box className={`${PAGE_COLUMN} shrink rounded-t-2xl border border-b-0 border-line bg-page`}>
+              <Box className="flex-row items-center gap-2 pb-1 pl-4 pr-2.5 pt-2.5">
                 <AppText role="heading" aria-level={2} variant="heading" className="flex-1">
                   {title}
                 </AppText>
                 <IconButton icon="close" label="Close" kind="disc" onPress={onClose} />
-              </View>
+              </Box>
               <ScrollView keyboardShouldPersistTaps="handled">
-                <View className="gap-4 px-4 pt-1" style={{ paddingBottom: 16 + insets.bottom }}>
+                <Box className="gap-4 px-4 pt-1" style={{ paddingBottom: 16 + insets.bottom }}>
                   {children}
-                </View>
+                </Box>
               </ScrollView>
-            </View>
+            </Box>
           </Animated.View>
         </KeyboardAvoidingView>
       </ThemeScope>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { tintOf, useScheme } from '../theme';
 import { Icon } from './Icon';
 import { InitialDisc } from './InitialDisc';
 import type { Option } from './option';
+import { Box, Tappable } from './primitives';
 
 interface Props {
   label: string;
@@ -16,11 +16,11 @@ interface Props {
 export function Swatches({ label, options, value, onChange }: Props): ReactElement {
   const scheme = useScheme();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1 p-2.5">
+    <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1 p-2.5">
       {options.map(({ value: colour, label: name, takenBy = '' }) => {
         const chosen = colour.toUpperCase() === value.toUpperCase();
         return (
-          <Pressable
+          <Tappable
             key={colour}
             role="radio"
             aria-label={name}
@@ -28,7 +28,7 @@ export function Swatches({ label, options, value, onChange }: Props): ReactEleme
             onPress={() => onChange(colour)}
             className="h-11 w-11 p-1 active:opacity-60"
           >
-            <View
+            <Box
               className="flex-1 items-center justify-center rounded-full"
               style={{ backgroundColor: colour }}
             >
@@ -37,10 +37,10 @@ export function Swatches({ label, options, value, onChange }: Props): ReactEleme
               ) : (
                 <InitialDisc name={takenBy} colour={colour} size={36} />
               )}
-            </View>
-          </Pressable>
+            </Box>
+          </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { AppText } from './AppText';
+import { Box } from './primitives';
 
 interface Props {
   title: string;
@@ -13,8 +13,8 @@ interface Props {
 /** The first line of a tab, which has no navigation bar. */
 export function TabHeading({ title, overline, children }: Props): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center pl-4 pr-1.5 pt-1">
-      <View className="flex-1">
+    <Box className="min-h-14 flex-row items-center pl-4 pr-1.5 pt-1">
+      <Box className="flex-1">
         {overline ? (
           <AppText variant="small" tone="muted" fixed numberOfLines={1}>
             {overline}
@@ -23,8 +23,8 @@ export function TabHeading({ title, overline, children }: Props): ReactElement {
         <AppText role="heading" aria-level={1} variant="title" fixed numberOfLines={1}>
           {title}
         </AppText>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }

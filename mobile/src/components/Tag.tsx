@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { tintOf, useScheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { SOFT_GROUNDS, type Mood } from './tones';
 
 interface Props {
@@ -18,7 +18,7 @@ export function Tag({ label, tone = 'muted', colour, icon }: Props): ReactElemen
   const scheme = useScheme();
   const tint = colour ? tintOf(colour, scheme) : undefined;
   return (
-    <View
+    <Box
       className={`shrink flex-row items-center gap-1 rounded-full px-2 py-[3px] ${SOFT_GROUNDS[tone]}`}
       style={tint && { backgroundColor: tint.fill }}
     >
@@ -26,6 +26,6 @@ export function Tag({ label, tone = 'muted', colour, icon }: Props): ReactElemen
       <AppText variant="tag" tone={tone} colour={tint?.text} numberOfLines={1} className="shrink">
         {label}
       </AppText>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme';
 import { AppText, LARGEST_TEXT_SCALE } from './AppText';
+import { Box } from './primitives';
 
 const LOOKS = {
   boxed: { frame: 'gap-1.5', input: 'min-h-12 rounded-xl border border-rim bg-card px-3.5 py-3 text-ink' },
@@ -36,7 +37,7 @@ export function TextBox({
   const palette = usePalette();
   const onBrand = look === 'brand';
   return (
-    <View className={`${LOOKS[look].frame} ${className}`}>
+    <Box className={`${LOOKS[look].frame} ${className}`}>
       <AppText variant="note" tone={onBrand ? 'on-brand' : 'muted'} className="font-medium">
         {label}
       </AppText>
@@ -60,6 +61,6 @@ export function TextBox({
           {error}
         </AppText>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,12 @@
 import { Fragment, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { createSlot } from './createSlot';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 
 const PLAIN_MS = 4000;
 const WITH_ACTION_MS = 8000;
@@ -55,27 +56,27 @@ export function ToastHost(): ReactElement | null {
   };
   return (
     <AboveModals>
-      <View
+      <Box
         pointerEvents="box-none"
         className="absolute inset-x-4 items-center"
         style={{ bottom: LIFT + insets.bottom }}
       >
-        <View
+        <Box
           role="status"
           pointerEvents="box-none"
           className="min-h-12 max-w-full flex-row items-center rounded-2xl border border-rim bg-floating shadow-lg shadow-scrim/25"
         >
-          <View pointerEvents="none" className="max-w-md shrink flex-row items-center gap-2 px-4 py-3">
+          <Box pointerEvents="none" className="max-w-md shrink flex-row items-center gap-2 px-4 py-3">
             {toast.problem && <Icon name="alert-circle" tone="warning" />}
             <AppText variant="row" className="shrink">
               {toast.message}
             </AppText>
-          </View>
+          </Box>
           {toast.action && (
             <ActionButton compact kind="link" label={toast.action.label} onPress={act} className="mr-1" />
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </AboveModals>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { usePalette } from '../theme';
 import type { IconName } from './Icon';
 import { ItemRow } from './ItemRow';
+import { Box } from './primitives';
 
 export interface ToggleRowProps {
   label: string;
@@ -20,7 +21,7 @@ export function ToggleRow({ label, value, onChange, disabled, ...rest }: ToggleR
     <ItemRow
       title={label}
       action={
-        <View className="px-2">
+        <Box className="px-2">
           <Switch
             aria-label={label}
             value={value}
@@ -29,7 +30,7 @@ export function ToggleRow({ label, value, onChange, disabled, ...rest }: ToggleR
             trackColor={{ false: palette.rim, true: palette.accent }}
             thumbColor={palette['on-brand']}
           />
-        </View>
+        </Box>
       }
       {...rest}
     />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ItemRow } from './ItemRow';
+import { Box } from './primitives';
 import type { ToggleRowProps } from './ToggleRow';
 
 /** The browser's Switch is 20 points tall, so here the whole row is the switch. */
@@ -13,9 +13,9 @@ export function ToggleRow({ label, value, onChange, ...rest }: ToggleRowProps): 
       title={label}
       onPress={() => onChange(!value)}
       trailing={
-        <View className={`h-[30px] w-[50px] rounded-full p-0.5 ${value ? 'items-end bg-accent' : 'bg-rim'}`}>
-          <View className="h-[26px] w-[26px] rounded-full bg-on-brand" />
-        </View>
+        <Box className={`h-[30px] w-[50px] rounded-full p-0.5 ${value ? 'items-end bg-accent' : 'bg-rim'}`}>
+          <Box className="h-[26px] w-[26px] rounded-full bg-on-brand" />
+        </Box>
       }
       {...rest}
     />

@@ -24,6 +24,8 @@ export { PickerRow } from './PickerRow';
 export { DatePicker, TimePicker } from './pickers';
 export { Pill } from './Pill';
 export { PillChoices } from './PillChoices';
+export { Box, Tappable } from './primitives';
+export type { PlainStyle } from './primitives/props';
 export { ProgressBar } from './ProgressBar';
 export { askToChoose, askToConfirm, QuestionHost } from './QuestionHost';
 export { RowGroup } from './RowGroup';

@@ -1,10 +1,11 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { Platform } from 'react-native';
 import { formatDay, formatWallTime } from '../lib/format';
 import { usePalette, useScheme } from '../theme';
 import { AppText } from './AppText';
 import type { DatePickerProps, PickerProps } from './pickerProps';
+import { Tappable } from './primitives';
 
 const MINUTE_MS = 60_000;
 
@@ -35,14 +36,14 @@ function MomentPicker({ label, text, onChange, ...moment }: MomentProps): ReactE
     );
   }
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${label}, ${text}`}
       onPress={() => DateTimePickerAndroid.open(options)}
       className="min-h-11 justify-center rounded-lg bg-well px-3 active:opacity-60"
     >
       <AppText variant="plain">{text}</AppText>
-    </Pressable>
+    </Tappable>
   );
 }
 

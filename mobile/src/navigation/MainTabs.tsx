@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../components';
 import type { TabParams } from '../screens/routeTypes';
 import { TAB_ROUTES } from './areas';
 import { ScreenFrame } from './ScreenFrame';
@@ -17,9 +18,9 @@ function TabScene({ children }: PropsWithChildren): ReactElement {
   // A browser leaves the other tabs underneath, where the keyboard could still reach them.
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View className={`flex-1 ${hidden ? 'web:[content-visibility:hidden]' : ''}`}>
+    <Box className={`flex-1 ${hidden ? 'web:[content-visibility:hidden]' : ''}`}>
       <SafeAreaInsetsContext value={aboveTabBar}>{children}</SafeAreaInsetsContext>
-    </View>
+    </Box>
   );
 }
 

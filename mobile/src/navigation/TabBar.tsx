@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon, PAGE_COLUMN, type IconName } from '../components';
+import { AppText, Box, Icon, PAGE_COLUMN, Tappable, type IconName } from '../components';
 
 const ICONS: Record<string, [idle: IconName, chosen: IconName]> = {
   Today: ['today-outline', 'today'],
@@ -12,8 +11,8 @@ const ICONS: Record<string, [idle: IconName, chosen: IconName]> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
-    <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className={`${PAGE_COLUMN} flex-row`}>
+    <Box className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+      <Box role="tablist" className={`${PAGE_COLUMN} flex-row`}>
         {state.routes.map(({ key, name, params }, index) => {
           const chosen = index === state.index;
           const tone = chosen ? 'accent' : 'muted';
@@ -23,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             if (!chosen) navigation.navigate(name, params);
           };
           return (
-            <Pressable
+            <Tappable
               key={key}
               role="tab"
               aria-label={name}
@@ -35,10 +34,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <AppText variant="tag" tone={tone} fixed>
                 {name}
               </AppText>
-            </Pressable>
+            </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../AppText';
+import { Box } from '../primitives';
 import type { PlacedAgenda } from './dayLayout';
 import { ItemBlock, type PieceProps } from './ItemBlock';
 import { TripBand } from './TripBand';
@@ -27,23 +27,23 @@ function Backdrop({
   return (
     <>
       {waits.map(({ top, height, wait }, index) => (
-        <View
+        <Box
           key={index}
           className="absolute inset-x-0 justify-center rounded-md bg-well px-2"
           style={{ top, height }}
         >
           {label(height, wait.at.name ? `Out of the house · near ${wait.at.name}` : 'Out of the house')}
-        </View>
+        </Box>
       ))}
       {!narrow &&
         buffers.map(({ byTrip, ...extent }, index) => (
-          <View
+          <Box
             key={index}
             className="absolute inset-x-0 items-end justify-center rounded-md border border-dashed border-rim px-2"
             style={extent}
           >
             {!byTrip && label(extent.height, 'Buffer')}
-          </View>
+          </Box>
         ))}
     </>
   );
@@ -53,7 +53,7 @@ function Backdrop({
 export const AgendaColumn = memo(function AgendaColumn({ layout, ...shared }: Props): ReactElement {
   const narrow = shared.narrowDay !== undefined;
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <Backdrop layout={layout} narrow={narrow} />
       {/* Keyed by position, so that another day reuses these views instead of making new ones. */}
       {layout.pieces.map((piece, index) =>
@@ -65,7 +65,7 @@ export const AgendaColumn = memo(function AgendaColumn({ layout, ...shared }: Pr
       )}
       {!narrow &&
         layout.joins.map((top, index) => (
-          <View
+          <Box
             key={index}
             pointerEvents="none"
             className="absolute right-2 h-4 justify-center rounded-full bg-warning-soft px-1.5"
@@ -74,8 +74,8 @@ export const AgendaColumn = memo(function AgendaColumn({ layout, ...shared }: Pr
             <AppText variant="tiny" tone="warning" fixed>
               No breather
             </AppText>
-          </View>
+          </Box>
         ))}
-    </View>
+    </Box>
   );
 });

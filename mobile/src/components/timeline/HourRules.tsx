@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { formatHour } from '../../lib/format';
 import { AppText } from '../AppText';
+import { Box } from '../primitives';
 import type { HourMark } from './scale';
 
 /** The width of the hour labels, left of the columns. */
@@ -15,9 +15,9 @@ interface Props {
 
 function Rules({ marks, unlabelled }: Props): ReactElement {
   return (
-    <View aria-hidden pointerEvents="none" className="absolute inset-0">
+    <Box aria-hidden pointerEvents="none" className="absolute inset-0">
       {marks.map(({ top, minutes }, index) => (
-        <View key={index} className="absolute inset-x-0 h-4 flex-row items-center" style={{ top: top - 7.5 }}>
+        <Box key={index} className="absolute inset-x-0 h-4 flex-row items-center" style={{ top: top - 7.5 }}>
           <AppText
             variant="caption"
             tone="muted"
@@ -28,10 +28,10 @@ function Rules({ marks, unlabelled }: Props): ReactElement {
           >
             {top === unlabelled ? '' : formatHour(minutes)}
           </AppText>
-          <View className="h-px flex-1 bg-line" />
-        </View>
+          <Box className="h-px flex-1 bg-line" />
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { HouseholdView } from '@family-calendar/shared/rows';
 
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { formatTime, formatTimeRange } from '../../lib/format';
 import { usePalette, useTint } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { Box, Tappable } from '../primitives';
 import type { Piece } from './dayLayout';
 import { boxOf, colourOfItem, iconOfItem, spokenItem, stateOfItem, titleOfBlock } from './itemLook';
 
@@ -52,7 +52,7 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
     </AppText>
   ) : (
     <>
-      <View className="flex-row gap-1.5">
+      <Box className="flex-row gap-1.5">
         {icon && <Icon name={icon} size={14} colour={colour} />}
         <AppText
           variant="label"
@@ -68,7 +68,7 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
             {formatTime(view.zone, item.start)}
           </AppText>
         )}
-      </View>
+      </Box>
       {height >= ROOM_FOR.time && (
         <AppText variant="caption" fixed colour={colour} numberOfLines={1}>
           {formatTimeRange(view.zone, item) + (state ? ` · ${state}` : '')}
@@ -86,21 +86,21 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
   const frame = `absolute overflow-hidden border-b border-r border-b-page border-r-page ${narrowDay ? 'rounded border-l-2 pl-0.5 pt-0.5' : 'rounded-lg border-l-[3px] px-1.5 pt-1'}`;
   if (!onOpen)
     return (
-      <View className={frame} style={[boxOf(piece), ground]}>
+      <Box className={frame} style={{ ...boxOf(piece), ...ground }}>
         {content}
-      </View>
+      </Box>
     );
   const reach = Math.max(0, (THUMB - height) / 2);
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spokenItem(view.zone, item, title) + (narrowDay ? `, ${narrowDay}` : '')}
       hitSlop={{ top: reach, bottom: reach }}
       onPress={() => onOpen(piece)}
       className={`${frame} active:opacity-70`}
-      style={[boxOf(piece), ground]}
+      style={{ ...boxOf(piece), ...ground }}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }

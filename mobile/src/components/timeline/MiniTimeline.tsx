@@ -2,7 +2,7 @@ import type { HouseholdView } from '@family-calendar/shared/rows';
 import { agendaOf } from '@family-calendar/shared/schedule';
 import { HOUR, MINUTE, type Span } from '@family-calendar/shared/time';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../primitives';
 import { AgendaColumn } from './AgendaColumn';
 import { layOutAgenda } from './dayLayout';
 import { HourRules, LABELS_WIDTH } from './HourRules';
@@ -28,15 +28,15 @@ export function MiniTimeline({ view, memberId, focus: { start, end } }: Props): 
     return { scale, layout: layOutAgenda(agendaOf(view, memberId, span), scale) };
   }, [view, memberId, start, end]);
   return (
-    <View
+    <Box
       aria-hidden
       pointerEvents="none"
       className="overflow-hidden rounded-xl border border-line bg-page py-2 pr-2"
     >
-      <View style={{ height: scale.height, paddingLeft: LABELS_WIDTH }}>
+      <Box style={{ height: scale.height, paddingLeft: LABELS_WIDTH }}>
         <HourRules marks={hourMarksOf(view.zone, scale)} />
         <AgendaColumn view={view} layout={layout} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

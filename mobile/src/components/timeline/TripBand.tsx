@@ -1,9 +1,9 @@
 import type { Trip } from '@family-calendar/shared/schedule';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { usePalette, useTint } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { Box, Tappable } from '../primitives';
 import type { PieceProps } from './ItemBlock';
 import { boxOf, colourOfItem, wordsOfTrip } from './itemLook';
 
@@ -27,24 +27,24 @@ export function TripBand({
     'aria-label': words,
     accessible: true,
     className: `absolute flex-row items-center gap-1 overflow-hidden border-r border-r-page ${trip.leg === 'home' ? 'rounded-b-md' : 'rounded-t-md'} ${narrowDay ? 'justify-center border-l-2' : 'border-l-[3px] px-1.5'}`,
-    style: [
-      boxOf(piece),
-      isShort
+    style: {
+      ...boxOf(piece),
+      ...(isShort
         ? { backgroundColor: palette['warning-soft'], borderLeftColor: palette.warning }
-        : { backgroundColor: tint.faint, borderLeftColor: tint.faintBar },
-    ],
+        : { backgroundColor: tint.faint, borderLeftColor: tint.faintBar }),
+    },
   };
   const icon = hasRoom && <Icon name={isShort ? 'alert-circle' : 'headset'} size={10} colour={colour} />;
-  if (narrowDay) return <View {...band}>{icon}</View>;
+  if (narrowDay) return <Box {...band}>{icon}</Box>;
   return (
     // A band is too thin to be a control of its own: it widens the target of its item's block.
-    <Pressable {...band} tabIndex={-1} onPress={() => onOpen?.(piece)}>
+    <Tappable {...band} tabIndex={-1} onPress={() => onOpen?.(piece)}>
       {icon}
       {hasRoom && (
         <AppText variant="tiny" fixed colour={colour} numberOfLines={1} className="shrink leading-3">
           {words}
         </AppText>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

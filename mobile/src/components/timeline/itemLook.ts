@@ -2,9 +2,9 @@ import { isChild, type HouseholdView } from '@family-calendar/shared/rows';
 import { childrenAt, dutyTitle, type Item, type Trip } from '@family-calendar/shared/schedule';
 import { MEMBER_COLOURS } from '@family-calendar/shared/model';
 import type { Zone } from '@family-calendar/shared/time';
-import type { ViewStyle } from 'react-native';
 import { formatTime, formatTimeRange } from '../../lib/format';
 import type { IconName } from '../Icon';
+import type { PlainStyle } from '../primitives/props';
 import type { Piece } from './dayLayout';
 
 /** A duty wears its child's colour, and everything else its member's. */
@@ -51,6 +51,6 @@ export function wordsOfTrip(zone: Zone, { start, leg, to, shortMin }: Trip): str
   return [shortMin > 0 && `${shortMin} min short`, 'Listening time', leaving].filter(Boolean).join(' · ');
 }
 
-export function boxOf({ top, height, left, width }: Piece): ViewStyle {
+export function boxOf({ top, height, left, width }: Piece): PlainStyle {
   return { top, height, left: `${left * 100}%`, width: `${width * 100}%` };
 }

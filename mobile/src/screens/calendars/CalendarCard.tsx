@@ -1,8 +1,7 @@
 import type { Row } from '@family-calendar/shared/model';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, IconDisc, ItemRow, RowGroup, Segments } from '../../components';
+import { AppText, Box, IconDisc, ItemRow, RowGroup, Segments } from '../../components';
 import { useHousehold, useSave } from '../../hooks';
 import { MODES } from './choices';
 import { useSyncWords } from './useSyncWords';
@@ -27,7 +26,7 @@ export function CalendarCard({ calendar }: { calendar: Row<'calendar'> }): React
         subtitle={owner ? `${owner.displayName}’s · ${when}` : when}
         onPress={() => navigation.navigate('CalendarDetail', { calendarId: id })}
       />
-      <View className="gap-2 px-3.5 py-3">
+      <Box className="gap-2 px-3.5 py-3">
         {why && <AppText variant="note">{why}</AppText>}
         <Segments
           label={`How ${title} counts`}
@@ -35,7 +34,7 @@ export function CalendarCard({ calendar }: { calendar: Row<'calendar'> }): React
           value={mode}
           onChange={(chosen) => void save([{ entity: 'calendar', id, fields: { mode: chosen } }])}
         />
-      </View>
+      </Box>
     </RowGroup>
   );
 }

@@ -1,8 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { answerAsk, whoCan, type DutyTarget } from '@family-calendar/shared/duties';
 import type { Row } from '@family-calendar/shared/model';
-import { ActionButton, Banner } from '../../components';
+import { ActionButton, Banner, Box } from '../../components';
 import { useHousehold, useNow, useSave, useToday } from '../../hooks';
 import { wordsOfFit } from './dutyWords';
 import { useMarkSeen } from './useMarkSeen';
@@ -34,7 +33,7 @@ export function AskAnswer({ ask, occurrence, kind, everyDate, onAnswered }: Prop
       {mine && (
         <Banner tone={mine.obstacle ? 'warning' : 'success'} message={wordsOfFit(view, mine, today)} />
       )}
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <ActionButton
           kind="outlined"
           className="flex-1"
@@ -42,7 +41,7 @@ export function AskAnswer({ ask, occurrence, kind, everyDate, onAnswered }: Prop
           onPress={() => void answer('declined')}
         />
         <ActionButton className="flex-1" label="Accept" onPress={() => void answer('agreed')} />
-      </View>
+      </Box>
     </>
   );
 }

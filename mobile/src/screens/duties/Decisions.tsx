@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { decisionsAhead, type Decision } from '@family-calendar/shared/duties';
-import { ActionButton, AppText, Icon, InitialDisc } from '../../components';
+import { ActionButton, AppText, Box, Icon, InitialDisc, Tappable } from '../../components';
 import { useHousehold, useNow, useToday } from '../../hooks';
 import { formatCount } from '../../lib/format';
 import { DecisionSheet } from './DecisionSheet';
@@ -18,13 +17,13 @@ function DecisionRow({ decision, onPress }: { decision: Decision; onPress: () =>
   const member = view.rows.get('member', gap.memberId);
   useMarkSeen(gap.kind === 'asked' ? gap.item.duty.row : null);
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-2.5 border-t border-line px-3 py-2 active:bg-well"
     >
       {member && <InitialDisc name={member.displayName} colour={member.colour} size={28} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText variant="row" numberOfLines={2}>
           {titleOfGap(view, gap)}
         </AppText>
@@ -34,9 +33,9 @@ function DecisionRow({ decision, onPress }: { decision: Decision; onPress: () =>
           </AppText>
           {` · ${whenOfDecision(view, decision, today)}`}
         </AppText>
-      </View>
+      </Box>
       <Icon name="chevron-forward" size={16} />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -57,8 +56,8 @@ export function Decisions(): ReactElement {
   const later =
     laterCount === 0 ? 'So are the next seven days' : `${laterCount} to decide in the next seven days`;
   return (
-    <View testID="decisions" className="overflow-hidden rounded-2xl border border-line bg-card">
-      <View
+    <Box testID="decisions" className="overflow-hidden rounded-2xl border border-line bg-card">
+      <Box
         className={`min-h-12 flex-row items-center gap-2.5 pl-3 ${isCovered ? 'bg-success-soft' : 'bg-warning-soft'}`}
       >
         <Icon
@@ -66,7 +65,7 @@ export function Decisions(): ReactElement {
           tone={isCovered ? 'success' : 'warning'}
           size={28}
         />
-        <View className="flex-1 py-2">
+        <Box className="flex-1 py-2">
           <AppText role="heading" aria-level={2} variant="strong">
             {isCovered ? 'Today is covered' : `${formatCount(todayCount, 'thing')} to decide today`}
           </AppText>
@@ -75,7 +74,7 @@ export function Decisions(): ReactElement {
               {later}
             </AppText>
           )}
-        </View>
+        </Box>
         {decisions.length > SHOWN_FOLDED && (
           <ActionButton
             compact
@@ -85,11 +84,11 @@ export function Decisions(): ReactElement {
             onPress={() => setUnfolded(!isUnfolded)}
           />
         )}
-      </View>
+      </Box>
       {decisions.slice(0, isUnfolded ? undefined : SHOWN_FOLDED).map((decision) => (
         <DecisionRow key={decision.id} decision={decision} onPress={() => setOpenId(decision.id)} />
       ))}
       {opened && <DecisionSheet decision={opened} onClose={() => setOpenId(null)} />}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { recentHelpers, whoCan, type DutyChoice, type DutyTarget } from '@family-calendar/shared/duties';
 import { EVERY_DATE } from '@family-calendar/shared/model';
 import { coverOf } from '@family-calendar/shared/schedule';
-import { Icon, IconDisc, InitialDisc, ItemRow, RowGroup } from '../../components';
+import { Box, Icon, IconDisc, InitialDisc, ItemRow, RowGroup } from '../../components';
 import { useNow, useToday, type MyHousehold } from '../../hooks';
 import { wordsOfFit } from './dutyWords';
 import { HelperName } from './HelperName';
@@ -45,7 +44,7 @@ export function DutyChoices({ view, occurrence, kind, everyDate, onChoose }: Pro
                 subtitle={wordsOfFit(view, candidate, today)}
                 tone={isFree ? 'accent' : 'ink'}
                 leading={<InitialDisc name={displayName} colour={colour} />}
-                trailing={isFree ? <View /> : <Icon name="alert-circle" tone="warning" />}
+                trailing={isFree ? <Box /> : <Icon name="alert-circle" tone="warning" />}
                 onPress={() => onChoose({ cover: 'adult', memberId: id })}
               />
             );

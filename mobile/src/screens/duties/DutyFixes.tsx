@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { nameOf } from '@family-calendar/shared/access';
 import { giveDuty, type DutyChoice, type DutyTarget } from '@family-calendar/shared/duties';
 import { EVERY_DATE } from '@family-calendar/shared/model';
 import { describeRepeat, seriesStartOf } from '@family-calendar/shared/repeat';
 import { coverOf, type DutyCover } from '@family-calendar/shared/schedule';
 import { dateAt } from '@family-calendar/shared/time';
-import { ActionButton, AppText, Segments, showProblem, showToast } from '../../components';
+import { ActionButton, AppText, Box, Segments, showProblem, showToast } from '../../components';
 import { useHousehold, useProGate, useSave, useToday, type MyHousehold } from '../../hooks';
 import { formatDay, formatDayInSentence } from '../../lib/format';
 import { shareText } from '../../platform/share';
@@ -56,14 +55,14 @@ export function DutyFixes({ occurrence, kind, onDone, ...opened }: Props): React
 
   return (
     <>
-      <View className="gap-0.5">
+      <Box className="gap-0.5">
         <AppText variant="plain">
           {[whenOfDuty(view, occurrence, kind, today), occurrence.location].filter(Boolean).join(' · ')}
         </AppText>
         <AppText variant="note">
           {[duty.state === 'agreed' ? `${who} agreed` : who, repeats].filter(Boolean).join(' · ')}
         </AppText>
-      </View>
+      </Box>
       {hasDates && (
         <Segments
           label="Which dates"

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { helperForm } from '@family-calendar/shared/duties';
-import { ActionButton, FormText } from '../../components';
+import { ActionButton, Box, FormText } from '../../components';
 
 export function HelperName({ onNamed }: { onNamed: (name: string) => void }): ReactElement {
   const { control, handleSubmit } = useForm({
@@ -12,7 +11,7 @@ export function HelperName({ onNamed }: { onNamed: (name: string) => void }): Re
   });
   const submit = (): void => void handleSubmit(({ helperName }) => onNamed(helperName))();
   return (
-    <View className="flex-row items-center pr-2">
+    <Box className="flex-row items-center pr-2">
       <FormText
         control={control}
         name="helperName"
@@ -24,6 +23,6 @@ export function HelperName({ onNamed }: { onNamed: (name: string) => void }): Re
         onSubmitEditing={submit}
       />
       <ActionButton compact kind="soft" label="Done" onPress={submit} />
-    </View>
+    </Box>
   );
 }

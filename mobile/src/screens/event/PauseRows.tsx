@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { DateRange } from '@family-calendar/shared/model';
 import { shiftDate, type LocalDate } from '@family-calendar/shared/time';
-import { DateRow, IconButton, ItemRow } from '../../components';
+import { Box, DateRow, IconButton, ItemRow } from '../../components';
 
 const USUAL_DAYS = 7;
 
@@ -24,9 +23,9 @@ export function PauseRows({
     onChange(pauses.flatMap((pause, position) => (position === index ? next : [pause])));
   const added = { from: shiftDate(from, USUAL_DAYS), to: shiftDate(from, 2 * USUAL_DAYS - 1) };
   return (
-    <View>
+    <Box>
       {pauses.map((pause, index) => (
-        <View key={index}>
+        <Box key={index}>
           <ItemRow
             title="Paused"
             action={
@@ -49,9 +48,9 @@ export function PauseRows({
             min={pause.from}
             onChange={(date) => replace(index, { from: date < pause.from ? date : pause.from, to: date })}
           />
-        </View>
+        </Box>
       ))}
       <ItemRow title={addLabel} tone="accent" onPress={() => onChange([...pauses, added])} />
-    </View>
+    </Box>
   );
 }

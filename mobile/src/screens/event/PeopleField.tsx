@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import type { Row } from '@family-calendar/shared/model';
-import { AppText, ErrorText, Pill } from '../../components';
+import { AppText, Box, ErrorText, Pill } from '../../components';
 import type { FormPartProps } from './formParts';
 
 export function PeopleField({
@@ -13,9 +12,9 @@ export function PeopleField({
   const toggle = (id: string): void =>
     field.onChange(field.value.includes(id) ? field.value.filter((one) => one !== id) : [...field.value, id]);
   return (
-    <View role="group" aria-label="Who is going" className="px-3.5 pb-1.5 pt-3">
+    <Box role="group" aria-label="Who is going" className="px-3.5 pb-1.5 pt-3">
       <AppText variant="row">Who is going</AppText>
-      <View className="flex-row flex-wrap gap-x-2">
+      <Box className="flex-row flex-wrap gap-x-2">
         {members.map(({ id, displayName, colour }) => (
           <Pill
             key={id}
@@ -25,8 +24,8 @@ export function PeopleField({
             onPress={() => toggle(id)}
           />
         ))}
-      </View>
+      </Box>
       <ErrorText className="pb-1">{fieldState.error?.message}</ErrorText>
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 import {
   describeRepeat,
@@ -10,6 +9,7 @@ import {
 } from '@family-calendar/shared/repeat';
 import { dayNumberOf, shiftDate, weekdayOfDate, type Zone } from '@family-calendar/shared/time';
 import {
+  Box,
   ChoiceRow,
   FormChoice,
   FormDate,
@@ -86,7 +86,7 @@ export function RepeatFields({
         />
       )}
       {choice?.unit === 'week' && (
-        <View role="group" aria-label="On these days" className="flex-row flex-wrap gap-x-2 px-3.5 py-1">
+        <Box role="group" aria-label="On these days" className="flex-row flex-wrap gap-x-2 px-3.5 py-1">
           {WEEKDAYS.map((day) => (
             <Pill
               key={day}
@@ -95,7 +95,7 @@ export function RepeatFields({
               onPress={() => change({ weekdays: toggled(day) })}
             />
           ))}
-        </View>
+        </Box>
       )}
       {choice?.unit === 'month' && (
         <FormChoice

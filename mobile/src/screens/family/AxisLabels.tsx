@@ -1,7 +1,6 @@
 import type { Instant, Zone } from '@family-calendar/shared/time';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../components';
+import { AppText, Box } from '../../components';
 import { formatHour, formatTime } from '../../lib/format';
 import type { Axis } from './axis';
 
@@ -22,7 +21,7 @@ export function AxisLabels({ zone, axis, now }: Props): ReactElement {
     width: LABEL_WIDTH,
   });
   return (
-    <View aria-hidden className="h-6 justify-center" style={{ width: axis.height }}>
+    <Box aria-hidden className="h-6 justify-center" style={{ width: axis.height }}>
       {axis.marks
         .filter(({ top }) => Math.abs(top - nowAt) >= NOW_CLEARANCE)
         .map(({ top, minutes }) => (
@@ -38,14 +37,14 @@ export function AxisLabels({ zone, axis, now }: Props): ReactElement {
           </AppText>
         ))}
       {now !== null && (
-        <View className="absolute items-center" style={centredOn(nowAt)}>
-          <View className="rounded-full bg-accent px-1.5 py-0.5">
+        <Box className="absolute items-center" style={centredOn(nowAt)}>
+          <Box className="rounded-full bg-accent px-1.5 py-0.5">
             <AppText variant="tiny" tone="on-accent" fixed numberOfLines={1}>
               {formatTime(zone, now)}
             </AppText>
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

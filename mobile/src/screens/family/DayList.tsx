@@ -4,8 +4,7 @@ import type { MemberDay } from '@family-calendar/shared/family';
 import { isChild } from '@family-calendar/shared/rows';
 import type { Item } from '@family-calendar/shared/schedule';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ItemRow } from '../../components';
+import { Box, ItemRow } from '../../components';
 import { colourOfItem } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { notesOn, spokenInFamily, whenOf } from './familyWords';
@@ -21,7 +20,7 @@ export function DayList({ view, day, onOpen }: Props): ReactElement {
   const navigation = useNavigation();
   const { member } = day;
   return (
-    <View>
+    <Box>
       {day.items.map((item) => (
         <ItemRow
           key={item.id}
@@ -29,7 +28,7 @@ export function DayList({ view, day, onOpen }: Props): ReactElement {
           subtitle={[whenOf(view.zone, item), ...notesOn(view, day, item)].join(' · ')}
           aria-label={spokenInFamily(view, day, item)}
           leading={
-            <View
+            <Box
               className="mx-3.5 w-1 self-stretch rounded-full"
               style={{ backgroundColor: colourOfItem(view, item) }}
             />
@@ -41,10 +40,10 @@ export function DayList({ view, day, onOpen }: Props): ReactElement {
         <ItemRow
           title={`Edit ${member.displayName}`}
           tone="accent"
-          leading={<View className="w-8" />}
+          leading={<Box className="w-8" />}
           onPress={() => navigation.navigate('MemberEdit', { memberId: member.id })}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -3,8 +3,7 @@ import type { MemberDay } from '@family-calendar/shared/family';
 import type { Item } from '@family-calendar/shared/schedule';
 import { dateAt, type Instant } from '@family-calendar/shared/time';
 import { memo, useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon, InitialDisc, Tag } from '../../components';
+import { AppText, Box, Icon, InitialDisc, Tag, Tappable } from '../../components';
 import type { MyHousehold } from '../../hooks';
 import type { Axis } from './axis';
 import { DayList } from './DayList';
@@ -33,17 +32,17 @@ export const FamilyRow = memo(function FamilyRow({ view, day, axis, now, wide }:
   const open = (item: Item): void => navigation.navigate('ItemDetail', item.ref);
 
   return (
-    <View role="group" aria-label={member.displayName}>
-      <View className={wide ? 'flex-row items-center' : ''}>
-        <Pressable
+    <Box role="group" aria-label={member.displayName}>
+      <Box className={wide ? 'flex-row items-center' : ''}>
+        <Tappable
           role="button"
           aria-expanded={unfolded}
           onPress={toggle}
           className={`flex-row gap-3 px-3.5 pt-3 active:opacity-60 ${wide ? 'flex-1 pb-3' : 'pb-1'}`}
         >
           <InitialDisc name={member.displayName} colour={member.colour} />
-          <View className="flex-1 gap-px">
-            <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Box className="flex-1 gap-px">
+            <Box className="flex-row flex-wrap items-center gap-x-1.5">
               <AppText variant="strong" numberOfLines={1} className="max-w-full">
                 {member.displayName}
               </AppText>
@@ -51,7 +50,7 @@ export const FamilyRow = memo(function FamilyRow({ view, day, axis, now, wide }:
               {drain.drained && (
                 <Tag icon="battery-half" tone="warning" label={drain.lowEnergy ? 'Low energy' : 'Drained'} />
               )}
-            </View>
+            </Box>
             <AppText variant="note" tone="ink" numberOfLines={2}>
               {first}
             </AppText>
@@ -65,12 +64,15 @@ export const FamilyRow = memo(function FamilyRow({ view, day, axis, now, wide }:
                 {wordsOfStaleness(view.zone, staleCalendar, now)}
               </AppText>
             )}
-          </View>
+          </Box>
           <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={16} />
-        </Pressable>
-        <View className="gap-3 py-3" style={{ width: axis.height, marginHorizontal: ROW_INSET }}>
+        </Tappable>
+        <Box
+          className="gap-3 py-3"
+          style={{ width: axis.height, marginLeft: ROW_INSET, marginRight: ROW_INSET }}
+        >
           {allDay.length > 0 && (
-            <Pressable
+            <Tappable
               aria-hidden
               tabIndex={-1}
               onPress={toggle}
@@ -79,7 +81,7 @@ export const FamilyRow = memo(function FamilyRow({ view, day, axis, now, wide }:
               {allDay.map(({ id, title }) => (
                 <Tag key={id} icon="sunny-outline" label={title} colour={member.colour} />
               ))}
-            </Pressable>
+            </Tappable>
           )}
           <Track
             view={view}
@@ -89,9 +91,9 @@ export const FamilyRow = memo(function FamilyRow({ view, day, axis, now, wide }:
             onOpen={open}
             onUnfold={toggle}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {unfolded && <DayList view={view} day={day} onOpen={open} />}
-    </View>
+    </Box>
   );
 });

@@ -6,6 +6,7 @@ import { Platform, RefreshControl, ScrollView, useWindowDimensions, View } from 
 import { GestureDetector } from 'react-native-gesture-handler';
 import {
   ActionButton,
+  Box,
   EmptyNotice,
   IconButton,
   LoadingRows,
@@ -87,10 +88,10 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
         // A browser reports no width while another screen covers this one.
         onContentSizeChange={(inner) => inner > 0 && setUnusable(Math.round(windowWidth - inner))}
       >
-        <View className="px-4 py-1">
+        <Box className="px-4 py-1">
           <Decisions />
-        </View>
-        <View className="bg-page">
+        </Box>
+        <Box className="bg-page">
           <GestureDetector
             touchAction="pan-y"
             gesture={sidewaysPan().onEnd((event) => step(7 * pagesSwiped(event)))}
@@ -100,10 +101,10 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
             </View>
           </GestureDetector>
           <DayNotes zone={zone} days={week.filter((day) => day.date === date)} holidays={holidays} />
-          <View className="items-end" style={{ paddingRight: TRACK_MARGIN }}>
+          <Box className="items-end" style={{ paddingRight: TRACK_MARGIN }}>
             <AxisLabels zone={zone} axis={axis} now={date === today ? now : null} />
-          </View>
-        </View>
+          </Box>
+        </Box>
         <GestureDetector
           touchAction="pan-y"
           gesture={sidewaysPan().onEnd((event) => step(pagesSwiped(event)))}

@@ -1,8 +1,7 @@
 import type { HouseholdRows } from '@family-calendar/shared/rows';
 import type { DutyCover } from '@family-calendar/shared/schedule';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Icon } from '../../components';
+import { AppText, Box, Icon } from '../../components';
 import { tintOf, useScheme } from '../../theme';
 import { holderName } from './familyWords';
 
@@ -31,9 +30,9 @@ function PinDisc({ pin, left, top }: { pin: Pin; left: number; top: number }): R
   const tint = person?.colour && !person.asked ? tintOf(person.colour, scheme) : undefined;
   const [initial = ''] = person?.name.trim() ?? '?';
   return (
-    <View
+    <Box
       className={`absolute h-5 w-5 items-center justify-center rounded-full border ${ground}`}
-      style={[{ left, top }, tint && { backgroundColor: tint.solid }]}
+      style={{ left, top, ...(tint && { backgroundColor: tint.solid }) }}
     >
       {pin === 'alone' ? (
         <Icon name="walk" size={12} tone={tone} />
@@ -42,7 +41,7 @@ function PinDisc({ pin, left, top }: { pin: Pin; left: number; top: number }): R
           {initial.toUpperCase()}
         </AppText>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -2,8 +2,7 @@ import type { MemberDay } from '@family-calendar/shared/family';
 import { childrenAt, type Item } from '@family-calendar/shared/schedule';
 import type { Instant } from '@family-calendar/shared/time';
 import type { ReactElement } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
-import { AppText } from '../../components';
+import { AppText, Box, Tappable, type PlainStyle } from '../../components';
 import { colourOfItem } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { tintOf, usePalette, useScheme } from '../../theme';
@@ -33,14 +32,14 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
   const { lanes, bars, handovers, bands, captions, leftOut } = layOutTrack(day, axis, now);
   const laneStep = LANE_STEP + (day.covers.size > 0 ? PIN_SIZE / 4 : 0);
   const height = (lanes - 1) * laneStep + LANE_HEIGHT;
-  const boxAt = ({ lane, left, width }: Place): ViewStyle => ({
+  const boxAt = ({ lane, left, width }: Place): PlainStyle => ({
     position: 'absolute',
     top: lane * laneStep,
     height: LANE_HEIGHT,
     left,
     width,
   });
-  const ruleAt = (left: number, width: number, backgroundColor: string): ViewStyle => ({
+  const ruleAt = (left: number, width: number, backgroundColor: string): PlainStyle => ({
     position: 'absolute',
     height,
     left,
@@ -55,17 +54,17 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
     }));
 
   return (
-    <View style={{ width: axis.height }}>
-      <View style={{ height }}>
-        <Pressable
+    <Box style={{ width: axis.height }}>
+      <Box style={{ height }}>
+        <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={onUnfold}
           className="absolute inset-0 rounded-lg bg-page active:opacity-60"
         >
-          {axis.marks.map(({ top }) => top > 0 && <View key={top} style={ruleAt(top, 1, palette.line)} />)}
+          {axis.marks.map(({ top }) => top > 0 && <Box key={top} style={ruleAt(top, 1, palette.line)} />)}
           {bands.map(({ trip, ...place }, index) => (
-            <View
+            <Box
               key={index}
               style={{
                 ...boxAt(place),
@@ -76,11 +75,11 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
               }}
             />
           ))}
-        </Pressable>
+        </Tappable>
         {bars.map(({ item, ...place }) => {
           const tint = tintOf(colourOfItem(view, item), scheme);
           const isButton = place.width >= LEAST_BUTTON_WIDTH;
-          const look: ViewStyle = item.blocking
+          const look: PlainStyle = item.blocking
             ? {
                 backgroundColor: isButton ? tint.fill : tint.faintBar,
                 borderLeftWidth: 3,
@@ -88,9 +87,9 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
               }
             : { backgroundColor: tint.faint, borderWidth: 1, borderColor: tint.faintBar };
           const style = { ...boxAt(place), ...look, borderRadius: isButton ? 6 : 3 };
-          if (!isButton) return <View key={item.id} style={{ ...style, pointerEvents: 'none' }} />;
+          if (!isButton) return <Box key={item.id} pointerEvents="none" style={style} />;
           return (
-            <Pressable
+            <Tappable
               key={item.id}
               role="button"
               aria-label={spokenInFamily(view, day, item)}
@@ -102,21 +101,21 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
               <AppText variant="small" colour={tint.text} fixed numberOfLines={1}>
                 {shortTitle(item)}
               </AppText>
-            </Pressable>
+            </Tappable>
           );
         })}
-        <View aria-hidden className="absolute inset-0" style={{ pointerEvents: 'none' }}>
+        <Box aria-hidden className="absolute inset-0" pointerEvents="none">
           {now !== null && (
-            <View
+            <Box
               testID="now-line"
               style={{ ...ruleAt(axis.topOf(now) - 1, 2, palette.accent), top: -3, height: height + 6 }}
             />
           )}
           {handovers.map(({ items, ...place }) => (
-            <View key={place.left} style={boxAt(place)}>
-              <View className="flex-1 rounded-full" style={{ backgroundColor: day.member.colour }} />
+            <Box key={place.left} style={boxAt(place)}>
+              <Box className="flex-1 rounded-full" style={{ backgroundColor: day.member.colour }} />
               <Pins pins={items.flatMap(childrenOf)} centre={place.width / 2} top={0} />
-            </View>
+            </Box>
           ))}
           {bars.flatMap(({ item, lane, left, width }) => {
             const cover = day.covers.get(item.id);
@@ -137,10 +136,10 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
               );
             });
           })}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {captions.length > 0 && (
-        <View aria-hidden className="-mb-1.5 mt-0.5 h-4">
+        <Box aria-hidden className="-mb-1.5 mt-0.5 h-4">
           {captions.map(({ item, left, width, flushRight }) => (
             <AppText
               key={item.id}
@@ -154,13 +153,13 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
               {shortTitle(item)}
             </AppText>
           ))}
-        </View>
+        </Box>
       )}
       {leftOut > 0 && (
         <AppText variant="caption" tone="muted" className="pt-1 text-right">
           {`${leftOut} more in the list`}
         </AppText>
       )}
-    </View>
+    </Box>
   );
 }

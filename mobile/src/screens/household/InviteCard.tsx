@@ -1,8 +1,7 @@
 import { nameOf } from '@family-calendar/shared/access';
 import type { InviteReply } from '@family-calendar/shared/protocol';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton, AppText, Panel, showProblem, showToast } from '../../components';
+import { ActionButton, AppText, Box, Panel, showProblem, showToast } from '../../components';
 import { useHousehold, useToday } from '../../hooks';
 import { formatDayTime } from '../../lib/format';
 import { shareText } from '../../platform/share';
@@ -23,7 +22,7 @@ export function InviteCard({ invite: { code, forMemberId, expiresAt }, onRevoke 
   };
   return (
     <Panel testID="invite">
-      <View className="items-center gap-1 pb-1">
+      <Box className="items-center gap-1 pb-1">
         <AppText variant="label" tone="muted" className="text-center">
           {forMemberId === null ? 'Invite for an adult' : `Invite for ${nameOf(rows, forMemberId)}’s profile`}
         </AppText>
@@ -33,8 +32,8 @@ export function InviteCard({ invite: { code, forMemberId, expiresAt }, onRevoke 
         <AppText variant="note" className="text-center">
           Works once · Expires {formatDayTime(zone, expiresAt, today)}
         </AppText>
-      </View>
-      <View className="flex-row gap-2">
+      </Box>
+      <Box className="flex-row gap-2">
         <ActionButton compact kind="outlined" className="flex-1" label="Revoke" onPress={onRevoke} />
         <ActionButton
           compact
@@ -44,7 +43,7 @@ export function InviteCard({ invite: { code, forMemberId, expiresAt }, onRevoke 
           label="Share"
           onPress={() => void share().catch(showProblem)}
         />
-      </View>
+      </Box>
     </Panel>
   );
 }

@@ -1,8 +1,7 @@
 import type { Row } from '@family-calendar/shared/model';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon, InitialDisc, ItemRow, Tag } from '../../components';
+import { Box, Icon, InitialDisc, ItemRow, Tag } from '../../components';
 import { ROLE_WORDS } from './roleWords';
 
 export function MemberRow({ member, isMe }: { member: Row<'member'>; isMe: boolean }): ReactElement {
@@ -16,10 +15,10 @@ export function MemberRow({ member, isMe }: { member: Row<'member'>; isMe: boole
       title={displayName}
       subtitle={subtitle}
       trailing={
-        <View className="flex-row items-center gap-2">
+        <Box className="flex-row items-center gap-2">
           <Tag label={ROLE_WORDS[role].name} tone={role === 'organiser' ? 'accent' : 'muted'} />
           <Icon name="chevron-forward" size={16} />
-        </View>
+        </Box>
       }
       onPress={() => navigation.navigate('MemberEdit', { memberId: id })}
     />

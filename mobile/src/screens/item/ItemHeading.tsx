@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { describeRepeat, seriesStartOf } from '@family-calendar/shared/repeat';
 import type { Item } from '@family-calendar/shared/schedule';
 import { shiftDate, type LocalDate, type Zone } from '@family-calendar/shared/time';
-import { AppText, Tag } from '../../components';
+import { AppText, Box, Tag } from '../../components';
 import { colourOfItem } from '../../components/timeline';
 import { useHousehold, useToday } from '../../hooks';
 import { formatDay, formatDaySpan, formatRelativeDay } from '../../lib/format';
@@ -24,7 +23,7 @@ export function ItemHeading({ item }: { item: Item }): ReactElement {
   const tint = useTint(colourOfItem(view, item));
   const event = item.occurrence?.event;
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <AppText role="heading" aria-level={2} variant="title" selectable>
         {item.title}
       </AppText>
@@ -41,10 +40,10 @@ export function ItemHeading({ item }: { item: Item }): ReactElement {
       ) : null}
       {item.redacted && <AppText variant="note">The details are private.</AppText>}
       {item.occurrence?.context && (
-        <View className="flex-row pt-1">
+        <Box className="flex-row pt-1">
           <Tag label="Context only: takes none of your time" />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

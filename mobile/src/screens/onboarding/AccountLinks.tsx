@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton, showProblem } from '../../components';
+import { ActionButton, Box, showProblem } from '../../components';
 import { confirmAndDeleteAccount } from '../settings/deleteAccount';
 import { useSignOut } from '../settings/useSignOut';
 
@@ -10,7 +9,7 @@ export function AccountLinks(): ReactElement {
   const signOut = useSignOut();
   const deletion = useMutation({ mutationFn: confirmAndDeleteAccount, onError: showProblem });
   return (
-    <View className="-mt-4 flex-row flex-wrap justify-center">
+    <Box className="-mt-4 flex-row flex-wrap justify-center">
       <ActionButton compact kind="link" label="Sign out" onPress={signOut} />
       <ActionButton
         compact
@@ -19,6 +18,6 @@ export function AccountLinks(): ReactElement {
         busy={deletion.isPending}
         onPress={() => deletion.mutate('Your address and password are deleted.')}
       />
-    </View>
+    </Box>
   );
 }

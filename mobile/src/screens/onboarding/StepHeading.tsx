@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../components';
+import { AppText, Box } from '../../components';
 
 export function StepHeading({
   step,
@@ -12,7 +11,7 @@ export function StepHeading({
   children: string;
 }): ReactElement {
   return (
-    <View className="gap-1 pb-1 pt-4">
+    <Box className="gap-1 pb-1 pt-4">
       <AppText variant="label" tone="accent">
         Step {step} of 2
       </AppText>
@@ -22,6 +21,6 @@ export function StepHeading({
       <AppText variant="plain" tone="muted">
         {children}
       </AppText>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { PRO_FEATURES, type ProFeature } from '@family-calendar/shared/model';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Icon, Panel, type IconName } from '../../components';
+import { AppText, Box, Icon, Panel, type IconName } from '../../components';
 
 const ICONS: Record<ProFeature, IconName> = {
   slots: 'sparkles-outline',
@@ -21,12 +20,12 @@ export function Benefits({ wanted }: { wanted?: ProFeature }): ReactElement {
   return (
     <Panel role="list" className="gap-3">
       {features.map((feature) => (
-        <View key={feature} role="listitem" className="flex-row items-center gap-3">
+        <Box key={feature} role="listitem" className="flex-row items-center gap-3">
           <Icon name={ICONS[feature]} tone="accent" />
           <AppText variant={feature === wanted ? 'strong' : 'plain'} className="flex-1">
             {PRO_FEATURES[feature]}
           </AppText>
-        </View>
+        </Box>
       ))}
     </Panel>
   );

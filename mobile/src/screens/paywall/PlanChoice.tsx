@@ -1,7 +1,6 @@
 import type { BillingPlan, PlanId } from '@family-calendar/shared/protocol';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon } from '../../components';
+import { AppText, Box, Icon, Tappable } from '../../components';
 import { formatCount } from '../../lib/format';
 
 interface Props {
@@ -12,25 +11,25 @@ interface Props {
 
 export function PlanChoice({ plans, value, onChange }: Props): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Plan" className="flex-row gap-2">
+    <Box role="radiogroup" aria-label="Plan" className="flex-row gap-2">
       {plans.map(({ id, name, months }) => {
         const chosen = id === value;
         return (
-          <Pressable
+          <Tappable
             key={id}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(id)}
             className={`flex-1 flex-row items-center gap-2 rounded-xl border-2 px-3 py-2 active:opacity-70 ${chosen ? 'border-accent bg-accent-soft' : 'border-line bg-card'}`}
           >
-            <View className="flex-1">
+            <Box className="flex-1">
               <AppText variant="strong">{name}</AppText>
               <AppText variant="note">{formatCount(months, 'month')}</AppText>
-            </View>
+            </Box>
             <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} tone={chosen ? 'accent' : 'muted'} />
-          </Pressable>
+          </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }

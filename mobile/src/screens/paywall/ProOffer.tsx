@@ -1,8 +1,7 @@
 import type { ProFeature } from '@family-calendar/shared/model';
 import { membersInOrder } from '@family-calendar/shared/rows';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Banner, Page } from '../../components';
+import { AppText, Banner, Box, Page } from '../../components';
 import { useHousehold } from '../../hooks';
 import { Benefits } from './Benefits';
 import { BuyPro } from './BuyPro';
@@ -28,14 +27,14 @@ export function ProOffer({ feature, onStarted }: Props): ReactElement {
     );
   return (
     <Page centred footer={footer}>
-      <View className="gap-1">
+      <Box className="gap-1">
         <AppText role="heading" aria-level={2} variant="display" className="text-center">
           Family Calendar Pro
         </AppText>
         <AppText variant="plain" tone="muted" className="text-center">
           Less to hold in your head, for everyone at home.
         </AppText>
-      </View>
+      </Box>
       <Benefits wanted={feature} />
     </Page>
   );

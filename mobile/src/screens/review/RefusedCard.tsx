@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton, AppText, Banner, Panel, askToConfirm, showProblem, showToast } from '../../components';
+import {
+  ActionButton,
+  AppText,
+  askToConfirm,
+  Banner,
+  Box,
+  Panel,
+  showProblem,
+  showToast,
+} from '../../components';
 import { useHousehold, useToday, type RefusedSave } from '../../hooks';
 import { formatCount } from '../../lib/format';
 import { describeEdit, type EditWords } from '../../lib/review/describeEdit';
@@ -14,7 +22,7 @@ const HOPELESS: RefusedSave['code'][] = ['slotClash', 'leftHousehold', 'unreadab
 
 function Edit({ kind, name, lines }: EditWords): ReactElement {
   return (
-    <View className="gap-0.5">
+    <Box className="gap-0.5">
       <AppText variant="note">{kind}</AppText>
       {name ? (
         <AppText variant="strong" selectable>
@@ -22,16 +30,16 @@ function Edit({ kind, name, lines }: EditWords): ReactElement {
         </AppText>
       ) : null}
       {lines.map(({ label, value }) => (
-        <View key={label} className="flex-row gap-2">
+        <Box key={label} className="flex-row gap-2">
           <AppText variant="plain" tone="muted" className="min-w-20">
             {label}
           </AppText>
           <AppText variant="plain" selectable className="flex-1">
             {value}
           </AppText>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -69,7 +77,7 @@ export function RefusedCard({ id, code, message, edits }: RefusedSave): ReactEle
         <AppText variant="note">And {formatCount(entered.length - MOST_SHOWN, 'more item')}</AppText>
       )}
       <Banner tone="warning" message={message} />
-      <View className="flex-row flex-wrap justify-end gap-2">
+      <Box className="flex-row flex-wrap justify-end gap-2">
         <ActionButton compact kind="link" label="Discard" onPress={() => discard().catch(showProblem)} />
         {task && (
           <ActionButton
@@ -82,7 +90,7 @@ export function RefusedCard({ id, code, message, edits }: RefusedSave): ReactEle
         {!HOPELESS.includes(code) && (
           <ActionButton compact kind="soft" label="Try again" onPress={() => retry().catch(showProblem)} />
         )}
-      </View>
+      </Box>
     </Panel>
   );
 }

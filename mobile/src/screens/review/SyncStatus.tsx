@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { NEEDS_A_CONNECTION } from '../../api/callError';
-import { AppText, Icon } from '../../components';
+import { AppText, Icon, Tappable } from '../../components';
 import { useSyncStatus } from '../../hooks';
 import { formatCount } from '../../lib/format';
 
@@ -18,7 +17,7 @@ export function SyncStatus(): ReactElement | null {
     ? `${formatCount(count, 'change')} to review`
     : `${NEEDS_A_CONNECTION}${count > 0 ? `, ${formatCount(count, 'change')} waiting` : ''}`;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => navigation.navigate('Review')}
@@ -30,6 +29,6 @@ export function SyncStatus(): ReactElement | null {
           {count > 99 ? '99+' : count}
         </AppText>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,8 +1,9 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useState, type ReactElement } from 'react';
-import { FlatList, Modal, View } from 'react-native';
+import { FlatList, Modal } from 'react-native';
 import {
   AppText,
+  Box,
   EmptyNotice,
   Icon,
   IconButton,
@@ -47,15 +48,15 @@ function SearchPage({
       <ThemeScope>
         <HeaderHeightContext value={0}>
           <Page scroll={false}>
-            <View className={`${PAGE_COLUMN} gap-1 px-4 py-2`}>
-              <View className="flex-row items-center">
+            <Box className={`${PAGE_COLUMN} gap-1 px-4 py-2`}>
+              <Box className="flex-row items-center">
                 <AppText role="heading" aria-level={2} variant="heading" className="flex-1">
                   {label}
                 </AppText>
                 <IconButton icon="close" label="Close" kind="disc" onPress={onClose} />
-              </View>
+              </Box>
               <TextBox look="boxed" label="Search" autoCorrect={false} value={typed} onChange={setTyped} />
-            </View>
+            </Box>
             <FlatList
               data={matches}
               keyExtractor={(option) => option.value}

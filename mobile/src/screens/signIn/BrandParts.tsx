@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
-import { AppText, Icon, type IconName } from '../../components';
+import { Image } from 'react-native';
+import { AppText, Box, Icon, type IconName } from '../../components';
 import mark from '../../../assets/mark.png';
 
 export function Wordmark(): ReactElement {
   return (
-    <View className="items-center gap-1 pb-2">
+    <Box className="items-center gap-1 pb-2">
       <Image aria-hidden source={mark} style={{ width: 120, height: 120, marginVertical: -16 }} />
       <AppText role="heading" aria-level={1} variant="display" tone="on-brand" className="text-center">
         Family Calendar
@@ -13,7 +13,7 @@ export function Wordmark(): ReactElement {
       <AppText variant="plain" tone="on-brand" className="text-center">
         One calm place for everyone’s day.
       </AppText>
-    </View>
+    </Box>
   );
 }
 
@@ -27,9 +27,9 @@ interface NoticeProps {
 export function BrandNotice({ icon = 'alert-circle', title, message }: NoticeProps): ReactElement | null {
   if (!message) return null;
   return (
-    <View role="alert" className="flex-row items-start gap-2.5 rounded-xl bg-on-brand/15 p-3.5">
+    <Box role="alert" className="flex-row items-start gap-2.5 rounded-xl bg-on-brand/15 p-3.5">
       <Icon name={icon} tone="on-brand" />
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         {title ? (
           <AppText variant="strong" tone="on-brand">
             {title}
@@ -38,19 +38,19 @@ export function BrandNotice({ icon = 'alert-circle', title, message }: NoticePro
         <AppText variant="plain" tone="on-brand">
           {message}
         </AppText>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
 export function OrRule(): ReactElement {
   return (
-    <View aria-hidden className="flex-row items-center gap-3">
-      <View className="h-px flex-1 bg-on-brand/40" />
+    <Box aria-hidden className="flex-row items-center gap-3">
+      <Box className="h-px flex-1 bg-on-brand/40" />
       <AppText variant="note" tone="on-brand">
         or
       </AppText>
-      <View className="h-px flex-1 bg-on-brand/40" />
-    </View>
+      <Box className="h-px flex-1 bg-on-brand/40" />
+    </Box>
   );
 }

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { failedWith } from '../../api/callError';
-import { ActionButton, Page } from '../../components';
+import { ActionButton, Box, Page } from '../../components';
 import { useSession } from '../../hooks';
 import { BrandNotice, Wordmark } from './BrandParts';
 import { CredentialsForm } from './CredentialsForm';
@@ -27,7 +26,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Page brand centred>
       <StatusBar style="light" />
-      <View className="w-full max-w-sm gap-3.5 self-center px-2">
+      <Box className="w-full max-w-sm gap-3.5 self-center px-2">
         <Wordmark />
         <BrandNotice message={linkSignIn.error?.message} />
         {expired && !token && (
@@ -51,7 +50,7 @@ export function SignInScreen(): ReactElement {
         ) : (
           <CredentialsForm key={way} isNew={way === 'signUp'} email={email} onWay={onWay} />
         )}
-      </View>
+      </Box>
     </Page>
   );
 }

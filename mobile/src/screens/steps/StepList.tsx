@@ -1,8 +1,7 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
-import { Page, PAGE_COLUMN } from '../../components';
+import { Box, Page, PAGE_COLUMN } from '../../components';
 import { vibrate } from '../../platform/haptics';
 import { KeyboardAvoidingView } from '../../platform/keyboard';
 import type { StepListProps } from './stepListProps';
@@ -16,7 +15,7 @@ function DraggableStep({
     vibrate('lift');
     drag();
   };
-  return <View className={`${PAGE_COLUMN} px-4 pb-2`}>{renderStep(index, startDrag)}</View>;
+  return <Box className={`${PAGE_COLUMN} px-4 pb-2`}>{renderStep(index, startDrag)}</Box>;
 }
 
 export function StepList({ fields, above, below, footer, renderStep, onMove }: StepListProps): ReactElement {
@@ -30,8 +29,8 @@ export function StepList({ fields, above, below, footer, renderStep, onMove }: S
           onReorder={({ from, to }) => onMove(from, to)}
           initialNumToRender={fields.length}
           keyboardShouldPersistTaps="handled"
-          ListHeaderComponent={<View className={`${PAGE_COLUMN} px-4 pb-4 pt-2`}>{above}</View>}
-          ListFooterComponent={<View className={`${PAGE_COLUMN} px-4 pb-8 pt-2`}>{below}</View>}
+          ListHeaderComponent={<Box className={`${PAGE_COLUMN} px-4 pb-4 pt-2`}>{above}</Box>}
+          ListFooterComponent={<Box className={`${PAGE_COLUMN} px-4 pb-8 pt-2`}>{below}</Box>}
         />
       </KeyboardAvoidingView>
     </Page>

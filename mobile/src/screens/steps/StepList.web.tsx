@@ -1,6 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Page } from '../../components';
+import { Box, Page } from '../../components';
 import type { StepListProps } from './stepListProps';
 
 /** Dragging would add Reanimated to the browser's download, so here steps move from their menu. */
@@ -9,11 +8,11 @@ export function StepList({ fields, above, below, footer, renderStep }: StepListP
     <Page footer={footer}>
       {above}
       {fields.length > 0 && (
-        <View className="gap-2">
+        <Box className="gap-2">
           {fields.map(({ key }, index) => (
             <Fragment key={key}>{renderStep(index)}</Fragment>
           ))}
-        </View>
+        </Box>
       )}
       {below}
     </Page>

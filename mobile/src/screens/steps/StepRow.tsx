@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { Pressable, TextInput, View } from 'react-native';
-import { AppText, ErrorText, Icon, IconButton } from '../../components';
+import { Pressable, TextInput } from 'react-native';
+import { AppText, Box, ErrorText, Icon, IconButton } from '../../components';
 import { LARGEST_TEXT_SCALE } from '../../components/AppText';
 import { usePalette } from '../../theme';
 import type { StepsForm } from './stepsForm';
@@ -26,8 +26,8 @@ export function StepRow({ control, index, isDone, startDrag, onOptions }: Props)
   } = useController({ control, name: `steps.${index}.estimateMin` });
   const name = `step ${index + 1}`;
   return (
-    <View className="rounded-xl border border-line bg-card py-1">
-      <View className="flex-row items-center">
+    <Box className="rounded-xl border border-line bg-card py-1">
+      <Box className="flex-row items-center">
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -36,9 +36,9 @@ export function StepRow({ control, index, isDone, startDrag, onOptions }: Props)
           className={`min-h-11 items-center justify-center self-stretch ${startDrag ? 'w-11' : 'w-9 web:cursor-default'}`}
         >
           {isDone ? (
-            <View role="img" aria-label="Done">
+            <Box role="img" aria-label="Done">
               <Icon name="checkmark-circle" tone="success" />
-            </View>
+            </Box>
           ) : (
             <AppText variant="label" tone="muted" fixed>
               {index + 1}
@@ -81,8 +81,8 @@ export function StepRow({ control, index, isDone, startDrag, onOptions }: Props)
           tone="muted"
           onPress={onOptions}
         />
-      </View>
+      </Box>
       <ErrorText className="px-3.5 pb-1.5">{(titleError ?? minutesError)?.message}</ErrorText>
-    </View>
+    </Box>
   );
 }

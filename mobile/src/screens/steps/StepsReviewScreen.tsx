@@ -7,8 +7,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState, useWatch, type Control } from 'react-hook-form';
-import { View } from 'react-native';
-import { ActionButton, AppText, Banner, showProblem, useFormHeader } from '../../components';
+import { ActionButton, AppText, Banner, Box, showProblem, useFormHeader } from '../../components';
 import { newId, useHousehold, useSave, useToday } from '../../hooks';
 import { formatCount, formatDuration } from '../../lib/format';
 import type { ScreenProps } from '../routeTypes';
@@ -79,15 +78,15 @@ function StepsReview({ task }: { task: Task }): ReactElement {
         />
       )}
       above={
-        <View className="gap-3">
-          <View className="gap-1">
+        <Box className="gap-3">
+          <Box className="gap-1">
             <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
               {task.title}
             </AppText>
             <Totals task={task} control={control} />
-          </View>
+          </Box>
           <ProposalNotice proposal={proposal} />
-        </View>
+        </Box>
       }
       below={
         <ActionButton
@@ -101,13 +100,13 @@ function StepsReview({ task }: { task: Task }): ReactElement {
       footer={
         <>
           {noRoom ? (
-            <View role="alert">
+            <Box role="alert">
               <Banner
                 tone="warning"
                 message={noRoom}
                 action={{ label: 'Edit task', onPress: changeDueDate }}
               />
-            </View>
+            </Box>
           ) : null}
           <ActionButton
             icon="sparkles"

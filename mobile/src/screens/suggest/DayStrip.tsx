@@ -3,8 +3,7 @@ import { profileOf, type HouseholdView } from '@family-calendar/shared/rows';
 import type { Task } from '@family-calendar/shared/tasks';
 import { HOUR, dateAt, instantOn, minutesIn, weekdayOfDate, type Span } from '@family-calendar/shared/time';
 import { useMemo, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
-import { AppText } from '../../components';
+import { AppText, Box, type PlainStyle } from '../../components';
 import { formatHour } from '../../lib/format';
 
 interface Props {
@@ -40,7 +39,7 @@ export function DayStrip({ view, task, time: { start, end }, isBlocked }: Props)
   };
   const shareAt = (instant: number): number =>
     Math.min(1, Math.max(0, minutesIn({ ...shown, end: instant }) / minutesIn(shown)));
-  const boxOf = (span: Span): ViewStyle => ({
+  const boxOf = (span: Span): PlainStyle => ({
     left: `${shareAt(span.start) * 100}%`,
     width: `${(shareAt(span.end) - shareAt(span.start)) * 100}%`,
   });
@@ -49,11 +48,11 @@ export function DayStrip({ view, task, time: { start, end }, isBlocked }: Props)
     share: shareAt(instantOn(zone, date, hour * 60)),
   })).filter(({ share }) => share > LABEL_MARGIN && share < 1 - LABEL_MARGIN);
   return (
-    <View aria-hidden className="gap-0.5">
-      <View className="h-5 justify-center">
-        <View className="h-3 overflow-hidden rounded-full bg-well">
+    <Box aria-hidden className="gap-0.5">
+      <Box className="h-5 justify-center">
+        <Box className="h-3 overflow-hidden rounded-full bg-well">
           {agenda.trips.map((trip, index) => (
-            <View
+            <Box
               key={index}
               style={boxOf(trip)}
               className={`absolute h-full ${trip.item.task?.id === task.id ? 'bg-accent/40' : 'bg-muted/25'}`}
@@ -62,17 +61,17 @@ export function DayStrip({ view, task, time: { start, end }, isBlocked }: Props)
           {agenda.items
             .filter((item) => item.blocking && item.task?.id !== task.id)
             .map((item) => (
-              <View key={item.id} style={boxOf(item)} className="absolute h-full bg-muted/60" />
+              <Box key={item.id} style={boxOf(item)} className="absolute h-full bg-muted/60" />
             ))}
-        </View>
+        </Box>
         {end > start && (
-          <View
+          <Box
             style={boxOf({ start, end })}
             className={`absolute h-full min-w-1.5 rounded ${isBlocked ? 'border-2 border-warning' : 'bg-accent'}`}
           />
         )}
-      </View>
-      <View className="h-3.5">
+      </Box>
+      <Box className="h-3.5">
         {labels.map(({ hour, share }) => (
           <AppText
             key={hour}
@@ -85,7 +84,7 @@ export function DayStrip({ view, task, time: { start, end }, isBlocked }: Props)
             {formatHour(hour * 60)}
           </AppText>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

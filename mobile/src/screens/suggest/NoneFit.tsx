@@ -3,8 +3,7 @@ import { NARROWINGS, narrowed, withLimits, type Narrowing } from '@family-calend
 import type { Task, TaskChange } from '@family-calendar/shared/tasks';
 import type { Span } from '@family-calendar/shared/time';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton, Pill, TextBox } from '../../components';
+import { ActionButton, Box, Pill, TextBox } from '../../components';
 import { useReadingContext } from './useReadingContext';
 
 interface Props {
@@ -37,7 +36,7 @@ export function NoneFit({ task, shown, onChange }: Props): ReactElement {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2">
+      <Box className="flex-row flex-wrap gap-x-2">
         {(Object.keys(NARROWINGS) as Narrowing[]).map((narrowing) => (
           <Pill
             key={narrowing}
@@ -45,7 +44,7 @@ export function NoneFit({ task, shown, onChange }: Props): ReactElement {
             onPress={() => onChange(narrowed(task, narrowing, shown, context.zone, context.now))}
           />
         ))}
-      </View>
+      </Box>
       <TextBox
         look="boxed"
         label="Or in your own words"

@@ -2,8 +2,16 @@ import { UNPLACED_WORDS, planEdits, planTasks, type Placement } from '@family-ca
 import { rootOf } from '@family-calendar/shared/tasks';
 import { MINUTE, dateAt, minutesIn, type LocalDate, type Zone } from '@family-calendar/shared/time';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton, AppText, EmptyNotice, IconButton, ItemRow, Page, RowGroup } from '../../components';
+import {
+  ActionButton,
+  AppText,
+  Box,
+  EmptyNotice,
+  IconButton,
+  ItemRow,
+  Page,
+  RowGroup,
+} from '../../components';
 import { useHousehold, useNow, useToday } from '../../hooks';
 import { formatCount, formatDuration, formatRelativeDay, formatTime } from '../../lib/format';
 import type { ScreenProps } from '../routeTypes';
@@ -88,7 +96,7 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
 
   return (
     <Page footer={placed.length > 0 && <ActionButton label="Accept plan" onPress={accept} />}>
-      <View className="gap-1 px-0.5">
+      <Box className="gap-1 px-0.5">
         <AppText role="heading" aria-level={2} variant="title">
           {placed.length > 0 ? `A time for ${count}` : 'Nothing to place yet'}
         </AppText>
@@ -96,7 +104,7 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
           {unplaced.length > 0 ? `${formatCount(unplaced.length, 'task')} did not fit. ` : ''}Nothing on your
           calendar moves.
         </AppText>
-      </View>
+      </Box>
       {unplaced.length > 0 && (
         <RowGroup title="Did not fit">
           {unplaced.map(({ task, cause }) => (

@@ -4,8 +4,7 @@ import type { Trip } from '@family-calendar/shared/schedule';
 import type { Task } from '@family-calendar/shared/tasks';
 import { dateAt, type LocalDate, type Zone } from '@family-calendar/shared/time';
 import { useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Icon, Panel } from '../../components';
+import { AppText, Box, Icon, Panel } from '../../components';
 import { formatDuration, formatRelativeDay, formatTime, formatTimeRange } from '../../lib/format';
 import { DayStrip } from './DayStrip';
 
@@ -37,31 +36,31 @@ export function SlotCard({ view, task, suggestion, today, isBest, onAccept }: Pr
       onPress={onAccept}
       className="pb-2.5 pt-3"
     >
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+      <Box className="flex-row items-center gap-3">
+        <Box className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
           <AppText variant="heading">{day}</AppText>
           <AppText variant="body">{times}</AppText>
-        </View>
-        <View
+        </Box>
+        <Box
           className={`min-h-8 justify-center rounded-full px-3.5 ${isBest ? 'bg-accent' : 'bg-accent-soft'}`}
         >
           <AppText variant="label" tone={isBest ? 'on-accent' : 'accent'}>
             Accept
           </AppText>
-        </View>
-      </View>
+        </Box>
+      </Box>
       <AppText variant="note" className="-mt-1">
         {suggestion.reason}
       </AppText>
       {trips ? (
-        <View className="flex-row items-center gap-1.5">
+        <Box className="flex-row items-center gap-1.5">
           <Icon name="headset-outline" size={14} tone="accent" />
           <AppText variant="note" tone="ink" className="flex-1">
             {trips}
           </AppText>
-        </View>
+        </Box>
       ) : null}
-      <View className="h-9">{isPictured && <DayStrip view={view} task={task} time={suggestion} />}</View>
+      <Box className="h-9">{isPictured && <DayStrip view={view} task={task} time={suggestion} />}</Box>
     </Panel>
   );
 }

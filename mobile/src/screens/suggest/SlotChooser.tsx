@@ -8,8 +8,7 @@ import {
   type TaskChange,
 } from '@family-calendar/shared/tasks';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton, Banner, Sheet } from '../../components';
+import { ActionButton, Banner, Box, Sheet } from '../../components';
 import { useNow, useToday, type MyHousehold } from '../../hooks';
 import { vibrate } from '../../platform/haptics';
 import { scheduledInWords } from '../tasks/taskWords';
@@ -59,11 +58,11 @@ export function SlotChooser({ view, task, commit }: Props): ReactElement {
   }
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {wasStale && (
-        <View role="alert">
+        <Box role="alert">
           <Banner icon="refresh" message="That time is no longer free. This is how things stand now." />
-        </View>
+        </Box>
       )}
       {shortage && (
         <Banner
@@ -85,11 +84,11 @@ export function SlotChooser({ view, task, commit }: Props): ReactElement {
         />
       ))}
       {shortage && (
-        <View className="pt-2">
+        <Box className="pt-2">
           <WaysOut ways={shortage.ways} memberId={task.memberId} onChoose={follow} />
-        </View>
+        </Box>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {suggestions.length > 0 && (
           <ActionButton
             compact
@@ -106,7 +105,7 @@ export function SlotChooser({ view, task, commit }: Props): ReactElement {
           label="Why not then?"
           onPress={() => setSheet('whyNot')}
         />
-      </View>
+      </Box>
       <Sheet open={sheet === 'noneFit'} title="What would suit you?" onClose={() => setSheet(null)}>
         <NoneFit task={task} shown={suggestions} onChange={narrow} />
       </Sheet>
@@ -118,6 +117,6 @@ export function SlotChooser({ view, task, commit }: Props): ReactElement {
           onUse={({ start, end }) => take({ start, end, reason: 'The time you chose.' })}
         />
       </Sheet>
-    </View>
+    </Box>
   );
 }

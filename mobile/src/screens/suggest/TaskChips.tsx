@@ -1,7 +1,6 @@
 import { rootOf, type Task, type TaskChange } from '@family-calendar/shared/tasks';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText, IconButton } from '../../components';
+import { AppText, Box, IconButton } from '../../components';
 import { useHousehold, useToday } from '../../hooks';
 import { formatDuration } from '../../lib/format';
 import { DetailChip } from '../tasks/DetailChip';
@@ -34,9 +33,9 @@ export function TaskChips({ task, unsaid = [], note, overline, onChange, childre
     if (Object.keys(change).length > 0) onChange(change);
   }
   return (
-    <View>
-      <View className="-mr-2 flex-row items-center">
-        <View className="flex-1">
+    <Box>
+      <Box className="-mr-2 flex-row items-center">
+        <Box className="flex-1">
           {above ? (
             <AppText variant="note" numberOfLines={1}>
               {above}
@@ -45,15 +44,15 @@ export function TaskChips({ task, unsaid = [], note, overline, onChange, childre
           <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3}>
             {task.title}
           </AppText>
-        </View>
+        </Box>
         <IconButton
           icon="ellipsis-horizontal"
           kind="disc"
           label={`Details of ${task.title}`}
           onPress={more}
         />
-      </View>
-      <View className="flex-row flex-wrap gap-x-1.5">
+      </Box>
+      <Box className="flex-row flex-wrap gap-x-1.5">
         <DetailChip
           icon="flag-outline"
           label={`Due ${dueInWords(task, today)}`}
@@ -83,9 +82,9 @@ export function TaskChips({ task, unsaid = [], note, overline, onChange, childre
         )}
         <LimitChips limits={task.limits} onChange={(limits) => onChange({ limits })} />
         {children}
-      </View>
+      </Box>
       {note ? <AppText variant="note">{note}</AppText> : null}
       {part && <CorrectionSheet task={task} part={part} onClose={close} />}
-    </View>
+    </Box>
   );
 }

@@ -12,10 +12,10 @@ import {
   type Span,
 } from '@family-calendar/shared/time';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   ActionButton,
   AppText,
+  Box,
   DateRow,
   Icon,
   Panel,
@@ -65,7 +65,7 @@ export function TimeQuestion({ view, task, from, asksDays = false, onUse }: Prop
   return (
     <>
       <RowGroup>
-        <View>
+        <Box>
           <DateRow label="Day" value={date} onChange={setDate} />
           <PillChoices
             label="Presets for Day"
@@ -74,17 +74,17 @@ export function TimeQuestion({ view, task, from, asksDays = false, onUse }: Prop
             value={date}
             onChange={setDate}
           />
-        </View>
+        </Box>
         {asksDays && <ToggleRow label="Any time that day" value={isAnyTime} onChange={setIsAnyTime} />}
         {!isAnyTime && <TimeRow label="Starts" value={minutes} onChange={setMinutes} />}
       </RowGroup>
       <Panel className="pb-2.5">
-        <View role="status" className="flex-row gap-2">
+        <Box role="status" className="flex-row gap-2">
           <Icon name={usable ? 'checkmark-circle' : 'alert-circle'} tone={usable ? 'success' : 'warning'} />
           <AppText variant="plain" className="min-h-10 flex-1">
             {answer}
           </AppText>
-        </View>
+        </Box>
         <DayStrip view={view} task={task} time={pictured} isBlocked={!usable} />
       </Panel>
       <ActionButton label="Use this time" disabled={!usable} onPress={() => usable && onUse(usable)} />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon, type IconName } from '../../components';
+import { AppText, Box, Icon, Tappable, type IconName } from '../../components';
 
 interface Props {
   label: string;
@@ -17,13 +16,13 @@ export function DetailChip({ label, icon, isDefault, removes, onPress }: Props):
   const tone = isDefault ? 'muted' : 'accent';
   const spoken = removes ? `Remove: ${label}` : `${label}${isDefault ? ', by default' : ''}. Change`;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken}
       onPress={onPress}
       className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
     >
-      <View
+      <Box
         className={`min-h-8 flex-row items-center gap-1 rounded-full border px-2.5 ${isDefault ? 'border-dashed border-rim' : 'border-transparent bg-accent-soft'}`}
       >
         {icon && <Icon name={icon} size={14} tone={tone} />}
@@ -31,7 +30,7 @@ export function DetailChip({ label, icon, isDefault, removes, onPress }: Props):
           {label}
         </AppText>
         {removes && <Icon name="close" size={15} tone={tone} />}
-      </View>
-    </Pressable>
+      </Box>
+    </Tappable>
   );
 }

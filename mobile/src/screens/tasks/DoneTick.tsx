@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { Icon } from '../../components';
+import { Icon, Tappable } from '../../components';
 
 interface Props {
   title: string;
@@ -11,7 +10,7 @@ interface Props {
 
 export function DoneTick({ title, isDone, disabled, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-label={`Done: ${title}`}
       aria-checked={isDone}
@@ -24,6 +23,6 @@ export function DoneTick({ title, isDone, disabled, onPress }: Props): ReactElem
         tone={isDone ? 'accent' : 'muted'}
         size={26}
       />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,7 +1,6 @@
 import type { Repair } from '@family-calendar/shared/planning';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon, Sheet } from '../../components';
+import { AppText, Box, Icon, Sheet, Tappable } from '../../components';
 import { RepairChoices } from './RepairChoices';
 import { useRepairs } from './useRepairs';
 
@@ -21,21 +20,21 @@ export function RepairCard(): ReactElement | null {
   const heading = HEADINGS[repair.kind];
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${heading} ${repair.task.title}`}
         onPress={() => setOpenId(repair.task.id)}
         className="min-h-11 flex-row items-center gap-2.5 rounded-xl bg-accent-soft px-3 py-2 active:opacity-70"
       >
         <Icon name="refresh-circle" tone="accent" />
-        <View className="flex-1">
+        <Box className="flex-1">
           <AppText variant="note" tone="ink" numberOfLines={2}>
             <AppText variant="label">{repair.kind === 'missed' ? heading : `${heading}:`}</AppText>{' '}
             {repair.task.title}
           </AppText>
-        </View>
+        </Box>
         <Icon name="chevron-forward" tone="accent" size={16} />
-      </Pressable>
+      </Tappable>
       <Sheet open={opened !== undefined} title={heading} onClose={() => setOpenId(null)}>
         <RepairChoices repair={repair} onChosen={() => setOpenId(null)} />
       </Sheet>

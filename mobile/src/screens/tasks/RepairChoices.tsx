@@ -9,10 +9,10 @@ import { changeTask, giverOf, removeBlocks, removeTask } from '@family-calendar/
 import { MINUTE } from '@family-calendar/shared/time';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   ActionButton,
   AppText,
+  Box,
   IconDisc,
   ItemRow,
   RowGroup,
@@ -115,13 +115,13 @@ export function RepairChoices({ repair: { task, time, blocker }, onChosen }: Pro
 
   return (
     <>
-      <View className="gap-0.5">
+      <Box className="gap-0.5">
         <AppText variant="strong">{task.title}</AppText>
         <AppText variant="note">
           {formatDaySpan(zone, time, today)}
           {blocker && `. ${describeBlocker(blocker, wordingFor(view, task.memberId, now))}`}
         </AppText>
-      </View>
+      </Box>
       <RowGroup>
         {choices
           .filter((choice) => choice !== false)

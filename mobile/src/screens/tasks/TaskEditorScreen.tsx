@@ -13,10 +13,10 @@ import {
 } from '@family-calendar/shared/tasks';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import {
   ActionButton,
   Banner,
+  Box,
   FormText,
   GroupLabel,
   Page,
@@ -103,12 +103,12 @@ function TaskEditor({ navigation, task, isNew, notice }: Props): ReactElement {
       </RowGroup>
       {!isStep && <DueFields control={control} />}
       {limits.value.length > 0 && (
-        <View>
+        <Box>
           <GroupLabel>When to do it</GroupLabel>
-          <View className="flex-row flex-wrap gap-x-2 px-3.5">
+          <Box className="flex-row flex-wrap gap-x-2 px-3.5">
             <LimitChips limits={limits.value} onChange={limits.onChange} />
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
       <RowGroup>
         <LengthField control={control} />

@@ -4,9 +4,9 @@ import type { TaskForm } from '@family-calendar/shared/tasks';
 import { MINUTES_PER_DAY, shiftDate } from '@family-calendar/shared/time';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
 import {
   AppText,
+  Box,
   DateRow,
   FormNumber,
   FormSegments,
@@ -53,7 +53,7 @@ export function DueFields({ control }: Props): ReactElement {
   }
   return (
     <RowGroup>
-      <View>
+      <Box>
         <DateRow label="Due" value={deadline.value} onChange={chooseDate} error={fieldState.error?.message} />
         <PillChoices
           label="Presets for Due"
@@ -62,7 +62,7 @@ export function DueFields({ control }: Props): ReactElement {
           value={deadline.value}
           onChange={chooseDate}
         />
-      </View>
+      </Box>
       <SegmentsRow
         label="Finish by"
         options={FINISH_BY}
@@ -130,9 +130,9 @@ export function WhoFields({ control }: Props): ReactElement {
       note={isGift ? `${memberName(rows, field.value)} chooses the time, and may decline.` : undefined}
     >
       {members.length > 1 && (
-        <View role="radiogroup" aria-label="Who does it" className="px-3.5 pb-1.5 pt-3">
+        <Box role="radiogroup" aria-label="Who does it" className="px-3.5 pb-1.5 pt-3">
           <AppText variant="row">Who does it</AppText>
-          <View className="flex-row flex-wrap gap-x-2 pt-1">
+          <Box className="flex-row flex-wrap gap-x-2 pt-1">
             {members.map(({ id, displayName, colour }) => (
               <Pill
                 key={id}
@@ -143,8 +143,8 @@ export function WhoFields({ control }: Props): ReactElement {
                 onPress={() => field.onChange(id)}
               />
             ))}
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
       {field.value === me.id && (
         <FormToggle

@@ -1,8 +1,7 @@
 import type { Task } from '@family-calendar/shared/tasks';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, IconButton, ProgressBar, Tag } from '../../components';
+import { AppText, Box, IconButton, ProgressBar, Tag, Tappable } from '../../components';
 import { useProGate } from '../../hooks';
 import { DoneTick } from './DoneTick';
 import type { TaskLine } from './taskLine';
@@ -23,14 +22,14 @@ export const TaskListRow = memo(function TaskListRow({ task, line }: Props): Rea
   const { toggleDone } = useTaskActions();
   const taskId = task.id;
   return (
-    <View className="flex-row items-start pl-0.5">
+    <Box className="flex-row items-start pl-0.5">
       <DoneTick
         title={task.title}
         isDone={line.isDone}
         disabled={!line.isMine}
         onPress={() => toggleDone(task)}
       />
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => navigation.dispatch(StackActions.push('TaskDetail', { taskId }))}
         className="min-h-12 flex-1 gap-1 pb-3 pr-3 pt-[13px] active:opacity-60"
@@ -47,18 +46,18 @@ export const TaskListRow = memo(function TaskListRow({ task, line }: Props): Rea
           {line.summary}
         </AppText>
         {line.fraction !== null && (
-          <View className="py-1">
+          <Box className="py-1">
             <ProgressBar fraction={line.fraction} />
-          </View>
+          </Box>
         )}
         {line.tags.length > 0 && (
-          <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+          <Box className="flex-row flex-wrap gap-1.5 pt-0.5">
             {line.tags.map((tag) => (
               <Tag key={tag.label} {...tag} />
             ))}
-          </View>
+          </Box>
         )}
-      </Pressable>
+      </Tappable>
       {line.needsTime && (
         <IconButton
           icon="sparkles-outline"
@@ -68,6 +67,6 @@ export const TaskListRow = memo(function TaskListRow({ task, line }: Props): Rea
           onPress={() => mayUse('slots') && navigation.navigate('Suggest', { taskId })}
         />
       )}
-    </View>
+    </Box>
   );
 }, isSameRow);

@@ -2,18 +2,18 @@ import { looksAfter } from '@family-calendar/shared/access';
 import { capitalised, describeLimit } from '@family-calendar/shared/planning';
 import { giveTask, giverOf, isTaskDone, progressOf, stepsOf, type Task } from '@family-calendar/shared/tasks';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   ActionButton,
   AppText,
+  askToConfirm,
   Banner,
+  Box,
   ItemRow,
   Page,
   Panel,
   ProgressBar,
   RowGroup,
   Tag,
-  askToConfirm,
 } from '../../components';
 import { useHousehold, useNow, useProGate, useSave, useToday } from '../../hooks';
 import { formatCount, formatDuration, wordingFor } from '../../lib/format';
@@ -118,27 +118,27 @@ export function TaskOverviewScreen({ navigation, route }: ScreenProps<'TaskDetai
 
   return (
     <Page>
-      <View className="-ml-2.5 flex-row items-start">
+      <Box className="-ml-2.5 flex-row items-start">
         <DoneTick
           title={task.title}
           isDone={isDone}
           disabled={!isMine}
           onPress={() => actions.toggleDone(task)}
         />
-        <View className="flex-1 gap-2 pt-2">
+        <Box className="flex-1 gap-2 pt-2">
           <AppText role="heading" aria-level={2} variant="title" tone={isDone ? 'muted' : 'ink'} selectable>
             {task.title}
           </AppText>
           {(isDone || tags.length > 0) && (
-            <View className="flex-row flex-wrap gap-1.5">
+            <Box className="flex-row flex-wrap gap-1.5">
               {isDone && <Tag label="Done" tone="success" icon="checkmark" />}
               {tags.map((tag) => (
                 <Tag key={tag.label} {...tag} />
               ))}
-            </View>
+            </Box>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {isOpenTask && giverId !== null && (
         <Banner
           icon="hand-left"

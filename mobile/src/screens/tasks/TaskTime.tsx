@@ -11,8 +11,7 @@ import {
 import type { Span } from '@family-calendar/shared/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton, AppText, Banner, Panel, Sheet } from '../../components';
+import { ActionButton, AppText, Banner, Box, Panel, Sheet } from '../../components';
 import { newId, useHousehold, useNow, useProGate, useSave, useToday } from '../../hooks';
 import { formatCount, formatDaySpan } from '../../lib/format';
 import { DayStrip } from '../suggest/DayStrip';
@@ -63,16 +62,16 @@ function OwnTime({ task }: { task: Task }): ReactElement {
   const unschedule = (): unknown => save(removeBlocks(rows, task), { undoMessage: 'Taken off the calendar' });
   return (
     <Panel className="gap-3">
-      <View className="gap-0.5">
+      <Box className="gap-0.5">
         <AppText variant="strong">
           {block && isAhead ? formatDaySpan(zone, block, today) : block ? 'Still to do?' : 'No time yet'}
         </AppText>
         {block && !isAhead && (
           <AppText variant="note">Its time was {formatDaySpan(zone, block, today)}.</AppText>
         )}
-      </View>
+      </Box>
       {block && isAhead && <DayStrip view={view} task={task} time={block} />}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <ActionButton
           compact
           className="grow"
@@ -88,7 +87,7 @@ function OwnTime({ task }: { task: Task }): ReactElement {
           label="Pick a time"
           onPress={() => setIsPicking(true)}
         />
-      </View>
+      </Box>
       {isAhead && (
         <ActionButton
           compact

@@ -6,16 +6,17 @@ import {
   type TaskGroupKey,
 } from '@family-calendar/shared/tasks';
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import {
   ActionButton,
   Banner,
+  Box,
   EmptyNotice,
   FloatingButton,
   GroupLabel,
   IconButton,
-  PAGE_COLUMN,
   Page,
+  PAGE_COLUMN,
   TabHeading,
 } from '../../components';
 import { useHousehold, useNow, useProGate } from '../../hooks';
@@ -69,23 +70,23 @@ export function TasksTab({ navigation }: TabProps<'Tasks'>): ReactElement {
   function renderEntry({ item: entry }: { item: Entry }): ReactElement {
     if ('heading' in entry) {
       return (
-        <View className="pb-1.5 pt-4">
+        <Box className="pb-1.5 pt-4">
           <GroupLabel>{entry.heading}</GroupLabel>
-        </View>
+        </Box>
       );
     }
     const ends = `${entry.isFirst ? 'rounded-t-xl border-t' : ''} ${entry.isLast ? 'rounded-b-xl border-b' : ''}`;
     return (
-      <View className={`border-x border-line bg-card ${ends}`}>
-        {!entry.isFirst && <View className="ml-[50px] h-px bg-line" />}
+      <Box className={`border-x border-line bg-card ${ends}`}>
+        {!entry.isFirst && <Box className="ml-[50px] h-px bg-line" />}
         <TaskListRow task={entry.task} line={taskLineOf(view, entry.task, now)} />
-      </View>
+      </Box>
     );
   }
 
   return (
     <Page scroll={false} floating={<FloatingButton label="New task" onPress={add} />}>
-      <View className={PAGE_COLUMN}>
+      <Box className={PAGE_COLUMN}>
         <TabHeading title="Tasks">
           <SyncStatus />
           <IconButton
@@ -99,7 +100,7 @@ export function TasksTab({ navigation }: TabProps<'Tasks'>): ReactElement {
             onPress={() => navigation.navigate('WorkingHours', {})}
           />
         </TabHeading>
-      </View>
+      </Box>
       <FlatList
         {...refresh}
         data={entries}
@@ -110,7 +111,7 @@ export function TasksTab({ navigation }: TabProps<'Tasks'>): ReactElement {
         contentContainerClassName={`${PAGE_COLUMN} grow px-4 pb-24`}
         ListHeaderComponent={
           waitingCount > 1 ? (
-            <View className="pt-1">
+            <Box className="pt-1">
               <Banner
                 icon="sparkles"
                 message={`${formatCount(waitingCount, 'task')} without a time`}
@@ -119,7 +120,7 @@ export function TasksTab({ navigation }: TabProps<'Tasks'>): ReactElement {
                   onPress: () => mayUse('slots') && navigation.navigate('PlanTasks'),
                 }}
               />
-            </View>
+            </Box>
           ) : null
         }
         ListEmptyComponent={

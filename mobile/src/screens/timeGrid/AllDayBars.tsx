@@ -1,8 +1,8 @@
 import { fallsIn, type Item } from '@family-calendar/shared/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
-import { AppText } from '../../components';
+import { ScrollView } from 'react-native';
+import { AppText, Box, Tappable } from '../../components';
 import { LABELS_WIDTH, lanesOf, spokenItem } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { usePalette, useTint } from '../../theme';
@@ -35,13 +35,13 @@ export function AllDayBars({ view, items, columns }: Props): ReactElement | null
   const percent = (count: number): `${number}%` => `${(count / columns.length) * 100}%`;
 
   return (
-    <View className={`flex-row pb-1 ${columns.length > 1 ? '' : 'pr-2'}`}>
-      <View className="items-end pr-1.5 pt-1.5" style={{ width: LABELS_WIDTH }}>
+    <Box className={`flex-row pb-1 ${columns.length > 1 ? '' : 'pr-2'}`}>
+      <Box className="items-end pr-1.5 pt-1.5" style={{ width: LABELS_WIDTH }}>
         <AppText variant="caption" tone="muted" fixed>
           All day
         </AppText>
         {folded > 0 && (
-          <Pressable
+          <Tappable
             role="button"
             aria-label={`${folded} more all-day`}
             aria-expanded={unfolded}
@@ -52,14 +52,14 @@ export function AllDayBars({ view, items, columns }: Props): ReactElement | null
             <AppText variant="tag" tone="accent" fixed>
               {unfolded ? 'Less' : `+${folded}`}
             </AppText>
-          </Pressable>
+          </Tappable>
         )}
-      </View>
+      </Box>
       <ScrollView className="max-h-36 flex-1" contentContainerClassName="gap-0.5">
         {(unfolded ? rows : rows.slice(0, FOLDED_ROWS)).map((row, index) => (
-          <View key={index} className="h-[26px]">
+          <Box key={index} className="h-[26px]">
             {row.map(({ item, top, height }) => (
-              <Pressable
+              <Tappable
                 key={item.id}
                 role="button"
                 aria-label={spokenItem(view.zone, item)}
@@ -80,11 +80,11 @@ export function AllDayBars({ view, items, columns }: Props): ReactElement | null
                 >
                   {item.title}
                 </AppText>
-              </Pressable>
+              </Tappable>
             ))}
-          </View>
+          </Box>
         ))}
       </ScrollView>
-    </View>
+    </Box>
   );
 }

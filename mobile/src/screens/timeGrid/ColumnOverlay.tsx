@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../components';
 import { LABELS_WIDTH } from '../../components/timeline';
 
 /** Lies over one of a grid's columns, and lets touches through. */
@@ -9,13 +9,13 @@ export function ColumnOverlay({
   children,
 }: PropsWithChildren<{ index: number; count: number }>): ReactElement {
   return (
-    <View pointerEvents="none" className="absolute inset-y-0 right-0" style={{ left: LABELS_WIDTH }}>
-      <View
+    <Box pointerEvents="none" className="absolute inset-y-0 right-0" style={{ left: LABELS_WIDTH }}>
+      <Box
         className="absolute inset-y-0"
         style={{ left: `${(index / count) * 100}%`, width: `${100 / count}%` }}
       >
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import type { DayDrain } from '@family-calendar/shared/schedule';
 import type { LocalDate, Zone } from '@family-calendar/shared/time';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Tag } from '../../components';
+import { Box, Tag } from '../../components';
 import { formatDay, formatZoneName } from '../../lib/format';
 
 interface Props {
@@ -30,12 +29,12 @@ export function DayNotes({ zone, days, holidays }: Props): ReactElement | null {
   });
   if (!isElsewhere && drain === null && named.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap justify-center gap-1 px-4 pb-1.5">
+    <Box className="flex-row flex-wrap justify-center gap-1 px-4 pb-1.5">
       {named.map((label) => (
         <Tag key={label} icon="flag" tone="success" label={label} />
       ))}
       {drain !== null && <Tag icon="battery-half" tone="warning" label={drain} />}
       {isElsewhere && <Tag icon="globe-outline" label={`Times are in ${formatZoneName(zone.name)} time`} />}
-    </View>
+    </Box>
   );
 }

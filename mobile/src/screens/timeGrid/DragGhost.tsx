@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Platform, View } from 'react-native';
-import { AppText, Icon } from '../../components';
+import { Animated, Platform } from 'react-native';
+import { AppText, Box, Icon } from '../../components';
 import { blockExtent, colourOfItem } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { formatTime } from '../../lib/format';
@@ -46,11 +46,11 @@ export function DragGhost({ view, carried, count, columnWidth, onReturned }: Pro
 
   const colour = isRefused ? palette.warning : tint.onSolid;
   return (
-    <View aria-hidden testID="drag-ghost" pointerEvents="none" className="absolute inset-0">
+    <Box aria-hidden testID="drag-ghost" pointerEvents="none" className="absolute inset-0">
       {!returning && <TimePill top={extent.top} time={formatTime(view.zone, landing.start)} />}
       <ColumnOverlay index={landing.index} count={count}>
         <Animated.View style={{ ...extent, transform: shift.getTranslateTransform() }}>
-          <View
+          <Box
             className="flex-1 overflow-hidden rounded-md border p-0.5"
             style={
               isRefused
@@ -67,9 +67,9 @@ export function DragGhost({ view, carried, count, columnWidth, onReturned }: Pro
             >
               {item?.title ?? 'New event'}
             </AppText>
-          </View>
+          </Box>
         </Animated.View>
       </ColumnOverlay>
-    </View>
+    </Box>
   );
 }

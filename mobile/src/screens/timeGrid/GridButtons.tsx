@@ -1,8 +1,7 @@
 import type { LocalDate } from '@family-calendar/shared/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { FloatingButton } from '../../components';
+import { Box, FloatingButton, Tappable } from '../../components';
 import { HoverPill } from './HoverPill';
 
 interface Props {
@@ -23,20 +22,20 @@ export function GridButtons({ date, left, children }: Props): ReactElement {
   };
   return (
     <>
-      <View pointerEvents="box-none" className="absolute bottom-[22px] left-3 right-20 flex-row gap-1.5">
+      <Box pointerEvents="box-none" className="absolute bottom-[22px] left-3 right-20 flex-row gap-1.5">
         {left}
-        <View pointerEvents="none" className="flex-1" />
+        <Box pointerEvents="none" className="flex-1" />
         {children}
-      </View>
+      </Box>
       {adding && (
         <>
-          <Pressable
+          <Tappable
             aria-hidden
             tabIndex={-1}
             onPress={() => setAdding(false)}
             className="absolute inset-0 bg-page/80"
           />
-          <View className="absolute bottom-20 right-4 items-end gap-2">
+          <Box className="absolute bottom-20 right-4 items-end gap-2">
             <HoverPill
               icon="checkmark-circle-outline"
               label="New task"
@@ -47,7 +46,7 @@ export function GridButtons({ date, left, children }: Props): ReactElement {
               label="New event"
               onPress={thenFold(() => navigation.navigate('EventEditor', { date }))}
             />
-          </View>
+          </Box>
         </>
       )}
       <FloatingButton

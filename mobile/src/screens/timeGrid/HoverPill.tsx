@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { AppText, Icon, type IconName } from '../../components';
+import { AppText, Icon, Tappable, type IconName } from '../../components';
 
 interface Props {
   label: string;
@@ -13,7 +12,7 @@ interface Props {
 /** A secondary button that floats over the timeline. */
 export function HoverPill({ label, icon, round, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -25,6 +24,6 @@ export function HoverPill({ label, icon, round, onPress }: Props): ReactElement 
           {label}
         </AppText>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { Zone } from '@family-calendar/shared/time';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../components';
 import { HourRules, type HourMark } from '../../components/timeline';
 import { useNow } from '../../hooks';
 import { formatTime } from '../../lib/format';
@@ -29,15 +29,15 @@ export function RuledHours({ zone, marks, columns, children }: Props): ReactElem
       <HourRules marks={marks} unlabelled={covered?.top} />
       {children}
       {top !== undefined && (
-        <View aria-hidden testID="now-line" pointerEvents="none" className="absolute inset-0">
+        <Box aria-hidden testID="now-line" pointerEvents="none" className="absolute inset-0">
           <TimePill top={top} time={formatTime(zone, now)} />
           <ColumnOverlay index={index} count={columns.length}>
-            <View className="absolute inset-x-0 h-0.5 bg-accent" style={{ top: top - 1 }} />
+            <Box className="absolute inset-x-0 h-0.5 bg-accent" style={{ top: top - 1 }} />
             {columns.length > 1 && (
-              <View className="absolute -left-1 h-2 w-2 rounded-full bg-accent" style={{ top: top - 4 }} />
+              <Box className="absolute -left-1 h-2 w-2 rounded-full bg-accent" style={{ top: top - 4 }} />
             )}
           </ColumnOverlay>
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { Platform, RefreshControl, ScrollView, View } from 'react-native';
-import { askToChoose } from '../../components';
+import { Platform, RefreshControl, ScrollView } from 'react-native';
+import { askToChoose, Box } from '../../components';
 import { AgendaColumn, LABELS_WIDTH, type HourMark, type Piece } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { formatDay } from '../../lib/format';
@@ -68,18 +68,18 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
     >
       <DragSurface view={view} columns={columns} onSwipe={onSwipe} onGestureEnd={ignoreNextClick}>
         <RuledHours zone={view.zone} marks={marks} columns={columns}>
-          <View className="flex-1 flex-row" style={{ paddingLeft: LABELS_WIDTH }}>
+          <Box className="flex-1 flex-row" style={{ paddingLeft: LABELS_WIDTH }}>
             {columns.map(({ date, layout }, index) => (
-              <View key={index} className={`flex-1 ${isWeek ? 'border-l border-line' : ''}`}>
+              <Box key={index} className={`flex-1 ${isWeek ? 'border-l border-line' : ''}`}>
                 <AgendaColumn
                   view={view}
                   layout={layout}
                   narrowDay={isWeek ? formatDay(date, 'long') : undefined}
                   onOpen={open}
                 />
-              </View>
+              </Box>
             ))}
-          </View>
+          </Box>
         </RuledHours>
       </DragSurface>
     </ScrollView>

@@ -3,7 +3,7 @@ import { daysFromTo, instantOn, shiftDate, spanOfDates } from '@family-calendar/
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { AppText, IconButton, Page, PAGE_COLUMN, TabHeading } from '../../components';
+import { AppText, Box, IconButton, Page, PAGE_COLUMN, TabHeading } from '../../components';
 import { elapsedScale, hourMarksOf, layOutAgenda } from '../../components/timeline';
 import { useHistory, useHousehold, useProGate } from '../../hooks';
 import { useHolidays } from '../../hooks/useHolidays';
@@ -54,7 +54,7 @@ export function TodayScreen(props: TabProps<'Today'>): ReactElement {
 
   return (
     <Page scroll={false}>
-      <View className={`${PAGE_COLUMN} flex-1`}>
+      <Box className={`${PAGE_COLUMN} flex-1`}>
         <TabHeading
           title={isNear ? formatRelativeDay(date, today) : formatDay(date, 'weekday')}
           overline={formatDay(date, isNear ? 'long' : 'withYear')}
@@ -105,7 +105,7 @@ export function TodayScreen(props: TabProps<'Today'>): ReactElement {
             onPress={() => mayUse('voice') && navigation.navigate('Voice')}
           />
         </GridButtons>
-      </View>
+      </Box>
     </Page>
   );
 }

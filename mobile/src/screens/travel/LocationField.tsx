@@ -3,8 +3,8 @@ import { knownLocations, suggestLocations, type KnownLocation } from '@family-ca
 import { placeFor, stopLocation } from '@family-calendar/shared/schedule';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
-import { Pill, TextBox } from '../../components';
+import { ScrollView } from 'react-native';
+import { Box, Pill, TextBox } from '../../components';
 import { useHousehold } from '../../hooks';
 import { HowLongFromHome } from './HowLongFromHome';
 import { TravelMinutesRow } from './TravelMinutesRow';
@@ -50,7 +50,7 @@ export function LocationField<Form extends StopValues, Output>({
   }
 
   return (
-    <View>
+    <Box>
       <TextBox
         ref={ref}
         label="Location"
@@ -68,23 +68,23 @@ export function LocationField<Form extends StopValues, Output>({
           contentContainerClassName="gap-2 px-3.5 pb-1"
         >
           {suggestions.map(({ name, isSaved }) => (
-            <View key={name} className="max-w-60">
+            <Box key={name} className="max-w-60">
               <Pill
                 label={name}
                 icon={isSaved ? 'location' : 'time-outline'}
                 onPress={() => setLocation(name)}
               />
-            </View>
+            </Box>
           ))}
         </ScrollView>
       )}
       {address !== null && (
         <>
-          <View className="ml-3.5 h-px bg-line" />
+          <Box className="ml-3.5 h-px bg-line" />
           {isNew && <HowLongFromHome name={address} />}
           <TravelMinutesRow place={place} value={travelMin.value} onChange={travelMin.onChange} />
         </>
       )}
-    </View>
+    </Box>
   );
 }

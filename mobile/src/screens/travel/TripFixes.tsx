@@ -3,8 +3,7 @@ import type { Item, Trip } from '@family-calendar/shared/schedule';
 import { dateAt, type Instant, type Zone } from '@family-calendar/shared/time';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionButton } from '../../components';
+import { ActionButton, Box } from '../../components';
 import { useHousehold, useNow, useSave } from '../../hooks';
 import { formatDayInSentence, formatTime } from '../../lib/format';
 import { whyFixed } from '../../lib/moving/planMove';
@@ -50,7 +49,7 @@ export function TripFixes({ trip, onChosen }: Props): ReactElement | null {
   }
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {fixes.map((fix) => {
         const label = wordsOfFix(view.zone, fix, now);
         return (
@@ -74,6 +73,6 @@ export function TripFixes({ trip, onChosen }: Props): ReactElement | null {
           onPress={() => move(item)}
         />
       ))}
-    </View>
+    </Box>
   );
 }

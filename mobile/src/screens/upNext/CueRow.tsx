@@ -1,8 +1,7 @@
 import type { Item } from '@family-calendar/shared/schedule';
 import type { Cue } from '@family-calendar/shared/upNext';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Icon, ProgressBar } from '../../components';
+import { AppText, Box, Icon, ProgressBar } from '../../components';
 import { PHASE_LOOKS } from './cueWords';
 import { ReplyPill } from './ReplyPill';
 
@@ -11,18 +10,18 @@ export function CueRow({ item, cue, words }: { item: Item; cue: Cue; words: stri
   const { icon, tone } = PHASE_LOOKS[cue.phase];
   const isCrowded = cue.canSayLeaving && cue.canSayHere;
   return (
-    <View className="min-h-11 flex-row items-center gap-2">
-      <View className="flex-1 gap-1.5 py-1 pr-1">
-        <View className="flex-row items-center gap-1.5">
+    <Box className="min-h-11 flex-row items-center gap-2">
+      <Box className="flex-1 gap-1.5 py-1 pr-1">
+        <Box className="flex-row items-center gap-1.5">
           {!isCrowded && <Icon name={icon} tone={tone} size={16} />}
           <AppText variant="row" tone={tone} className="shrink">
             {words}
           </AppText>
-        </View>
+        </Box>
         {cue.fractionLeft !== null && <ProgressBar fraction={cue.fractionLeft} tone={tone} />}
-      </View>
+      </Box>
       {cue.canSayLeaving && <ReplyPill item={item} reply="leaving" isMain />}
       {cue.canSayHere && <ReplyPill item={item} reply="here" isMain={!cue.canSayLeaving} />}
-    </View>
+    </Box>
   );
 }

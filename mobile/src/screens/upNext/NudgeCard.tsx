@@ -1,8 +1,8 @@
 import type { Nudge, NudgeKind } from '@family-calendar/shared/upNext';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton, AppText, Icon, IconButton, PAGE_COLUMN, type IconName } from '../../components';
+import { ActionButton, AppText, Box, Icon, IconButton, PAGE_COLUMN, type IconName } from '../../components';
 import { currentHousehold } from '../../hooks/useHousehold';
 import { noticeOf } from '../../lib/nudges/notices';
 import { dismissNudge } from '../../lib/nudges/nudger';
@@ -23,27 +23,27 @@ export function NudgeCard({ nudge }: { nudge: Nudge }): ReactElement {
   const replies = NUDGE_REPLIES[nudge.kind];
   useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
-    <View
+    <Box
       testID="nudge"
       role="alert"
       className="border-t border-line bg-accent-soft"
       style={{ paddingBottom: Math.max(bottom, 10), paddingLeft: left, paddingRight: right }}
     >
-      <View className={`${PAGE_COLUMN} gap-2`}>
-        <View className="flex-row items-start pl-4 pr-1">
-          <View className="pt-3">
+      <Box className={`${PAGE_COLUMN} gap-2`}>
+        <Box className="flex-row items-start pl-4 pr-1">
+          <Box className="pt-3">
             <Icon name={ICONS[nudge.kind]} tone="accent" />
-          </View>
-          <View className="flex-1 gap-0.5 pl-2.5 pt-2.5">
+          </Box>
+          <Box className="flex-1 gap-0.5 pl-2.5 pt-2.5">
             <AppText variant="strong">{title}</AppText>
             <AppText variant="note" tone="ink" numberOfLines={4}>
               {body}
             </AppText>
-          </View>
+          </Box>
           <IconButton icon="close" label="Dismiss nudge" tone="muted" onPress={() => dismissNudge(nudge)} />
-        </View>
+        </Box>
         {replies.length > 0 && (
-          <View className="flex-row gap-2 px-4">
+          <Box className="flex-row gap-2 px-4">
             {replies.map((reply, index) => (
               <ActionButton
                 key={reply}
@@ -57,9 +57,9 @@ export function NudgeCard({ nudge }: { nudge: Nudge }): ReactElement {
                 }}
               />
             ))}
-          </View>
+          </Box>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import type { Item } from '@family-calendar/shared/schedule';
 import type { Reply } from '@family-calendar/shared/upNext';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText } from '../../components';
+import { AppText, Box, Tappable } from '../../components';
 import { REPLY_LABELS } from '../../lib/nudges/replies';
 import { useReply } from './useReply';
 
@@ -18,18 +17,18 @@ export function ReplyPill({
 }): ReactElement {
   const send = useReply();
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => send(item, reply)}
       className="min-h-11 justify-center active:opacity-70"
     >
-      <View
+      <Box
         className={`min-h-[34px] justify-center rounded-full px-3.5 ${isMain ? 'bg-accent' : 'bg-accent-soft'}`}
       >
         <AppText variant="label" fixed tone={isMain ? 'on-accent' : 'accent'}>
           {REPLY_LABELS[reply]}
         </AppText>
-      </View>
-    </Pressable>
+      </Box>
+    </Tappable>
   );
 }

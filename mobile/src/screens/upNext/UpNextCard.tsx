@@ -4,8 +4,7 @@ import { arrivalOf, commitmentsAhead, cueAt, headlineAt } from '@family-calendar
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon } from '../../components';
+import { AppText, Box, Icon, Tappable } from '../../components';
 import { useHousehold, useNow } from '../../hooks';
 import { formatDayTime, formatTime } from '../../lib/format';
 import type { MyHousehold } from '../../store/state';
@@ -50,18 +49,18 @@ function Headline({
   ].filter(Boolean);
   const counting = hasBegun ? 'ends in' : 'starts in';
   return (
-    <View
+    <Box
       testID="up-next"
       className={`${FRAME} pb-1 ${cue.phase === 'leaveNow' ? 'border-warning' : 'border-line'}`}
     >
       {/* A screen reader gets the minutes alone, and is not told when they change. */}
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${label}: ${[item.title, ...facts].join(', ')}, ${counting} ${formatTimeTo(target, now)}`}
         onPress={() => navigation.navigate('ItemDetail', item.ref)}
         className="pt-2.5 active:opacity-60"
       >
-        <View className="flex-row items-baseline gap-1.5">
+        <Box className="flex-row items-baseline gap-1.5">
           <AppText variant="tag" tone="accent" className="uppercase tracking-wide">
             {label}
           </AppText>
@@ -71,17 +70,17 @@ function Headline({
           <AppText variant="note" fixed>
             {counting}
           </AppText>
-        </View>
-        <View className="min-h-8 flex-row items-center gap-3">
+        </Box>
+        <Box className="min-h-8 flex-row items-center gap-3">
           <AppText variant="heading" numberOfLines={2} className="flex-1">
             {item.title}
           </AppText>
           <Countdown milliseconds={target - now} />
-        </View>
-      </Pressable>
+        </Box>
+      </Tappable>
       <CueRow item={item} cue={cue} words={wordsOfCue(zone, commitment, cue, now)} />
       {cue.isNear && isInView && <ScreenKeptOn />}
-    </View>
+    </Box>
   );
 }
 
@@ -94,11 +93,11 @@ export function UpNextCard(): ReactElement {
   const commitment = headlineAt(commitments, now);
   if (commitment) return <Headline view={view} commitment={commitment} now={now} />;
   return (
-    <View testID="up-next" className={`${FRAME} min-h-12 flex-row items-center gap-2.5 border-line`}>
+    <Box testID="up-next" className={`${FRAME} min-h-12 flex-row items-center gap-2.5 border-line`}>
       <Icon name="leaf-outline" size={18} />
       <AppText variant="row" tone="muted" className="shrink">
         Nothing coming up
       </AppText>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon, Spinner } from '../../components';
+import { Pressable } from 'react-native';
+import { AppText, Box, Icon, Spinner } from '../../components';
 import type { Dictation } from './useSpokenWords';
 
 const STATUS: Record<Dictation['phase'], string> = {
@@ -37,7 +37,7 @@ export function RecordButton({ dictation, disabled, quiet }: Props): ReactElemen
     wentDown.current = false;
   };
   return (
-    <View className="items-center gap-1 pb-1">
+    <Box className="items-center gap-1 pb-1">
       <Pressable
         role="button"
         aria-label={isOn ? 'Stop recording' : 'Record'}
@@ -49,7 +49,7 @@ export function RecordButton({ dictation, disabled, quiet }: Props): ReactElemen
         onPress={activate}
         className={`rounded-full p-3 active:opacity-80 web:touch-none web:select-none ${isOn ? 'bg-accent-soft' : ''} ${disabled ? 'opacity-40' : ''}`}
       >
-        <View
+        <Box
           className={`h-20 w-20 items-center justify-center rounded-full ${filled ? 'bg-accent' : 'bg-accent-soft'}`}
         >
           {phase === 'writing' ? (
@@ -57,11 +57,11 @@ export function RecordButton({ dictation, disabled, quiet }: Props): ReactElemen
           ) : (
             <Icon name={isOn ? 'stop' : 'mic'} tone={tone} size={34} />
           )}
-        </View>
+        </Box>
       </Pressable>
       <AppText aria-live="polite" variant="row" tone={isOn ? 'accent' : 'muted'} className="text-center">
         {phase === 'idle' && quiet ? 'Hold to add more' : STATUS[phase]}
       </AppText>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import { agendaOf, drainsOf } from '@family-calendar/shared/schedule';
 import { datesFrom, shiftDate, spanOfDates } from '@family-calendar/shared/time';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, IconButton, Page, TabHeading } from '../../components';
+import { AppText, Box, IconButton, Page, TabHeading } from '../../components';
 import { LABELS_WIDTH, layOutAgenda, wallScale } from '../../components/timeline';
 import { useHistory, useHousehold } from '../../hooks';
 import { useHolidays } from '../../hooks/useHolidays';
@@ -48,7 +47,7 @@ export function WeekScreen(props: TabProps<'Week'>): ReactElement {
         <IconButton icon="chevron-back" label="Previous week" onPress={() => step(-1)} />
         <IconButton icon="chevron-forward" label="Next week" onPress={() => step(1)} />
       </TabHeading>
-      <View style={{ paddingLeft: LABELS_WIDTH }}>
+      <Box style={{ paddingLeft: LABELS_WIDTH }}>
         <DayHeads
           days={days}
           holidays={holidays}
@@ -56,7 +55,7 @@ export function WeekScreen(props: TabProps<'Week'>): ReactElement {
           chosen={today}
           onChoose={(day) => props.navigation.navigate('Today', { date: day === today ? undefined : day })}
         />
-      </View>
+      </Box>
       <DayNotes zone={zone} days={days} holidays={holidays} />
       <AllDayBars view={view} items={items} columns={columns} />
       {isLoaded && items.length === 0 && (
