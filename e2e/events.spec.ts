@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test';
 import { at, expect, expectAccessible, newEvent, test } from './support';
 import { field, press } from './support/controls';
-
-const block = (page: Page, name: RegExp) => page.getByTestId('time-grid').getByRole('button', { name });
+import { block } from './support/timeline';
 
 test('a weekly event is made, changed for one date, deleted and brought back', async ({ world }) => {
   const me = await world.organiser();

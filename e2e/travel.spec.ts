@@ -3,8 +3,8 @@ import { itemIdOf } from '@family-calendar/shared/model';
 import { MINUTE } from '@family-calendar/shared/time';
 import { at, expect, expectAccessible, newEvent, newRow, test } from './support';
 import { field, press } from './support/controls';
+import { block } from './support/timeline';
 
-const block = (page: Page, name: RegExp) => page.getByTestId('time-grid').getByRole('button', { name });
 const band = (page: Page, name: RegExp) => page.getByTestId('time-grid').getByRole('img', { name });
 const newPlace = (name: string, driveMin: number, more = {}) =>
   newRow('place', { name, driveMin, savedByHand: true, ...more });

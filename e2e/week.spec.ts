@@ -1,11 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { at, expect, expectAccessible, newEvent, newRow, newTask, test } from './support';
-import { timelineMeasured } from './support/timeline';
+import { block, timelineMeasured } from './support/timeline';
 
 const HOUR_POINTS = 52;
-
-const block = (page: Page, title: string) =>
-  page.getByTestId('time-grid').getByRole('button', { name: title });
 
 async function pathOf(from: Locator, days: number, hours: number) {
   await timelineMeasured(from.page());
