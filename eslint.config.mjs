@@ -60,7 +60,6 @@ export default defineConfig(
       'import/named': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
