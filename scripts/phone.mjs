@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { ensureBrowserApp, EXPO_ENV } from './setup/browserApp.mjs';
 import { ensureDependencies } from './setup/dependencies.mjs';
 import { ROOT } from './setup/run.mjs';
+import { bundleServer } from './setup/serverBundle.mjs';
 
 /** Home networks first: 10.x is often a VPN, and 172.x a container bridge. */
 const PRIVATE_RANGES = [/^192\.168\./, /^10\./, /^172\.(1[6-9]|2\d|3[01])\./];
@@ -29,11 +30,12 @@ const address = `http://${host}:${process.env.PORT || 3000}`;
 ensureDependencies();
 // A sign-in link opens the browser app first.
 ensureBrowserApp();
+const serverCommand = await bundleServer();
 console.log(`The phone will use ${address}. Anyone on this network can reach it, without encryption.`);
 
 const expoCli = createRequire(join(ROOT, 'mobile/package.json')).resolve('expo/bin/cli');
 const children = [
-  spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  spawn(process.execPath, [serverCommand], {
     cwd: ROOT,
     stdio: ['ignore', 'inherit', 'inherit'],
     env: { PUBLIC_URL: address, ...process.env, HOST: host },

@@ -1,5 +1,5 @@
 // Starts a throwaway PostgreSQL for the tests. As a command, it runs another one against it:
-//   node scripts/postgres.mjs npx tsx --test server/src/services/sync/__tests__/merge.test.ts
+//   node scripts/postgres.mjs node scripts/checks/nodeTests.mjs server/src/services/sync
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { randomBytes } from 'node:crypto';

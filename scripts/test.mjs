@@ -1,24 +1,12 @@
 // Runs every check, or those named: `npm test -- lint shared`.
-import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 import { runAll } from './checks/runAll.mjs';
 import { EXPO_ENV, ensureBrowserApp } from './setup/browserApp.mjs';
 import { ensureChromium } from './setup/chromium.mjs';
 import { ensureDependencies } from './setup/dependencies.mjs';
-import { ROOT } from './setup/run.mjs';
 
-/** @param {string[]} folders */
-function nodeTests(...folders) {
-  const files = folders.flatMap((folder) =>
-    readdirSync(join(ROOT, folder), { recursive: true, encoding: 'utf8' }).flatMap((file) =>
-      file.endsWith('.test.ts') ? [join(folder, file)] : [],
-    ),
-  );
-  return `node --import tsx --test --test-concurrency=1 --test-reporter=spec ${files.join(' ')}`;
-}
-
-const serverTests = nodeTests('server/src', 'simulation');
+const nodeTests = 'node scripts/checks/nodeTests.mjs';
+const serverTests = `${nodeTests} server/src simulation`;
 
 // The longest come first, so that the cores finish together.
 const CHECKS = [
@@ -30,7 +18,7 @@ const CHECKS = [
   { name: 'postgres', command: `node scripts/postgres.mjs ${serverTests}` },
   { name: 'server', command: serverTests },
   { name: 'mobile', command: 'cd mobile && npx jest --ci --runInBand' },
-  { name: 'shared', command: nodeTests('shared/src', 'scripts') },
+  { name: 'shared', command: `${nodeTests} shared/src scripts` },
   { name: 'lint', command: 'npm run -s lint' },
   {
     name: 'types',

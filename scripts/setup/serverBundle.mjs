@@ -2,8 +2,11 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from './run.mjs';
 
-/** Bundles the server into server/dist. The bundle starts sooner and needs less memory than the source. */
-export async function bundleServer() {
+/**
+ * Bundles the server, and gives the path of its command. The bundle starts sooner and needs less memory
+ * than the source.
+ */
+export async function bundleServer(outdir = join(ROOT, 'server/dist')) {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   await build({
@@ -13,7 +16,7 @@ export async function bundleServer() {
       speechWorker: 'server/src/adapters/speech/speechWorker.ts',
       holidayWorker: 'server/src/adapters/holidays/holidayWorker.ts',
     },
-    outdir: 'server/dist',
+    outdir,
     bundle: true,
     splitting: true,
     platform: 'node',
@@ -23,4 +26,5 @@ export async function bundleServer() {
     banner: { js: '#!/usr/bin/env node' },
     logLevel: 'warning',
   });
+  return join(outdir, 'cli.js');
 }

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { join, normalize } from 'node:path';
 import { describe, test } from 'node:test';
 import { promisify } from 'node:util';
+import { bundleInPlace } from '../../scripts/checks/bundleInPlace.mjs';
 import { runHistory } from '../history';
 import { Stage } from '../stage';
 
@@ -42,12 +44,13 @@ describe('the simulation catches', { concurrency: true }, () => {
   };
   for (const [name, { change, message }] of Object.entries(faults)) {
     test(name, async () => {
-      const loaders = ['--import', new URL('../sabotage.mjs', import.meta.url).href, '--import', 'tsx'];
-      const env = { ...process.env, SABOTAGE: JSON.stringify(change) };
-      const run = promisify(execFile)(process.execPath, [...loaders, 'run.ts', '--histories', '200'], {
-        cwd: new URL('..', import.meta.url),
-        env,
+      const [file, right, wrong] = change;
+      const [sabotaged] = await bundleInPlace([join(import.meta.dirname, '../run.ts')], (source, path) => {
+        if (!path.endsWith(normalize(file))) return source;
+        assert.ok(source.includes(right), `${file} no longer holds the text to break: ${right}`);
+        return source.replace(right, wrong);
       });
+      const run = promisify(execFile)(process.execPath, [sabotaged, '--histories', '200']);
       await assert.rejects(run, { stderr: message });
     });
   }

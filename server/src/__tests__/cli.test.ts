@@ -6,16 +6,17 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { callerWith, signUpUser, startTestServer } from '../test';
+import { serverCommand } from '../test/serverProcess';
 import { VERSION } from '../version';
 
 const folder = await mkdtemp(join(tmpdir(), 'cli-'));
 const env = { PATH: process.env.PATH, HOME: folder };
-const command = ['--import', 'tsx', join(import.meta.dirname, '../cli.ts')];
+const command = await serverCommand();
 after(() => rm(folder, { recursive: true }));
 
 function run(...args) {
   return new Promise((resolve) => {
-    execFile(process.execPath, [...command, ...args], { env }, (error, out, err) =>
+    execFile(process.execPath, [command, ...args], { env }, (error, out, err) =>
       resolve(`${error?.code ?? 0} ${out}${err}`),
     );
   });
@@ -29,7 +30,7 @@ test('help, version, and a mistake that is named', async () => {
 });
 
 test('it serves from the user’s own folder, refuses a busy port, stops cleanly, and its backup restores', async (t) => {
-  const child = spawn(process.execPath, [...command, '--port', '0'], {
+  const child = spawn(process.execPath, [command, '--port', '0'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

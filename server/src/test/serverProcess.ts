@@ -1,11 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { build } from 'esbuild';
-
-const ROOT = join(import.meta.dirname, '../../..');
+import { scratchFolder } from '../../../scripts/checks/scratchFolder.mjs';
+import { bundleServer } from '../../../scripts/setup/serverBundle.mjs';
 
 interface ServerProcess {
   url: string;
@@ -15,28 +12,9 @@ interface ServerProcess {
 
 let bundled: Promise<string> | undefined;
 
-/** Bundled, so that it starts quickly and carries no compiler in its memory. */
-async function bundleServer(): Promise<string> {
-  const outdir = join(ROOT, '.cache/server-process');
-  const { outputFiles } = await build({
-    entryPoints: ['main.ts', 'adapters/speech/speechWorker.ts'].map((path) => join(ROOT, 'server/src', path)),
-    outdir,
-    entryNames: '[name]',
-    outExtension: { '.js': '.mjs' },
-    alias: { '@family-calendar/shared': join(ROOT, 'shared/src') },
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    packages: 'external',
-    write: false,
-  });
-  await mkdir(outdir, { recursive: true });
-  // Test files run side by side, and none may start a bundle that another has half written.
-  for (const { path, contents } of outputFiles) {
-    await writeFile(`${path}.${process.pid}`, contents);
-    await rename(`${path}.${process.pid}`, path);
-  }
-  return join(outdir, 'main.mjs');
+/** The command as it is published, in a copy that no other process can be rewriting. */
+export function serverCommand(): Promise<string> {
+  return (bundled ??= bundleServer(scratchFolder()));
 }
 
 /** The real server in a process of its own, on a free port. */
@@ -48,7 +26,7 @@ export async function startServerProcess(env: Record<string, string | undefined>
     RATE_LIMIT_SCALE: '1000',
     LOG_LEVEL: 'error',
   };
-  const child = spawn(process.execPath, [await (bundled ??= bundleServer())], {
+  const child = spawn(process.execPath, [await serverCommand()], {
     env: { ...process.env, ...usual, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
