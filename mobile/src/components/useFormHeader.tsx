@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { IconButton } from './IconButton';
 import { showProblem } from './ToastHost';
 import { useUnsavedGuard } from './useUnsavedGuard';
+
+/** A save to the device is over before this, and a spinner would only delay it. */
+const SPINNER_AFTER_MS = 200;
 
 interface FormHeader {
   /** Replaces the route's title. */
   title?: string;
   dirty: boolean;
+  /** For a save that `onSave` does not wait for. */
   saving?: boolean;
-  /** If it rejects, the form stays open and the error is shown. */
+  /** ✓ is ignored until it settles. If it rejects, the form stays open and the error is shown. */
   onSave: () => unknown;
 }
 
@@ -28,11 +32,23 @@ export function useFormHeader({ title, dirty, saving, onSave }: FormHeader): For
   useLayoutEffect(() => {
     latestSave.current = onSave;
   });
+  const isSaving = useRef(false);
+  const [isSlow, setSlow] = useState(false);
+  const busy = saving || isSlow;
   useLayoutEffect(() => {
-    const save = (): void =>
-      void Promise.resolve()
-        .then(() => latestSave.current())
-        .catch(showProblem);
+    async function save(): Promise<void> {
+      if (isSaving.current) return;
+      isSaving.current = true;
+      const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+      try {
+        await latestSave.current();
+      } catch (error) {
+        showProblem(error);
+      }
+      clearTimeout(timer);
+      setSlow(false);
+      isSaving.current = false;
+    }
     navigation.setOptions({
       ...(title && { title }),
       headerLeft: () => (
@@ -50,12 +66,12 @@ export function useFormHeader({ title, dirty, saving, onSave }: FormHeader): For
           label="Save"
           kind="filled"
           className="web:mr-2.5"
-          busy={saving}
-          onPress={save}
+          busy={busy}
+          onPress={() => void save()}
         />
       ),
     });
-  }, [navigation, saving, title]);
+  }, [navigation, busy, title]);
   const close = (): void => {
     release();
     navigation.goBack();

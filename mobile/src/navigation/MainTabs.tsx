@@ -17,8 +17,9 @@ function TabScene({ children }: PropsWithChildren): ReactElement {
   const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   // A browser leaves the other tabs underneath, where the keyboard could still reach them.
   const hidden = !useIsFocused() && Platform.OS === 'web';
+  // Its own pointer-events stop the navigator's, which change with focus, from restyling the whole tab.
   return (
-    <Box className={`flex-1 ${hidden ? 'web:[content-visibility:hidden]' : ''}`}>
+    <Box className={`flex-1 web:pointer-events-auto ${hidden ? 'web:[content-visibility:hidden]' : ''}`}>
       <SafeAreaInsetsContext value={aboveTabBar}>{children}</SafeAreaInsetsContext>
     </Box>
   );

@@ -96,3 +96,15 @@ test('the system pickers give back a date and a wall time', async () => {
   await pick('At', '2020-01-01T23:45Z');
   expect(onChange.mock.calls).toEqual([['2027-03-14'], [1425]]);
 });
+
+test('a second tap on ✓ saves nothing more, and a slow save shows that it is working', async () => {
+  let finish = () => {};
+  const save = jest.fn(() => new Promise((resolve) => (finish = resolve)));
+  const route = await openForm(save);
+  await press('Save');
+  await press('Save');
+  expect(await screen.findByLabelText('Working')).toBeTruthy();
+  await act(async () => finish());
+  expect(save).toHaveBeenCalledTimes(1);
+  expect(route()).toBe('Home');
+});

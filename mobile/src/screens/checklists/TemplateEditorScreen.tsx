@@ -20,7 +20,6 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
   const { close } = useFormHeader({
     title: template ? 'Edit template' : 'New template',
     dirty: formState.isDirty,
-    saving: formState.isSubmitting,
     onSave: handleSubmit(async (content) => {
       if (await save([saveTemplate(rows, id, content)])) close();
     }),

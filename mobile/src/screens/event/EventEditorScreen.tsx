@@ -42,7 +42,7 @@ function Editor({
     event: rows.get('event', occurrence.event.id) ?? occurrence.event,
   };
   const saveEvent = useEventSaving(form, opened, current);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
 
   async function submit(values: EventForm): Promise<void> {
     if (occurrence && !isDirty) return close();
@@ -64,7 +64,6 @@ function Editor({
   const { close, release } = useFormHeader({
     title: occurrence ? 'Edit event' : 'New event',
     dirty: isDirty,
-    saving: isSubmitting,
     onSave: () => form.handleSubmit(submit)(),
   });
   return (

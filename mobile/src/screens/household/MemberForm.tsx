@@ -38,7 +38,6 @@ export function MemberForm({ member }: { member?: Row<'member'> }): ReactElement
   const { close } = useFormHeader({
     title: member ? 'Edit member' : 'Add a child',
     dirty: formState.isDirty,
-    saving: formState.isSubmitting,
     onSave: handleSubmit(async (values) => {
       const edits = await editsFor(values);
       if (edits && (await save(edits))) close();

@@ -22,7 +22,6 @@ function EnergyEditor({ member }: { member: Row<'member'> }): ReactElement {
   const { close } = useFormHeader({
     title: isChild(member) ? `${member.displayName}’s energy` : undefined,
     dirty: formState.isDirty,
-    saving: formState.isSubmitting,
     onSave: handleSubmit(async (values) => {
       if (await save([{ entity: 'profile', id: member.id, fields: changedValues(opened, values) }])) close();
     }),

@@ -17,7 +17,6 @@ function DetailsEditor(): ReactElement {
   });
   const { close } = useFormHeader({
     dirty: formState.isDirty,
-    saving: formState.isSubmitting,
     onSave: handleSubmit(async (values) => {
       if (await save([{ entity: 'household', id: household.id, fields: changedValues(opened, values) }]))
         close();

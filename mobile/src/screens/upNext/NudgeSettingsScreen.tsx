@@ -25,7 +25,6 @@ export function NudgeSettingsScreen(): ReactElement {
   });
   const { close } = useFormHeader({
     dirty: formState.isDirty,
-    saving: formState.isSubmitting,
     onSave: handleSubmit(async (values) => {
       if (await save([{ entity: 'profile', id: me.id, fields: changedValues(opened, values) }])) close();
     }),
