@@ -3,6 +3,7 @@ export type { RefusedSave } from '../store/queue/refusedSaves';
 export { useDeviceValue } from './useDeviceValue';
 export { useHistory } from './useHistory';
 export { useHousehold } from './useHousehold';
+export { useIsPainted } from './useIsPainted';
 export { useNow, useToday } from './useNow';
 export { useProGate } from './useProGate';
 export { newId, useSave, type Save } from './useSave';

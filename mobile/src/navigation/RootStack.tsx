@@ -17,6 +17,7 @@ import { TYPE_SIZES, useCalmMotion, usePalette, useScheme } from '../theme';
 import { ADDRESSES } from './addresses';
 import type { Stage } from './area';
 import { BACKGROUNDS, STACK_ROUTES } from './areas';
+import { BrowserHeader } from './BrowserHeader';
 import { MainTabs } from './MainTabs';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -71,11 +72,8 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
         screenOptions={{
           headerShadowVisible: false,
           headerTitleAlign: 'center',
-          headerTitleStyle: {
-            fontFamily: Platform.select({ web: 'System' }),
-            fontSize: TYPE_SIZES.base,
-            fontWeight: '700',
-          },
+          headerTitleStyle: { fontSize: TYPE_SIZES.base, fontWeight: '700' },
+          header: Platform.OS === 'web' ? (props) => <BrowserHeader {...props} /> : undefined,
           headerBackButtonDisplayMode: 'minimal',
           headerBackButtonMenuEnabled: false,
           animation: calm ? 'none' : 'default',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { looksAfterEvent } from '@family-calendar/shared/access';
 import {
@@ -37,10 +37,8 @@ function Editor({
   );
   const form = useForm<EventForm>({ resolver: zodResolver(eventForm), defaultValues: opened });
   // Another device may have changed the series since the form was opened.
-  const current = occurrence && {
-    ...occurrence,
-    event: rows.get('event', occurrence.event.id) ?? occurrence.event,
-  };
+  const event = occurrence && (rows.get('event', occurrence.event.id) ?? occurrence.event);
+  const current = useMemo(() => occurrence && event && { ...occurrence, event }, [occurrence, event]);
   const saveEvent = useEventSaving(form, opened, current);
   const { isDirty } = form.formState;
 

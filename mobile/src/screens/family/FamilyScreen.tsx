@@ -1,7 +1,7 @@
 import { may } from '@family-calendar/shared/access';
 import { familyDay, hoursWorthShowing } from '@family-calendar/shared/family';
 import { datesFrom, shiftDate, spanOfDates } from '@family-calendar/shared/time';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import {
@@ -14,7 +14,7 @@ import {
   RowGroup,
   TabHeading,
 } from '../../components';
-import { useHistory, useHousehold, useNow } from '../../hooks';
+import { useHistory, useHousehold, useIsPainted, useNow } from '../../hooks';
 import { useHolidays } from '../../hooks/useHolidays';
 import { formatDay, weekOpeningOf } from '../../lib/format';
 import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
@@ -62,7 +62,7 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
     1,
     Math.ceil((height - HEIGHTS.frame) / (wide ? HEIGHTS.wideRow : HEIGHTS.row)),
   );
-  const rowCount = useDeferredValue(Infinity, rowsInView);
+  const rowCount = useIsPainted() ? Infinity : rowsInView;
 
   // Each row marks its own drained day, so the dates mark nobody's.
   const week = datesFrom(weekOpeningOf(date, view.household.country), 7).map((one) => ({

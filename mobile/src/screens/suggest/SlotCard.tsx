@@ -3,8 +3,9 @@ import type { HouseholdView } from '@family-calendar/shared/rows';
 import type { Trip } from '@family-calendar/shared/schedule';
 import type { Task } from '@family-calendar/shared/tasks';
 import { dateAt, type LocalDate, type Zone } from '@family-calendar/shared/time';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AppText, Box, Icon, Panel } from '../../components';
+import { useIsPainted } from '../../hooks';
 import { formatDuration, formatRelativeDay, formatTime, formatTimeRange } from '../../lib/format';
 import { DayStrip } from './DayStrip';
 
@@ -26,7 +27,7 @@ function tripInWords(zone: Zone, { leg, start, end, minutes, guess }: Trip): str
 export function SlotCard({ view, task, suggestion, today, isBest, onAccept }: Props): ReactElement {
   const { zone } = view;
   // The words are painted first, and the picture a frame later in the room that is kept for it.
-  const isPictured = useDeferredValue(true, false);
+  const isPictured = useIsPainted();
   const day = formatRelativeDay(dateAt(zone, suggestion.start), today);
   const times = formatTimeRange(zone, suggestion);
   const trips = capitalised(suggestion.trips.map((trip) => tripInWords(zone, trip)).join(', '));

@@ -1,22 +1,33 @@
 import { looksAfter } from '@family-calendar/shared/access';
+import { readRequests } from '@family-calendar/shared/language';
 import { unscheduledTasks } from '@family-calendar/shared/tasks';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Page, TextBox, useUnsavedGuard } from '../../components';
-import { useHousehold, useNow } from '../../hooks';
+import { useHousehold, useIsPainted, useNow } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
 import { TaskGone } from '../tasks/TaskGone';
 import { partToSchedule } from './partToSchedule';
 import { SavedTask } from './SavedTask';
 import { TypedTasks, type NextMove } from './TypedTasks';
+import { useReadingContext } from './useReadingContext';
 import { WaitingTasks } from './WaitingTasks';
 
+const EXAMPLE = 'call the dentist by Friday, 20 minutes';
 /** A browser's text box does not grow by itself. */
 const [MOST_LINES, LINE_POINTS, BOX_PADDING] = [8, 20, 28];
+
+/** The reader's first sentence takes twenty times as long as the next, so it is not left to the user's. */
+function ReaderWarmUp(): null {
+  const [context] = useState(useReadingContext());
+  useEffect(() => void readRequests(EXAMPLE, context), [context]);
+  return null;
+}
 
 /** A keystroke renders the box alone. What lies under it follows when there is time. */
 function AnyTask({ navigation, route }: ScreenProps<'Suggest'>): ReactElement {
   const view = useHousehold();
   const now = useNow();
+  const isPainted = useIsPainted();
   const [text, setText] = useState(route.params?.text ?? '');
   const [savedId, setSavedId] = useState<string>();
   const typed = useDeferredValue(text.trim());
@@ -44,11 +55,12 @@ function AnyTask({ navigation, route }: ScreenProps<'Suggest'>): ReactElement {
         multiline
         autoFocus={waiting.length === 0}
         label="What needs doing?"
-        placeholder="For example: call the dentist by Friday, 20 minutes"
+        placeholder={`For example: ${EXAMPLE}`}
         style={{ minHeight: Math.min(text.split('\n').length, MOST_LINES) * LINE_POINTS + BOX_PADDING }}
         value={text}
         onChange={setText}
       />
+      {isPainted && <ReaderWarmUp />}
       {isTyping ? (
         <TypedTasks text={typed} onNext={goOn} />
       ) : (

@@ -3,7 +3,7 @@ import { rootOf, type Task } from '@family-calendar/shared/tasks';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { ActionButton, AppText, ItemRow, RowGroup } from '../../components';
-import { useHousehold, useNow } from '../../hooks';
+import { useHousehold, useIsPainted, useNow } from '../../hooks';
 import { taskLineOf } from '../tasks/taskLine';
 import { partToSchedule } from './partToSchedule';
 import { SavedTask } from './SavedTask';
@@ -33,6 +33,8 @@ export const WaitingTasks = memo(function WaitingTasks({ waiting, taskId }: Prop
   );
   const chosen = partToSchedule(view, view.rows.get('task', chosenId), now);
   const others = waiting.filter(({ id }) => !chosen || id !== rootOf(view.rows, chosen).id);
+  // Under a task's cards, the rest is below the fold.
+  const showsRest = useIsPainted() || !chosen;
   if (!chosen && others.length === 0) {
     return (
       <RowGroup title="Say it your way" note="Put each task on a line of its own to add several.">
@@ -54,7 +56,7 @@ export const WaitingTasks = memo(function WaitingTasks({ waiting, taskId }: Prop
           onFinished={() => navigation.goBack()}
         />
       )}
-      {others.length > 0 && (
+      {showsRest && others.length > 0 && (
         <RowGroup title={chosen ? 'Also without a time' : 'Without a time'}>
           {others.slice(0, MOST_LISTED).map((task) => (
             <ItemRow
@@ -66,7 +68,7 @@ export const WaitingTasks = memo(function WaitingTasks({ waiting, taskId }: Prop
           ))}
         </RowGroup>
       )}
-      {mine.length > 1 && (
+      {showsRest && mine.length > 1 && (
         <ActionButton
           kind="soft"
           icon="sparkles"
