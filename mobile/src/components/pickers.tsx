@@ -1,3 +1,4 @@
+import { MINUTE } from '@family-calendar/shared/time';
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -6,8 +7,6 @@ import { usePalette, useScheme } from '../theme';
 import { AppText } from './AppText';
 import type { DatePickerProps, PickerProps } from './pickerProps';
 import { Tappable } from './primitives';
-
-const MINUTE_MS = 60_000;
 
 interface MomentProps extends PickerProps<Date> {
   mode: 'date' | 'time';
@@ -66,7 +65,7 @@ export function TimePicker({ label, value, onChange }: PickerProps<number>): Rea
       mode="time"
       label={label}
       text={formatWallTime(value)}
-      value={new Date(Date.UTC(2020, 0, 1) + value * MINUTE_MS)}
+      value={new Date(Date.UTC(2020, 0, 1) + value * MINUTE)}
       onChange={(picked) => onChange(picked.getUTCHours() * 60 + picked.getUTCMinutes())}
     />
   );

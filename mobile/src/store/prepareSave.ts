@@ -1,4 +1,4 @@
-import type { RowEdit } from '@family-calendar/shared/model';
+import { deletionOf, type RowEdit } from '@family-calendar/shared/model';
 import { prepareEdits, type FieldValues, type StoredRowLookup } from '@family-calendar/shared/sync';
 import type { Timers } from '../platform/ports';
 import { rowKey } from './copy/heldRow';
@@ -11,8 +11,7 @@ export interface PreparedSave {
 }
 
 function inverseOf({ entity, id, fields }: RowEdit, before: FieldValues | undefined): RowEdit {
-  if (!before || (before.deleted && fields.deleted === false))
-    return { entity, id, fields: { deleted: true } };
+  if (!before || (before.deleted && fields.deleted === false)) return deletionOf(entity, id);
   return { entity, id, fields: Object.fromEntries(Object.keys(fields).map((name) => [name, before[name]])) };
 }
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ENTITIES, leastUsedColour, type Row, type RowEdit } from '../model';
+import { ENTITIES, deletionOf, leastUsedColour, type Row, type RowEdit } from '../model';
 import { hasPro, isChild, membersInOrder, withEdits, type HouseholdRows } from '../rows';
 import type { Instant } from '../time';
 import { hasOrganiser } from './roles';
@@ -25,7 +25,7 @@ export function otherAdults(rows: HouseholdRows, me: Row<'member'>): Row<'member
 }
 
 export function removalOf(memberId: string): RowEdit[] {
-  return [{ entity: 'member', id: memberId, fields: { deleted: true } }];
+  return [deletionOf('member', memberId)];
 }
 
 /** The promotion comes first, while the giver still has the right to make it. */

@@ -1,10 +1,10 @@
 import { checklistAttacher } from '../checklists';
-import type { Row, RowEdit, Timing } from '../model';
+import { deletionOf, type Row, type RowEdit, type Timing } from '../model';
 import type { HouseholdView } from '../rows';
 import type { Span } from '../time';
 import { likenessOf, seriesThatLost, sourceKeyOf } from './identity';
 import { isInRange, type CalendarReading, type Pause, type SourceOccurrence } from './source';
-import { deletionOf, sourceEdits, titleOf, type Incoming } from './sourceEdits';
+import { sourceEdits, titleOf, type Incoming } from './sourceEdits';
 
 type StoredEvent = Row<'event'>;
 

@@ -1,6 +1,7 @@
 import {
   TEXT_LIMITS,
   TIMING_FIELDS,
+  deletionOf,
   occurrenceIdOf,
   timed,
   type Row,
@@ -53,10 +54,6 @@ function editOf<Entity extends 'event' | 'occurrence'>(
   // A place that was linked by hand stood for the old address.
   if (row.placeId !== null && differs('location')) changed.push(['placeId', null]);
   return changed.length === 0 ? [] : [{ entity, id, fields: Object.fromEntries(changed) } as RowEdit];
-}
-
-export function deletionOf(entity: 'event' | 'occurrence', id: string): RowEdit {
-  return { entity, id, fields: { deleted: true } };
 }
 
 /** One source event, with the row that it is stored in. */

@@ -1,4 +1,4 @@
-import { checklistItemIdOf, tickIdOf, type Row, type RowEdit } from '../model';
+import { checklistItemIdOf, deletionOf, tickIdOf, type Row, type RowEdit } from '../model';
 import type { HouseholdRows, HouseholdView } from '../rows';
 import { templateFinder } from './matching';
 
@@ -54,6 +54,6 @@ export function tickEdit(eventId: string, occurrenceKey: string, { id, done }: C
 /** The event goes on naming its template, so that the next save or import does not bring it back. */
 export function removeChecklist(rows: HouseholdRows, eventId: string): RowEdit[] {
   return (['tick', 'checklistItem'] as const).flatMap((entity) =>
-    rows.under(entity, eventId).map(({ id }): RowEdit => ({ entity, id, fields: { deleted: true } })),
+    rows.under(entity, eventId).map(({ id }) => deletionOf(entity, id)),
   );
 }

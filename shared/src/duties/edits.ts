@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   EVERY_DATE,
   TEXT_LIMITS,
+  deletionOf,
   dutyHolder,
   dutyIdOf,
   dutyKind,
@@ -61,8 +62,7 @@ function writeDuty(rows: HouseholdRows, target: DutyTarget, cover: RowFields<'du
   const fields = { eventId, occurrenceKey, kind, ...blank, agreedFor: agreedTimes(target), ...cover };
   // The date that is being looked at follows the series again, so that the change shows on it.
   const swap = rows.get('duty', dutyIdOf(eventId, occurrence.occurrenceKey, kind));
-  const cleared: RowEdit[] =
-    swap && swap.id !== id ? [{ entity: 'duty', id: swap.id, fields: { deleted: true } }] : [];
+  const cleared: RowEdit[] = swap && swap.id !== id ? [deletionOf('duty', swap.id)] : [];
   return [{ entity: 'duty', id, fields }, ...cleared];
 }
 

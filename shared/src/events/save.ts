@@ -1,5 +1,5 @@
 import { attachChecklist } from '../checklists';
-import { EVERY_DATE, occurrenceIdOf, type Row, type RowEdit, type RowFields } from '../model';
+import { EVERY_DATE, deletionOf, occurrenceIdOf, type Row, type RowEdit, type RowFields } from '../model';
 import { choiceOfRule, repeatDays, ruleContinuingFrom, ruleOfChoice, seriesStartOf } from '../repeat';
 import type { HouseholdView } from '../rows';
 import type { Occurrence } from '../schedule';
@@ -119,7 +119,7 @@ function carriedDates(
     const occurrenceKey = shiftDate(row.occurrenceKey, shift);
     if (row.occurrenceKey <= from || occursOn(row.occurrenceKey) || !occursOn(occurrenceKey)) return [];
     return [
-      { entity: 'occurrence', id: row.id, fields: { deleted: true } },
+      deletionOf('occurrence', row.id),
       {
         entity: 'occurrence',
         id: occurrenceIdOf(eventId, occurrenceKey),

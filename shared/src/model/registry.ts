@@ -55,6 +55,10 @@ export type RowEdit<Among extends EntityName = EntityName> = {
   [Entity in Among]: { entity: Entity; id: string; fields: RowFields<Entity> };
 }[Among];
 
+export function deletionOf(entity: EntityName, id: string): RowEdit {
+  return { entity, id, fields: { deleted: true } };
+}
+
 const defaults = new Map<EntityName, object>();
 
 /** The value of each field that has a default. */

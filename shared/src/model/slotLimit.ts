@@ -22,3 +22,6 @@ export const slotLimit = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('beforeItem'), title: itemTitle }),
 ]);
 export type SlotLimit = z.infer<typeof slotLimit>;
+
+/** On one task. */
+export const MOST_SLOT_LIMITS = 40;

@@ -1,6 +1,7 @@
 import { looksAfter, looksAfterEvent } from '../access';
 import {
   ENTITIES,
+  deletionOf,
   placePairIdOf,
   tripMode,
   type Row,
@@ -57,7 +58,7 @@ export function pairEdits(
 ): RowEdit[] {
   const id = placePairIdOf(placeId, otherPlaceId);
   const held = rows.get('placePair', id);
-  if (minutes === null) return held ? [{ entity: 'placePair', id, fields: { deleted: true } }] : [];
+  if (minutes === null) return held ? [deletionOf('placePair', id)] : [];
   return [
     {
       entity: 'placePair',

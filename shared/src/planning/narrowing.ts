@@ -1,4 +1,4 @@
-import { ESTIMATE_MIN, type SlotLimit } from '../model';
+import { ESTIMATE_MIN, MOST_SLOT_LIMITS, type SlotLimit } from '../model';
 import type { Task, TaskChange } from '../tasks';
 import { dateAt, type Instant, type Span, type Zone } from '../time';
 import { DAY_PARTS, MORNINGS_ONLY, WEEKEND, onlyHoursOf } from './limitWords';
@@ -15,7 +15,6 @@ export const NARROWINGS = {
 } as const;
 export type Narrowing = keyof typeof NARROWINGS;
 
-const MOST_LIMITS = 40;
 export const MARK_MIN = 5;
 
 export function namesATime({ kind }: SlotLimit): boolean {
@@ -34,7 +33,7 @@ export function withLimits(limits: readonly SlotLimit[], added: readonly SlotLim
   const kept = limits.filter(
     (limit) => !added.some((one) => replaces(one, limit) || JSON.stringify(one) === JSON.stringify(limit)),
   );
-  return [...kept, ...added].slice(-MOST_LIMITS);
+  return [...kept, ...added].slice(-MOST_SLOT_LIMITS);
 }
 
 /** `share` of an estimate, on a five-minute mark. */

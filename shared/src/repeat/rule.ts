@@ -1,4 +1,4 @@
-import { DAY, dateOfDay, type DayNumber, type Instant } from '../time';
+import { DAY, clockLength, dateOfDay, type DayNumber, type Instant } from '../time';
 
 const FREQUENCIES = ['SECONDLY', 'MINUTELY', 'HOURLY', 'DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -58,7 +58,7 @@ function readUntil(text: string): Until {
   const day = Date.parse(`${year}-${month}-${date}`) / DAY;
   if (Number.isNaN(day) || !dateOfDay(day).endsWith(`${month}-${date}`)) refuse('UNTIL', text);
   if (hours === undefined) return { day };
-  const wall = day * DAY + ((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000;
+  const wall = day * DAY + clockLength(hours, minutes, seconds);
   return utc ? { instant: wall } : { wall };
 }
 

@@ -1,14 +1,12 @@
 import type { HouseholdView } from '../rows';
 import { widened, type Trip } from '../schedule';
-import { MINUTE, dayAt, instantOnDay, overlaps, type Instant, type Span } from '../time';
+import { MINUTE, NOON, dayAt, instantOnDay, overlaps, type Instant, type Span } from '../time';
 import { diaryOf, type Diary, type DiaryDay } from './diary';
 import { hoursAround, nextStartInside } from './hours';
 import { inquiryOf, type Inquiry } from './inquiry';
 import { brokenLimit, statedHours } from './limits';
 import { fitWithTravel } from './travelFit';
 import type { Blocker, SlotOptions, Task } from './types';
-
-const NOON = 12 * 60;
 
 /** A blocker, or else the task's own trips at that time. */
 export type Verdict = Blocker | readonly Trip[];

@@ -1,4 +1,4 @@
-import type { Row, RowEdit } from '../model';
+import { deletionOf, type Row, type RowEdit } from '../model';
 import type { HouseholdRows } from '../rows';
 import type { Instant, Span } from '../time';
 import { blockOf, type Task } from './status';
@@ -6,10 +6,6 @@ import { blockOf, type Task } from './status';
 /** A time as it was shown to a member. */
 export interface ShownTime extends Span {
   reason: string;
-}
-
-export function deletion(entity: 'task' | 'block' | 'proposal', { id }: { id: string }): RowEdit {
-  return { entity, id, fields: { deleted: true } };
 }
 
 export function moveBlock(block: Row<'block'>, { start, end }: Span, now: Instant): RowEdit[] {
@@ -37,7 +33,7 @@ export function acceptedNow(edits: readonly RowEdit[], now: Instant): RowEdit[] 
 
 export function removeBlocks(rows: HouseholdRows, task: Task): RowEdit[] {
   const own = rows.under('block', task.id).filter(({ memberId }) => memberId === task.memberId);
-  return own.map((block) => deletion('block', block));
+  return own.map((block) => deletionOf('block', block.id));
 }
 
 function proposalEdit(
@@ -79,7 +75,7 @@ export function acceptTime(
   return [
     ...placeTask(rows, task, chosen, now),
     ...record,
-    ...outdated.map((proposal) => deletion('proposal', proposal)),
+    ...outdated.map((proposal) => deletionOf('proposal', proposal.id)),
   ];
 }
 
@@ -88,5 +84,5 @@ export function dismissTimes(task: Task, viewerId: string, times: readonly Shown
 }
 
 export function restoreDismissedTimes(rows: HouseholdRows, task: Task): RowEdit[] {
-  return proposalsOf(rows, task, 'dismissed').map((proposal) => deletion('proposal', proposal));
+  return proposalsOf(rows, task, 'dismissed').map((proposal) => deletionOf('proposal', proposal.id));
 }

@@ -1,7 +1,7 @@
-import type { RowEdit, RowFields } from '../model';
+import { deletionOf, type RowEdit, type RowFields } from '../model';
 import type { HouseholdRows } from '../rows';
 import type { Instant } from '../time';
-import { deletion, removeBlocks } from './blockEdits';
+import { removeBlocks } from './blockEdits';
 import { assignment } from './fromDraft';
 import { blockOf, openPartsOf, stepsOf, type Task } from './status';
 
@@ -85,7 +85,7 @@ export function reopenTask(rows: HouseholdRows, task: Task): RowEdit[] {
 export function removeTask(rows: HouseholdRows, task: Task): RowEdit[] {
   return [...stepsOf(rows, task.id), task].flatMap((part) => [
     ...removeBlocks(rows, part),
-    ...rows.under('proposal', part.id).map((proposal) => deletion('proposal', proposal)),
-    deletion('task', part),
+    ...rows.under('proposal', part.id).map((proposal) => deletionOf('proposal', proposal.id)),
+    deletionOf('task', part.id),
   ]);
 }

@@ -2,6 +2,7 @@ import {
   millisecondsInDay,
   millisecondsInHour,
   millisecondsInMinute,
+  millisecondsInSecond,
   minutesInDay,
 } from 'date-fns/constants';
 
@@ -14,10 +15,18 @@ export type WallMinutes = number;
 /** Days since 1970-01-01: a LocalDate in the form that arithmetic wants. */
 export type DayNumber = number;
 
+export const SECOND = millisecondsInSecond;
 export const MINUTE = millisecondsInMinute;
+export const QUARTER_HOUR = 15 * MINUTE;
 export const HOUR = millisecondsInHour;
 export const DAY = millisecondsInDay;
 export const MINUTES_PER_DAY = minutesInDay;
+export const NOON: WallMinutes = MINUTES_PER_DAY / 2;
+
+/** In milliseconds. The parts may be digits, as read from a text. */
+export function clockLength(...[hours, minutes, seconds]: (string | number | undefined)[]): number {
+  return Number(hours ?? 0) * HOUR + Number(minutes ?? 0) * MINUTE + Number(seconds ?? 0) * SECOND;
+}
 
 /** Half-open, so two spans that touch do not overlap. */
 export interface Span {

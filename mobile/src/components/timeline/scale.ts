@@ -1,7 +1,7 @@
 import {
   HOUR,
-  MINUTE,
   MINUTES_PER_DAY,
+  QUARTER_HOUR,
   instantOn,
   spanOfDates,
   wallMinutesAt,
@@ -24,8 +24,6 @@ export interface HourMark {
   top: number;
   minutes: WallMinutes;
 }
-
-const QUARTER_HOUR = 15 * MINUTE;
 
 /** True to elapsed time, so the day of a clock change is 23 or 25 hours tall. */
 export function elapsedScale(span: Span, hourHeight: number): TimeScale {

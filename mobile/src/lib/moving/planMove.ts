@@ -1,6 +1,6 @@
-import { looksAfter, looksAfterEvent } from '@family-calendar/shared/access';
 import { isSynced, moveOccurrence } from '@family-calendar/shared/events';
 import type { RowEdit } from '@family-calendar/shared/model';
+import { mayChangeSource } from '@family-calendar/shared/places';
 import { describeEventProblem, whyRefused } from '@family-calendar/shared/planning';
 import { checkEvent, type EventProblem, type Item } from '@family-calendar/shared/schedule';
 import { moveBlock } from '@family-calendar/shared/tasks';
@@ -25,11 +25,7 @@ export function problemInWords(view: MyHousehold, problem: EventProblem, now: In
 /** Why the item cannot be moved to any time, or null when it can be. */
 export function whyFixed({ rows, me }: MyHousehold, item: Item): string | null {
   if (item.kind === 'duty') return 'This follows its event. Move the event instead.';
-  const isMine =
-    item.kind === 'task'
-      ? looksAfter(rows, me, item.task.memberId)
-      : looksAfterEvent(rows, me, item.occurrence.event);
-  if (!isMine) return 'Only its owner can move this.';
+  if (!mayChangeSource(rows, me, item)) return 'Only its owner can move this.';
   if (item.kind === 'task') return item.done ? 'This task is done.' : null;
   if (isSynced(item.occurrence.event)) return 'This comes from a connected calendar. Move it there.';
   return item.allDay ? 'Edit an all-day event to change its dates.' : null;

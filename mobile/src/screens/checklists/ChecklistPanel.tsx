@@ -1,5 +1,6 @@
 import { mayEdit } from '@family-calendar/shared/access';
 import { checklistFor, removeChecklist, tickEdit } from '@family-calendar/shared/checklists';
+import { deletionOf } from '@family-calendar/shared/model';
 import type { Item } from '@family-calendar/shared/schedule';
 import type { ReactElement } from 'react';
 import { CheckRow, ItemRow, RowGroup } from '../../components';
@@ -14,11 +15,7 @@ export function ChecklistPanel({ item }: { item: Item }): ReactElement | null {
   if (!first) return null;
 
   const mayTick = mayEdit(view, view.me, tickEdit(eventId, occurrenceKey, first));
-  const mayRemove = mayEdit(view, view.me, {
-    entity: 'checklistItem',
-    id: first.id,
-    fields: { deleted: true },
-  });
+  const mayRemove = mayEdit(view, view.me, deletionOf('checklistItem', first.id));
   const ticked = entries.filter(({ done }) => done).length;
   return (
     <RowGroup title={`Checklist · ${ticked} of ${entries.length}`}>

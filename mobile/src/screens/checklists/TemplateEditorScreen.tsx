@@ -1,4 +1,5 @@
 import { saveTemplate, templateForm, typedTemplate } from '@family-calendar/shared/checklists';
+import { deletionOf } from '@family-calendar/shared/model';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -31,10 +32,7 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
       message: 'Events that already have this checklist keep it.',
     };
     if (!(await askToConfirm({ ...question, confirmLabel: 'Delete', destructive: true }))) return;
-    if (
-      await save([{ entity: 'template', id, fields: { deleted: true } }], { undoMessage: 'Template deleted' })
-    )
-      close();
+    if (await save([deletionOf('template', id)], { undoMessage: 'Template deleted' })) close();
   }
 
   return (

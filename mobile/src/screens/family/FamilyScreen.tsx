@@ -20,10 +20,9 @@ import { formatDay, weekOpeningOf } from '../../lib/format';
 import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
 import { Decisions } from '../duties/Decisions';
 import type { TabProps } from '../routeTypes';
-import { DayHeads } from '../timeGrid/DayHeads';
-import { DayNotes } from '../timeGrid/DayNotes';
 import { pagesSwiped, sidewaysPan } from '../timeGrid/swipe';
 import { useShownDate } from '../timeGrid/useShownDate';
+import { WeekStrip } from '../timeGrid/WeekStrip';
 import { axisAcross } from './axis';
 import { AxisLabels } from './AxisLabels';
 import { FamilyRow, ROW_INSET } from './FamilyRow';
@@ -92,15 +91,14 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
           <Decisions />
         </Box>
         <Box className="bg-page">
-          <GestureDetector
-            touchAction="pan-y"
-            gesture={sidewaysPan().onEnd((event) => step(7 * pagesSwiped(event)))}
-          >
-            <View collapsable={false} style={{ paddingHorizontal: 8 }}>
-              <DayHeads days={week} holidays={holidays} today={today} chosen={date} onChoose={show} />
-            </View>
-          </GestureDetector>
-          <DayNotes zone={zone} days={week.filter((day) => day.date === date)} holidays={holidays} />
+          <WeekStrip
+            zone={zone}
+            days={week}
+            holidays={holidays}
+            today={today}
+            chosen={date}
+            onChoose={show}
+          />
           <Box className="items-end" style={{ paddingRight: TRACK_MARGIN }}>
             <AxisLabels zone={zone} axis={axis} now={date === today ? now : null} />
           </Box>

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { mayEdit } from '@family-calendar/shared/access';
 import { tickEdit } from '@family-calendar/shared/checklists';
 import { tomorrowFrom, type Tomorrow } from '@family-calendar/shared/family';
-import { MINUTE, type Zone } from '@family-calendar/shared/time';
+import { QUARTER_HOUR, type Zone } from '@family-calendar/shared/time';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ActionButton, Banner, CheckRow, InitialDisc, ItemRow, RowGroup, Sheet } from '../../components';
 import { useHousehold, useNow, useSave } from '../../hooks';
 import { formatCount, formatDay, formatTime, formatTimeRange } from '../../lib/format';
 import { shortTitle, wordsOfOuting } from './familyWords';
-
-const QUARTER_HOUR = 15 * MINUTE;
 
 function summaryOf(zone: Zone, { firstTrip, outings }: Tomorrow): string {
   const open = outings.filter(({ uncovered }) => uncovered).length;

@@ -1,5 +1,5 @@
 import type { DayDrain } from '@family-calendar/shared/schedule';
-import type { LocalDate, Zone } from '@family-calendar/shared/time';
+import { MINUTE, type LocalDate, type Zone } from '@family-calendar/shared/time';
 import type { ReactElement } from 'react';
 import { Box, Tag } from '../../components';
 import { formatDay, formatZoneName } from '../../lib/format';
@@ -21,7 +21,7 @@ function drainWords(days: readonly DayDrain[]): string | null {
 /** The marks on the dates in words, and the zone shown when the device's clock differs from it. */
 export function DayNotes({ zone, days, holidays }: Props): ReactElement | null {
   const now = new Date();
-  const isElsewhere = zone.offsetAt(now.getTime()) !== -now.getTimezoneOffset() * 60_000;
+  const isElsewhere = zone.offsetAt(now.getTime()) !== -now.getTimezoneOffset() * MINUTE;
   const drain = drainWords(days);
   const named = days.flatMap(({ date }) => {
     const name = holidays.get(date);

@@ -1,8 +1,6 @@
 import { agendaOf, drainsOf } from '@family-calendar/shared/schedule';
 import { daysFromTo, instantOn, shiftDate, spanOfDates } from '@family-calendar/shared/time';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText, Box, IconButton, Page, PAGE_COLUMN, TabHeading } from '../../components';
 import { elapsedScale, hourMarksOf, layOutAgenda } from '../../components/timeline';
 import { useHistory, useHousehold, useProGate } from '../../hooks';
@@ -11,13 +9,11 @@ import { formatDay, formatRelativeDay, weekOpeningOf } from '../../lib/format';
 import { SyncStatus } from '../review/SyncStatus';
 import type { TabProps } from '../routeTypes';
 import { AllDayBars } from '../timeGrid/AllDayBars';
-import { DayHeads } from '../timeGrid/DayHeads';
-import { DayNotes } from '../timeGrid/DayNotes';
 import { GridButtons } from '../timeGrid/GridButtons';
 import { HoverPill } from '../timeGrid/HoverPill';
-import { pagesSwiped, sidewaysPan } from '../timeGrid/swipe';
 import { TimeGrid } from '../timeGrid/TimeGrid';
 import { useShownDate } from '../timeGrid/useShownDate';
+import { WeekStrip } from '../timeGrid/WeekStrip';
 import { TodayNotices } from './TodayNotices';
 import { useHourOfReturn } from './useHourOfReturn';
 
@@ -69,12 +65,7 @@ export function TodayScreen(props: TabProps<'Today'>): ReactElement {
           />
         </TabHeading>
         <TodayNotices />
-        <GestureDetector gesture={sidewaysPan().onEnd((event) => step(7 * pagesSwiped(event)))}>
-          <View collapsable={false} style={{ paddingHorizontal: 8 }}>
-            <DayHeads days={days} holidays={holidays} today={today} chosen={date} onChoose={show} />
-          </View>
-        </GestureDetector>
-        <DayNotes zone={zone} days={days.filter((day) => day.date === date)} holidays={holidays} />
+        <WeekStrip zone={zone} days={days} holidays={holidays} today={today} chosen={date} onChoose={show} />
         <AllDayBars view={view} items={items} columns={columns} />
         {isLoaded && items.length === 0 && (
           <AppText variant="note" className="px-4 pb-2 text-center">

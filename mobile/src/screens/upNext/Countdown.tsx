@@ -1,3 +1,4 @@
+import { SECOND } from '@family-calendar/shared/time';
 import { Fragment, type ReactElement } from 'react';
 import { AppText } from '../../components';
 
@@ -5,7 +6,7 @@ const EVEN_DIGITS = { fontVariant: ['tabular-nums' as const] };
 
 /** "12m 05s", which cannot be mistaken for a time of day. Beside hours the seconds step back. */
 export function Countdown({ milliseconds }: { milliseconds: number }): ReactElement {
-  const total = Math.max(0, Math.ceil(milliseconds / 1000));
+  const total = Math.max(0, Math.ceil(milliseconds / SECOND));
   const hours = Math.floor(total / 3600);
   const parts = [
     ...(hours > 0 ? [{ count: hours, unit: 'h' }] : []),

@@ -1,5 +1,14 @@
 import ICAL from 'ical.js';
-import { DAY, MINUTE, dateOfDay, instantOnDay, type DayNumber, type Instant, type Zone } from '../../time';
+import {
+  DAY,
+  MINUTE,
+  clockLength,
+  dateOfDay,
+  instantOnDay,
+  type DayNumber,
+  type Instant,
+  type Zone,
+} from '../../time';
 import { BadEventError } from './limits';
 
 /** A wall-clock reading, written as the instant at which UTC shows it. */
@@ -28,14 +37,14 @@ export function wallAt(zone: Zone, instant: Instant): Wall {
 }
 
 export function readMoment(text: string, zone: Zone | null): Moment {
-  const [, year, month, date, hours, minutes, seconds = '0', utc] =
+  const [, year, month, date, hours, minutes, seconds, utc] =
     /^(\d{4})-?(\d\d)-?(\d\d)(?:T([01]\d|2[0-4]):?([0-5]\d)(?::?([0-6]\d))?)?(Z?)$/i.exec(text.trim()) ?? [];
   const midnight = Date.parse(`${year}-${month}-${date}`);
   if (Number.isNaN(midnight) || !dateOfDay(midnight / DAY).endsWith(`${month}-${date}`)) {
     throw new BadEventError(`"${text.slice(0, 40)}" is not a date.`);
   }
   if (hours === undefined) return { wall: midnight, isDate: true, zone: null };
-  const wall = midnight + ((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000;
+  const wall = midnight + clockLength(hours, minutes, seconds);
   return { wall, isDate: false, zone: utc ? UTC : zone };
 }
 
@@ -49,7 +58,7 @@ export function readLength(text: string): Length {
   try {
     const { weeks, days, hours, minutes, seconds, isNegative } = ICAL.Duration.fromString(text.toUpperCase());
     if (isNegative) return { days: 0, ms: 0 };
-    return { days: weeks * 7 + days, ms: ((hours * 60 + minutes) * 60 + seconds) * 1000 };
+    return { days: weeks * 7 + days, ms: clockLength(hours, minutes, seconds) };
   } catch (cause) {
     throw new BadEventError(`"${text.slice(0, 40)}" is not a length of time.`, { cause });
   }

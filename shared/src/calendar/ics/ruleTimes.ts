@@ -1,5 +1,5 @@
 import { isFinerThanDaily, matchingDays, readRule, type Rule } from '../../repeat';
-import { DAY, HOUR, MINUTE, type DayNumber, type Zone } from '../../time';
+import { DAY, HOUR, MINUTE, SECOND, type DayNumber, type Zone } from '../../time';
 import { BadEventError, FILE_LIMITS, type Spend } from './limits';
 import { dayOfWall, wallAt, type Wall } from './moments';
 
@@ -14,7 +14,7 @@ export function readExportedRule(text: string): Rule {
 const UNITS = [
   { frequency: 'HOURLY', part: 'hours', ms: HOUR, inNext: 24 },
   { frequency: 'MINUTELY', part: 'minutes', ms: MINUTE, inNext: 60 },
-  { frequency: 'SECONDLY', part: 'seconds', ms: 1000, inNext: 60 },
+  { frequency: 'SECONDLY', part: 'seconds', ms: SECOND, inNext: 60 },
 ] as const;
 
 /** The times that a rule gives on a day that fits it. */

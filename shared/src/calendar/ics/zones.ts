@@ -1,14 +1,14 @@
 import { findIana } from 'windows-iana';
-import { DAY, isKnownZone, zoneNamed, type Instant, type Zone } from '../../time';
+import { DAY, clockLength, isKnownZone, zoneNamed, type Instant, type Zone } from '../../time';
 import { childrenNamed, propertiesOf, textOf, type Component } from './components';
 import { BadEventError, isBadEvent, type Spend } from './limits';
 import { readMoment, type Wall } from './moments';
 import { readExportedRule, ruleTimes } from './ruleTimes';
 
 function readOffset(text: string): number {
-  const [, sign, hours, minutes, seconds = '0'] = /^([+-]?)(\d\d?):?(\d\d)?:?(\d\d)?$/.exec(text) ?? [];
+  const [, sign, hours, minutes, seconds] = /^([+-]?)(\d\d?):?(\d\d)?:?(\d\d)?$/.exec(text) ?? [];
   if (hours === undefined) throw new BadEventError(`Its time zone has the offset "${text.slice(0, 20)}".`);
-  return (sign === '-' ? -1000 : 1000) * ((Number(hours) * 60 + Number(minutes ?? 0)) * 60 + Number(seconds));
+  return (sign === '-' ? -1 : 1) * clockLength(hours, minutes, seconds);
 }
 
 function fixedZone(name: string, offset: number): Zone {

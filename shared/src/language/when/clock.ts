@@ -1,8 +1,7 @@
 import type { WallHours } from '../../model';
-import type { WallMinutes } from '../../time';
+import { NOON, type WallMinutes } from '../../time';
 import { applyRules, phrase, type Rule, type Sentence } from '../sentence';
 
-export const NOON = 720;
 const WHOLE_DAY = 2 * NOON;
 
 export interface Clock {

@@ -1,5 +1,6 @@
 import type { SlotLimit, WallHours } from '../../model';
 import {
+  NOON,
   dateOfDay,
   dayAt,
   instantOnDay,
@@ -13,7 +14,7 @@ import {
   type WallMinutes,
 } from '../../time';
 import type { ReadingContext } from '../context';
-import { NOON, wallTimeOf } from './clock';
+import { wallTimeOf } from './clock';
 import type { Days } from './days';
 import type { TimePhrase } from './timePhrases';
 

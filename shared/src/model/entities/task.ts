@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { declareEntity } from '../declaration';
 import { ESTIMATE_MIN } from '../limits';
-import { slotLimit } from '../slotLimit';
+import { MOST_SLOT_LIMITS, slotLimit } from '../slotLimit';
 import {
   energy,
   estimateMinutes,
@@ -38,7 +38,7 @@ export const task = declareEntity({
     anywhere: flag,
     /** Such as a shop's opening times. */
     allowedHours: wallHours.nullable().default(null),
-    limits: z.array(slotLimit).max(40).default([]),
+    limits: z.array(slotLimit).max(MOST_SLOT_LIMITS).default([]),
     private: flag,
     order: z.number().default(0),
     doneAt: instant.nullable().default(null),
