@@ -21,12 +21,11 @@ const ACTIVITY_LOG: DeviceValue<ActivityLog | null> = {
   initial: null,
 };
 const IDLE_RESET = 10 * MINUTE;
-/** The log is written this often, so that a killed app still knows when it was last in use. */
+/** The log is written this often, so a longer silence means that the app was away, killed or asleep. */
 const HEARTBEAT = MINUTE;
 
-function stretchAt(log: ActivityLog | null, memberId: string, now: Instant, wasAway: boolean): ActivityLog {
-  const goesOn =
-    log?.memberId === memberId && now >= log.sessionStart && !(wasAway && now - log.lastActive >= IDLE_RESET);
+function stretchAt(log: ActivityLog | null, memberId: string, now: Instant): ActivityLog {
+  const goesOn = log?.memberId === memberId && now >= log.sessionStart && now - log.lastActive < IDLE_RESET;
   return goesOn
     ? { ...log, lastActive: now }
     : { memberId, sessionStart: now, lastActive: now, prompted: false };
@@ -37,25 +36,24 @@ export function watchForHyperfocus(prompt: (minutes: number) => void): Unsubscri
   let isInFront = false;
   let stopTimer: Unsubscribe | undefined;
 
-  function logActivity(wasAway: boolean): void {
+  function logActivity(): void {
     const { view } = appStore.getState();
     if (!view) return;
     const now = timers.now();
     const { hyperfocusMin, nudgeBreak } = profileOf(view.rows, view.me.id);
-    const log = stretchAt(appStore.values.get(ACTIVITY_LOG), view.me.id, now, wasAway);
+    const log = stretchAt(appStore.values.get(ACTIVITY_LOG), view.me.id, now);
     const left = log.sessionStart + hyperfocusMin * MINUTE - now;
     const isDue = isInFront && nudgeBreak && !log.prompted && left <= 0;
     appStore.values.set(ACTIVITY_LOG, { ...log, prompted: log.prompted || isDue }).catch(console.warn);
     if (isDue) prompt(Math.floor((now - log.sessionStart) / MINUTE));
-    if (isInFront)
-      stopTimer = timers.after(left > 0 ? Math.min(left, HEARTBEAT) : HEARTBEAT, () => logActivity(false));
+    if (isInFront) stopTimer = timers.after(left > 0 ? Math.min(left, HEARTBEAT) : HEARTBEAT, logActivity);
   }
 
   const stopWatching = watchForeground((isNowInFront) => {
     const wasInFront = isInFront;
     isInFront = isNowInFront;
     stopTimer?.();
-    if (isInFront || wasInFront) logActivity(!wasInFront);
+    if (isInFront || wasInFront) logActivity();
   });
   return () => {
     stopWatching();

@@ -52,6 +52,15 @@ test('nine minutes away is the same stretch, and ten start a new one', async () 
   expect(prompt).toHaveBeenCalledTimes(2);
 });
 
+test('time asleep is not activity, even when the device never said that it slept', async () => {
+  await wait(50);
+  jest.setSystemTime(Date.now() + 8 * 60 * MINUTE);
+  await wait(60);
+  expect(prompt).not.toHaveBeenCalled();
+  await wait(1);
+  expect(prompt.mock.calls).toEqual([[60]]);
+});
+
 test('a stretch outlasts a restart of the app', async () => {
   await wait(50);
   stop();
