@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { EVERY_DATE, checklistItemIdOf, dutyIdOf } from '@family-calendar/shared/model';
-import { at, expect, expectAccessible, newChild, newEvent, newRow, test } from './support';
+import { at, expect, expectAccessible, newChild, newEvent, newRow, newTask, test } from './support';
 
 const rowOf = (page: Page, name: string) => page.getByTestId('family-rows').getByRole('group', { name });
 
@@ -88,9 +88,21 @@ test('from the evening, Today says when to leave tomorrow, who takes whom and wh
       checklistItemIdOf(swimming.id, 0),
     ),
   ]);
+  const bins = newTask(alex.memberId, 'Put the bins out');
+  const block = { taskId: bins.id, memberId: alex.memberId, start: at('09:00'), end: at('09:30') };
+  await world.save(alex, [
+    bins,
+    newRow('block', { ...block, acceptedAt: at('07:00') }, `${bins.id}:${alex.memberId}`),
+    newEvent(maya.id, 'Scouts', '18:30', '20:00', { location: 'Hall' }),
+  ]);
   await world.skipTo('19:00');
-  const page = await world.open(alex);
-  await expect(page.getByText('Tomorrow: leave at 08:40 · 1 outing to cover · 1 to pack')).toBeVisible();
+  const page = await world.open(alex, '/', { viewport: { width: 360, height: 640 } });
+  for (const notice of [
+    'Nobody yet to collect Maya from Scouts · Today, 20:00',
+    'Still to do? Put the bins out',
+    'Tomorrow: leave at 08:40 · 1 outing to cover · 1 to pack',
+  ])
+    await expect(page.getByText(notice)).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('button', { name: 'See plan' }).click();
   await expect(page.getByText('09:00 – 10:00 · You take · Nobody collecting yet')).toBeVisible();

@@ -1,4 +1,4 @@
-import { EVERY_DATE, type Row } from '../model';
+import { EVERY_DATE, dutyHolder, dutyIdOf, type Row } from '../model';
 import type { HouseholdView } from '../rows';
 import { agendaOf, coverOf, dutySpan, gatherOccurrences, occurrenceOf, type Occurrence } from '../schedule';
 import { DAY, type Instant } from '../time';
@@ -68,4 +68,16 @@ export function declinesFor(view: HouseholdView, memberId: string, now: Instant)
     .all('duty')
     .filter((row) => row.state === 'declined' && row.askedBy === memberId);
   return soonestFirst(stillAhead(view, declined, now));
+}
+
+/** Dates of this adult's series that another adult has taken on without being asked by them. */
+export function takenOverFrom(view: HouseholdView, memberId: string, now: Instant): OpenDuty[] {
+  const { rows } = view;
+  const swaps = rows.all('duty').filter((row) => {
+    if (row.cover !== 'adult' || row.state !== 'agreed' || row.occurrenceKey === EVERY_DATE) return false;
+    if (row.memberId === memberId || row.askedBy === memberId) return false;
+    const series = rows.get('duty', dutyIdOf(row.eventId, EVERY_DATE, row.kind));
+    return series?.state === 'agreed' && dutyHolder(series) === memberId;
+  });
+  return soonestFirst(stillAhead(view, swaps, now));
 }

@@ -1,6 +1,6 @@
 import { EVERY_DATE, type DutyKind } from '../model';
 import type { HouseholdView } from '../rows';
-import { coverOf, gapsIn, type Gap, type Item, type Occurrence } from '../schedule';
+import { coverOf, dutySpan, gapsIn, occurrencesIn, type Gap, type Item, type Occurrence } from '../schedule';
 import { dateAt, spanOfDates, type Instant, type Span, type Zone } from '../time';
 import { standsForSeries } from './edits';
 
@@ -61,4 +61,21 @@ export function decisionsAhead(view: HouseholdView, now: Instant): Decision[] {
     decisions.set(id, { ...entry, dateCount: entry.dateCount + 1, everyDate });
   }
   return [...decisions.values()];
+}
+
+/** The next take or collect today that nobody has or has been asked to do. */
+export function nextUncoveredToday(view: HouseholdView, now: Instant): Decision['duty'] {
+  if (!view.isPro) return null;
+  const today = spanOfDates(view.zone, dateAt(view.zone, now));
+  const [next] = occurrencesIn(view, today)
+    .flatMap((occurrence) =>
+      (coverOf(view, occurrence)?.missing ?? []).map((kind) => ({
+        occurrence,
+        kind,
+        span: dutySpan(occurrence, kind),
+      })),
+    )
+    .filter(({ span }) => span.end > now && span.start < today.end)
+    .sort((a, b) => a.span.start - b.span.start);
+  return next ? { occurrence: next.occurrence, kind: next.kind } : null;
 }

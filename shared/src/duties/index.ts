@@ -1,5 +1,5 @@
-export { asksOf, declinesFor, type OpenDuty } from './asks';
-export { decisionsAhead, type Decision } from './decisions';
+export { asksOf, declinesFor, takenOverFrom, type OpenDuty } from './asks';
+export { decisionsAhead, nextUncoveredToday, type Decision } from './decisions';
 export {
   answerAsk,
   chosenDuties,

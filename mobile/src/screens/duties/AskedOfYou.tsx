@@ -1,13 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import * as z from 'zod';
-import { nameOf } from '@family-calendar/shared/access';
-import { asksOf, declinesFor, type OpenDuty } from '@family-calendar/shared/duties';
-import { Banner, showProblem } from '../../components';
-import { useDeviceValue, useHousehold, useNow, useSyncStatus, useToday } from '../../hooks';
+import { Banner, showProblem, type Mood } from '../../components';
+import { useDeviceValue, useHousehold, useNow, useSyncStatus } from '../../hooks';
 import { appStore } from '../../store/appStore';
 import type { DeviceValue } from '../../store/deviceValues';
+import { dutyNoticesFor, type DutyNotice } from './dutyNotices';
 import { DutySheet } from './DutySheet';
-import { KIND_LABELS, dutyInSentence, titleOfDuty, whenOfDuty } from './dutyWords';
+import { KIND_LABELS } from './dutyWords';
 import { useMarkSeen } from './useMarkSeen';
 
 const DISMISSED: DeviceValue<string[]> = {
@@ -16,9 +15,12 @@ const DISMISSED: DeviceValue<string[]> = {
   initial: [],
 };
 
-function keyOf({ row }: OpenDuty): string {
-  return `${row.id} ${row.askedAt}`;
-}
+const LOOKS: Record<DutyNotice['about'], { tone: Mood; action?: string }> = {
+  ask: { tone: 'accent', action: 'Answer' },
+  uncovered: { tone: 'warning', action: 'Decide' },
+  decline: { tone: 'warning', action: 'Decide' },
+  takenOver: { tone: 'success' },
+};
 
 /** Tells the second of two adults who claimed one duty, until they have read it. */
 function ClaimLost(): ReactElement | null {
@@ -36,46 +38,38 @@ function ClaimLost(): ReactElement | null {
   );
 }
 
-/** One line on Today: the next ask to answer, or else an ask of yours that was declined. */
+/** One line on Today: an ask to answer, a child with no cover today, a decline, or a date that was taken over. */
 export function AskedOfYou(): ReactElement {
   const view = useHousehold();
   const now = useNow();
-  const today = useToday();
   const [dismissed, setDismissed] = useDeviceValue(DISMISSED);
-  const [opened, setOpened] = useState<OpenDuty | null>(null);
-  const [ask] = useMemo(() => asksOf(view, view.me.id, now), [view, now]);
-  const declines = useMemo(() => declinesFor(view, view.me.id, now), [view, now]);
-  const shown = ask ?? declines.find((one) => !dismissed.includes(keyOf(one)));
-  useMarkSeen(ask?.row ?? null);
+  const [opened, setOpened] = useState<DutyNotice | null>(null);
+  const notices = useMemo(() => dutyNoticesFor(view, now), [view, now]);
+  const shown = notices.find(
+    ({ dismissalKey }) => dismissalKey === null || !dismissed.includes(dismissalKey),
+  );
+  useMarkSeen(shown?.about === 'ask' ? shown.row : null);
 
-  function messageOf({ row, occurrence }: OpenDuty): string {
-    const when = whenOfDuty(view, occurrence, row.kind, today);
-    const duty = dutyInSentence(view, occurrence, row.kind);
-    if (row.state === 'agreed')
-      return `${titleOfDuty(view, occurrence, row.kind)} has moved, and clashes · ${when}`;
-    return row.state === 'asked'
-      ? `${nameOf(view.rows, row.askedBy)} asks you to ${duty} · ${when}`
-      : `${nameOf(view.rows, row.memberId)} can’t ${duty} · ${when}`;
+  function dismiss(): void {
+    const keys = notices.flatMap(({ dismissalKey }) => dismissalKey ?? []);
+    setDismissed(keys.filter((key) => key === shown?.dismissalKey || dismissed.includes(key)));
   }
 
-  function dismiss(decline: OpenDuty): void {
-    setDismissed(declines.map(keyOf).filter((key) => key === keyOf(decline) || dismissed.includes(key)));
-  }
-
+  const look = shown && LOOKS[shown.about];
   return (
     <>
       <ClaimLost />
-      {shown && (
+      {look && (
         <Banner
           icon="people"
-          tone={ask ? 'accent' : 'warning'}
-          message={messageOf(shown)}
-          action={{ label: ask ? 'Answer' : 'Decide', onPress: () => setOpened(shown) }}
-          onDismiss={ask ? undefined : () => dismiss(shown)}
+          tone={look.tone}
+          message={shown.message}
+          action={look.action ? { label: look.action, onPress: () => setOpened(shown) } : undefined}
+          onDismiss={shown.dismissalKey === null ? undefined : dismiss}
         />
       )}
       {opened && (
-        <DutySheet occurrence={opened.occurrence} kind={opened.row.kind} onClose={() => setOpened(null)} />
+        <DutySheet occurrence={opened.occurrence} kind={opened.kind} onClose={() => setOpened(null)} />
       )}
     </>
   );

@@ -22,7 +22,7 @@ export function DecisionSheet({ decision: { gap, duty, everyDate }, onClose }: P
           <Banner
             tone="warning"
             title={`The trip after ${gap.squeeze.before.title} is ${gap.trip.shortMin} min short`}
-            message={`It takes ${gap.trip.minutes} min, and there are ${gap.squeeze.availableMin}.`}
+            message={`It takes ${gap.trip.minutes} min, with ${gap.squeeze.availableMin} min to do it in.`}
           />
           <TripFixes trip={gap.trip} onChosen={onClose} />
           {!looksAfter(view.rows, view.me, gap.memberId) && (

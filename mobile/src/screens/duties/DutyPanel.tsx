@@ -8,7 +8,7 @@ import { useHousehold, useProGate, useSave } from '../../hooks';
 import { PauseRows } from '../event/PauseRows';
 import { DutyRow } from './DutyRow';
 import { DutySheet } from './DutySheet';
-import { wordsOfCover } from './dutyWords';
+import { wordsOfCover, wordsOfSwap } from './dutyWords';
 
 const TITLE = 'Who takes and collects';
 
@@ -57,7 +57,8 @@ export function DutyPanel({ item: { occurrence } }: { item: Item }): ReactElemen
       <RowGroup title={TITLE}>
         {shown.map((duty) => {
           const { kind, row, state } = duty;
-          const dates = row?.occurrenceKey === EVERY_DATE ? 'Every time' : 'This date only';
+          const dates =
+            row?.occurrenceKey === EVERY_DATE ? 'Every time' : wordsOfSwap(view, occurrence, kind);
           return (
             <DutyRow
               key={kind}

@@ -11,7 +11,7 @@ export function HelperName({ onNamed }: { onNamed: (name: string) => void }): Re
   });
   const submit = (): void => void handleSubmit(({ helperName }) => onNamed(helperName))();
   return (
-    <Box className="flex-row items-center pr-2">
+    <Box className="flex-row items-center pr-2 web:focus-within:bg-accent-soft">
       <FormText
         control={control}
         name="helperName"
@@ -22,7 +22,7 @@ export function HelperName({ onNamed }: { onNamed: (name: string) => void }): Re
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      <ActionButton compact kind="soft" label="Done" onPress={submit} />
+      <ActionButton compact label="Done" onPress={submit} />
     </Box>
   );
 }

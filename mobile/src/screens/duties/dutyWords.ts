@@ -1,6 +1,6 @@
 import { nameOf } from '@family-calendar/shared/access';
 import { isUnseen, type Candidate, type DutyChoice, type Obstacle } from '@family-calendar/shared/duties';
-import { EVERY_DATE, type DutyKind } from '@family-calendar/shared/model';
+import { EVERY_DATE, dutyHolder, dutyIdOf, type DutyKind } from '@family-calendar/shared/model';
 import {
   coverOf,
   dutySpan,
@@ -61,6 +61,14 @@ export function wordsOfCover({ rows, me }: MyHousehold, { state, row, movedIntoC
   }
 }
 
+/** For a date with an arrangement of its own: "This date only · usually Sam". */
+export function wordsOfSwap({ rows, me }: MyHousehold, { event }: Occurrence, kind: DutyKind): string {
+  const series = rows.get('duty', dutyIdOf(event.id, EVERY_DATE, kind));
+  const holder = series?.state === 'agreed' ? dutyHolder(series) : null;
+  if (holder === null) return 'This date only';
+  return `This date only · usually ${holder === me.id ? 'you' : nameOf(rows, holder)}`;
+}
+
 function wordsOfObstacle(obstacle: Obstacle): string {
   if (obstacle.kind === 'tooLate') return 'Not enough time to get there from home';
   if (obstacle.kind === 'busy') return obstacle.title === null ? 'Busy then' : `Busy with ${obstacle.title}`;
@@ -76,7 +84,7 @@ export function wordsOfFit({ zone }: MyHousehold, candidate: Candidate, today: L
     return `${date === day.date ? '' : `${formatRelativeDay(date, today)}: `}${wordsOfObstacle(obstacle)}`;
   }
   const leaving = leaveBy === null ? '' : ` · leave ${formatTime(zone, leaveBy)}`;
-  return `${day.drained ? 'Free, on a heavy day' : 'Free'}${leaving}`;
+  return `${day.drained ? 'Free, on a drained day' : 'Free'}${leaving}`;
 }
 
 /** For the share sheet. It holds nothing but the child's event. */

@@ -15,7 +15,9 @@ import {
   giveDuty,
   isUnseen,
   markSeen,
+  nextUncoveredToday,
   pauseDuties,
+  takenOverFrom,
   whoCan,
   type DutyChoice,
 } from '..';
@@ -127,6 +129,32 @@ test('a swap changes one date, and a change to the series takes that date along'
   answer('declined', 'take');
   give('ana', ANA, 'take');
   assert.deepEqual([holder('take'), holder('take', TUESDAY)], ['agreed ana', 'agreed ana']);
+});
+
+test('whoever has a series is told of a date that another adult took over, whichever claim came first', () => {
+  const { give, answer, home, view, now } = swimming();
+  const told = (memberId: string, at = now) =>
+    takenOverFrom(view(), memberId, at).map(({ row }) => `${row.kind} ${row.occurrenceKey}`);
+  give('ben', BEN, 'take', TODAY, false);
+  give('ana', ANA, 'take', TUESDAY);
+  give('ana', ANA, 'collect');
+  give('ben', BEN, 'collect', TUESDAY, false);
+  assert.deepEqual([told('ana'), told('ben')], [[`take ${TODAY}`, `collect ${TUESDAY}`], []]);
+  // She asked for this one herself, and by the evening today's is over.
+  give('ana', BEN, 'take', TUESDAY, false);
+  answer('agreed', 'take', TUESDAY, false);
+  assert.deepEqual(told('ana', home.at('18:00')), [`collect ${TUESDAY}`]);
+});
+
+test('the next uncovered duty of today is found until it is covered, asked or over', () => {
+  const { give, home, view } = swimming();
+  const next = (time: string) => nextUncoveredToday(view(), home.at(time))?.kind;
+  assert.deepEqual(['08:00', '16:30', '17:02', '17:05'].map(next), ['take', 'collect', 'collect', undefined]);
+  give('ana', ANA, 'take');
+  assert.equal(next('08:00'), 'collect');
+  give('ana', BEN, 'collect');
+  assert.equal(next('08:00'), undefined);
+  assert.equal(nextUncoveredToday(swimming({ isPro: false }).view(), home.at('08:00')), null);
 });
 
 test('an ask months ahead can be answered, also without Pro', () => {
