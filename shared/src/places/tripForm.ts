@@ -121,18 +121,18 @@ export function tripEdits(
   return [...remembered, choiceEdit(rows, ref, chosen), ...datesOwn];
 }
 
-/** The trip to an item by that mode and route, when the form's minutes are left blank. */
+/** The trip to an item by that mode and route. Null minutes are left to the place. */
 export function tripWith(
   view: HouseholdView,
   item: Item,
-  { mode, route }: Pick<TripForm, 'mode' | 'route'>,
+  choices: Pick<TripForm, 'mode' | 'route' | 'minutes'>,
 ): Trip | null {
-  const blank: TripForm = { minutes: null, mode, route, scope: 'this', remember: false };
+  const form: TripForm = { ...choices, scope: 'this', remember: false };
   const edited = {
     ...view,
     rows: withEdits(
       view.rows,
-      tripEdits(view, item, blank, null, () => ''),
+      tripEdits(view, item, form, null, () => ''),
     ),
   };
   const changed = itemOf(edited, item.ref);

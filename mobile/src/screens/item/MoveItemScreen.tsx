@@ -6,15 +6,18 @@ import {
   ActionButton,
   AppText,
   Banner,
+  Box,
   DatePicker,
   MiniTimeline,
   Page,
   PickerRow,
+  PillChoices,
   RowGroup,
   TimePicker,
 } from '../../components';
 import { useHousehold, useNow, useSave, useToday } from '../../hooks';
-import { formatDayTime } from '../../lib/format';
+import { formatDaySpan, formatDayTime, formatTime } from '../../lib/format';
+import { clearStarts } from '../../lib/moving/clearStarts';
 import { planMove } from '../../lib/moving/planMove';
 import type { ScreenProps } from '../routeTypes';
 import { ItemGone } from './ItemGone';
@@ -33,6 +36,7 @@ function Mover({ item, onMoved }: { item: Item; onMoved: () => void }): ReactEle
     [view, item, start, now],
   );
   const preview = useMemo(() => ({ ...view, rows: withEdits(view.rows, edits) }), [view, edits]);
+  const clear = useMemo(() => clearStarts(view, item, date, now), [view, item, date, now]);
   const remark = isMoved ? (refusal ?? warning) : null;
 
   async function move(): Promise<void> {
@@ -45,12 +49,28 @@ function Mover({ item, onMoved }: { item: Item; onMoved: () => void }): ReactEle
         <ActionButton label="Move here" disabled={!isMoved || refusal !== null} onPress={() => void move()} />
       }
     >
-      <AppText variant="heading">{item.title}</AppText>
+      <Box className="gap-0.5">
+        <AppText variant="heading">{item.title}</AppText>
+        <AppText variant="note">{formatDaySpan(zone, item, today)}</AppText>
+      </Box>
       <RowGroup>
         <PickerRow label="New time">
           <DatePicker label="New date" value={date} min={today} onChange={setDate} />
           <TimePicker label="New start" value={time} onChange={setTime} />
         </PickerRow>
+        <Box className="px-3.5 pb-1.5 pt-2.5">
+          <AppText variant="note">
+            {clear.length > 0 ? 'Free that day' : 'That day has no clear time. Try another.'}
+          </AppText>
+          {clear.length > 0 && (
+            <PillChoices
+              label="Free that day"
+              options={clear.map((value) => ({ value, label: formatTime(zone, value) }))}
+              value={start}
+              onChange={(chosen) => setTime(wallMinutesAt(zone, chosen))}
+            />
+          )}
+        </Box>
       </RowGroup>
       {remark !== null && <Banner tone="warning" message={remark} />}
       <MiniTimeline

@@ -40,7 +40,13 @@ export function LocationField<Form extends StopValues, Output>({
   const address = travels ? stopLocation(text) : null;
   const place = placeFor(rows, text, placeId.value);
   const suggestions = suggestLocations(known, text);
-  const isNew = isPro && place === null && travelMin.value === null && locationText.safeParse(text).success;
+  // Only for a location typed here, so that every later edit of the item does not ask again.
+  const isNew =
+    isPro &&
+    fieldState.isDirty &&
+    place === null &&
+    travelMin.value === null &&
+    locationText.safeParse(text).success;
 
   function setLocation(location: string): void {
     onChange(location);

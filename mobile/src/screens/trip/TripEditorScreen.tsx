@@ -13,6 +13,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   AppText,
+  Banner,
   FormChoice,
   FormNumber,
   FormSegments,
@@ -24,10 +25,18 @@ import {
   type Option,
 } from '../../components';
 import { newId, useHousehold, useSave } from '../../hooks';
+import { formatTime } from '../../lib/format';
 import { ItemGone } from '../item/ItemGone';
 import { useItem } from '../item/useItem';
 import type { ScreenProps } from '../routeTypes';
-import { MODE_OPTIONS, TRAVEL_PRESETS, wordsOfLength, wordsOfOrigin } from '../travel/travelWords';
+import {
+  MODES,
+  MODE_OPTIONS,
+  TRAVEL_PRESETS,
+  wordsOfLength,
+  wordsOfOrigin,
+  wordsOfShortage,
+} from '../travel/travelWords';
 
 const ROUTES: Option<TripForm['route']>[] = [
   { value: 'auto', label: 'Automatic', subtitle: 'Home between stops when there is half an hour to spare' },
@@ -49,7 +58,11 @@ function Editor({ item, stop }: { item: Item; stop: Stop }): ReactElement {
     defaultValues: opened,
   });
   const [mode, route, minutes] = useWatch({ control, name: ['mode', 'route', 'minutes'] });
-  const trip = useMemo(() => tripWith(view, item, { mode, route }), [view, item, mode, route]);
+  const trip = useMemo(() => tripWith(view, item, { mode, route, minutes: null }), [view, item, mode, route]);
+  const outcome = useMemo(() => {
+    const choices = tripForm.safeParse({ ...opened, mode, route, minutes }).data;
+    return choices && tripWith(view, item, choices);
+  }, [view, item, opened, mode, route, minutes]);
 
   async function submit(values: TripForm): Promise<void> {
     if (await save(tripEdits(view, item, values, trip, newId), { undoMessage: 'Trip changed' })) close();
@@ -73,6 +86,18 @@ function Editor({ item, stop }: { item: Item; stop: Stop }): ReactElement {
           ? `${wordsOfOrigin(trip.from)} to ${stop.name ?? item.title}`
           : `No trip to ${stop.name ?? item.title}`}
       </AppText>
+      {trip && (
+        <Banner
+          icon={MODES[mode].icon}
+          tone={outcome?.shortMin ? 'warning' : 'accent'}
+          title={`Leave by ${outcome ? formatTime(view.zone, outcome.start) : '…'}`}
+          message={
+            outcome?.shortMin
+              ? wordsOfShortage(outcome)
+              : `To be there at ${formatTime(view.zone, item.start)}`
+          }
+        />
+      )}
       {view.isPro && (
         <RowGroup>
           <SegmentsRow label="How you go" options={MODE_OPTIONS} value={mode} onChange={chooseMode} />
