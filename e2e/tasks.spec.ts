@@ -88,6 +88,7 @@ test('suggestions keep to a child’s day, to working hours, to days away and to
   await page.getByRole('switch', { name: 'Away' }).click();
   await press(page, 'Save');
   await expect(page.getByRole('button', { name: /^Tomorrow\s*Away/ })).toBeVisible();
+  await expectAccessible(page);
   await press(page, /^Thursday/);
   await page.getByLabel('Hours from').fill('10:30');
   await press(page, 'Close');
@@ -103,4 +104,12 @@ test('suggestions keep to a child’s day, to working hours, to days away and to
   await page.goBack();
   await press(page, 'Suggest slots for Reading log');
   await expect(best).toHaveAccessibleName(/^Accept Today, 16:15/);
+});
+
+test('without Pro, a new task goes straight to picking its time', async ({ world }) => {
+  const page = await world.open(await world.organiser({ pro: false }), '/edit-task');
+  await field(page, 'Title').fill('Water the plants');
+  await press(page, 'Add and pick a time');
+  await press(page, 'Use this time');
+  await expect(page.getByText('Today, 08:00 – 08:30')).toBeVisible();
 });

@@ -70,23 +70,23 @@ function TaskEditor({ navigation, task, isNew, notice }: Props): ReactElement {
       close();
     }),
   });
-  const saveAndSuggest = handleSubmit(async (values) => {
+  const saveAndSchedule = handleSubmit(async (values) => {
     if (!(await store(values))) return;
     release();
-    navigation.replace('Suggest', { taskId: task.id });
+    if (view.isPro) navigation.replace('Suggest', { taskId: task.id });
+    else navigation.replace('TaskDetail', { taskId: task.id, picksTime: true });
   });
 
   return (
     <Page
       footer={
         isNew &&
-        view.isPro &&
         !isGift && (
           <ActionButton
-            icon="sparkles"
-            label="Add and find a time"
+            icon={view.isPro ? 'sparkles' : 'time-outline'}
+            label={view.isPro ? 'Add and find a time' : 'Add and pick a time'}
             disabled={isSubmitting}
-            onPress={() => saveAndSuggest().catch(showProblem)}
+            onPress={() => saveAndSchedule().catch(showProblem)}
           />
         )
       }

@@ -80,7 +80,7 @@ export function TaskOverviewScreen({ navigation, route }: ScreenProps<'TaskDetai
   const mayUse = useProGate();
   const leaveAnd = useLeaveAnd();
   const actions = useTaskActions();
-  const { taskId } = route.params;
+  const { taskId, picksTime = false } = route.params;
   const task = rows.get('task', taskId);
   const isMine = task !== undefined && looksAfter(rows, me, task.memberId);
 
@@ -152,7 +152,7 @@ export function TaskOverviewScreen({ navigation, route }: ScreenProps<'TaskDetai
           action={{ label: 'Take it back', onPress: takeBack }}
         />
       )}
-      {isMine && !isDone && <TaskTime task={task} />}
+      {isMine && !isDone && <TaskTime task={task} picksTime={picksTime} />}
       <Steps task={task} />
       {(parent || (isMine && task.parentId === null)) && (
         <RowGroup>

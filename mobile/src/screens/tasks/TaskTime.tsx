@@ -42,7 +42,13 @@ function ScheduleAll({ task }: { task: Task }): ReactElement | null {
   );
 }
 
-function OwnTime({ task }: { task: Task }): ReactElement {
+interface Props {
+  task: Task;
+  /** Opens on "Pick a time" while the task has none. */
+  picksTime: boolean;
+}
+
+function OwnTime({ task, picksTime }: Props): ReactElement {
   const navigation = useNavigation();
   const view = useHousehold();
   const { rows, zone } = view;
@@ -50,8 +56,8 @@ function OwnTime({ task }: { task: Task }): ReactElement {
   const today = useToday();
   const save = useSave();
   const mayUse = useProGate();
-  const [isPicking, setIsPicking] = useState(false);
   const block = blockOf(rows, task);
+  const [isPicking, setIsPicking] = useState(picksTime && !block);
   const isAhead = hasTimeAhead(rows, task, now);
 
   async function place(time: Span): Promise<void> {
@@ -105,7 +111,11 @@ function OwnTime({ task }: { task: Task }): ReactElement {
 }
 
 /** When an open task will be done, and the ways to decide that. */
-export function TaskTime({ task }: { task: Task }): ReactElement {
+export function TaskTime({ task, picksTime }: Props): ReactElement {
   const { rows } = useHousehold();
-  return rows.under('task', task.id).length > 0 ? <ScheduleAll task={task} /> : <OwnTime task={task} />;
+  return rows.under('task', task.id).length > 0 ? (
+    <ScheduleAll task={task} />
+  ) : (
+    <OwnTime task={task} picksTime={picksTime} />
+  );
 }
