@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { dutyChoice } from '../duties';
 import {
   TEXT_LIMITS,
+  USUAL_DRAIN,
   dateRange,
   drainScore,
   dutyKind,
@@ -33,7 +34,6 @@ import {
   type Zone,
 } from '../time';
 
-const USUAL_DRAIN = 1;
 /** What the time pickers show when an all-day event is given times. */
 const USUAL_HOURS = { startTime: 9 * 60, endTime: 10 * 60 };
 

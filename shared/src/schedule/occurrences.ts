@@ -1,5 +1,6 @@
 import {
   EVERY_DATE,
+  USUAL_DRAIN,
   occurrenceIdOf,
   spanOfTiming,
   hasTiming,
@@ -26,8 +27,6 @@ import type { Occurrence } from './types';
 
 type EventRow = Row<'event'>;
 type DateRow = Row<'occurrence'>;
-
-const LOCAL_DRAIN = 1;
 
 /** Overlap, where an item of no length still belongs to the span that it starts in. */
 export function fallsIn(item: Span, span: Span): boolean {
@@ -73,7 +72,7 @@ function occurrenceFrom(
     placeId: changes?.placeId ?? usual.placeId,
     travelMin: changes?.travelMin ?? usual.travelMin,
     hiddenStop: changes?.location === '' ? changes.hiddenStop : usual.hiddenStop,
-    drainScore: changes?.drainScore ?? event.drainScore ?? calendar?.defaultDrain ?? LOCAL_DRAIN,
+    drainScore: changes?.drainScore ?? event.drainScore ?? calendar?.defaultDrain ?? USUAL_DRAIN,
     blocking: !context && (dates === null || (changes?.busy ?? event.busy)),
     context,
     noTravel: calendar?.noTravel ?? false,
