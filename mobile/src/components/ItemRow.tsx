@@ -44,13 +44,19 @@ export function ItemRow({
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} tone={tone} />)}
-      <Box className="shrink grow gap-0.5">
-        <AppText variant="row" tone={tone}>
+      <Box className={`flex-1 gap-y-0.5 ${subtitle ? '' : 'flex-row flex-wrap justify-between gap-x-3'}`}>
+        <AppText variant="row" tone={tone} className="shrink">
           {title}
         </AppText>
         {subtitle ? <AppText variant="note">{subtitle}</AppText> : null}
+        {/* It drops under the title when both do not fit, so that neither breaks in mid-word. */}
+        {value && !subtitle ? (
+          <AppText variant="plain" tone="muted" numberOfLines={2} className="shrink">
+            {value}
+          </AppText>
+        ) : null}
       </Box>
-      {value ? (
+      {value && subtitle ? (
         <AppText variant="plain" tone="muted" numberOfLines={2} className="max-w-[55%] text-right">
           {value}
         </AppText>

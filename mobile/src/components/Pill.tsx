@@ -30,8 +30,9 @@ export function Pill({ label, icon, dot, selected, role, disabled, ...rest }: Pr
       <Box
         className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${selected ? 'border-accent bg-accent' : 'border-rim'}`}
       >
-        {dot ? (
-          <Box className="h-2.5 w-2.5 rounded-full border border-card" style={{ backgroundColor: dot }} />
+        {dot && selected ? <Icon name="checkmark" size={12} tone={tone} /> : null}
+        {dot && !selected ? (
+          <Box className="h-3 w-3 rounded-full border border-card" style={{ backgroundColor: dot }} />
         ) : null}
         {icon && <Icon name={icon} size={15} tone={selected ? tone : 'muted'} />}
         <AppText variant="label" tone={tone} numberOfLines={1} className="shrink">

@@ -11,9 +11,10 @@ export interface SegmentsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Each segment is as wide as its word needs. With large text, those that do not fit start a second line. */
 export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
   return (
-    <Box role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-well">
+    <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-xl bg-well">
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -22,7 +23,7 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-[3px] active:opacity-60"
+            className="min-h-11 min-w-11 shrink grow p-[3px] active:opacity-60"
           >
             <Box
               className={`grow items-center justify-center rounded-[9px] px-1 ${chosen ? 'bg-accent' : ''}`}

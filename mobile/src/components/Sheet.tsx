@@ -41,7 +41,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'open'>): ReactElem
           <Animated.View style={{ maxHeight: '85%', transform: [{ translateY: drop }] }}>
             <Box className={`${PAGE_COLUMN} shrink rounded-t-2xl border border-b-0 border-line bg-page`}>
               <Box className="flex-row items-center gap-2 pb-1 pl-4 pr-2.5 pt-2.5">
-                <AppText role="heading" aria-level={2} variant="heading" className="flex-1">
+                <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3} className="flex-1">
                   {title}
                 </AppText>
                 <IconButton icon="close" label="Close" kind="disc" onPress={onClose} />

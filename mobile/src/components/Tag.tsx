@@ -19,11 +19,11 @@ export function Tag({ label, tone = 'muted', colour, icon }: Props): ReactElemen
   const tint = colour ? tintOf(colour, scheme) : undefined;
   return (
     <Box
-      className={`shrink flex-row items-center gap-1 rounded-full px-2 py-[3px] ${SOFT_GROUNDS[tone]}`}
+      className={`shrink flex-row items-center gap-1 rounded-xl px-2 py-[3px] ${SOFT_GROUNDS[tone]}`}
       style={tint && { backgroundColor: tint.fill }}
     >
       {icon && <Icon name={icon} size={12} tone={tone} colour={tint?.text} />}
-      <AppText variant="tag" tone={tone} colour={tint?.text} numberOfLines={1} className="shrink">
+      <AppText variant="tag" tone={tone} colour={tint?.text} numberOfLines={2} className="shrink">
         {label}
       </AppText>
     </Box>

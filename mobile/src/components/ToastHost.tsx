@@ -22,6 +22,11 @@ interface ToastOptions {
 
 const shown = createSlot<Omit<ToastOptions, 'undo'> & { message: string }>();
 
+const footRoom = createSlot<number>();
+
+/** For a bar under the tabs, which pushes them up by this many points. Null when it has gone. */
+export const liftToasts = footRoom.set;
+
 /** Says what just happened, in place of the toast before. */
 export function showToast(message: string, { undo, action, problem }: ToastOptions = {}): void {
   shown.set({ message, problem, action: undo ? { label: 'Undo', onPress: undo } : action });
@@ -40,6 +45,7 @@ const AboveModals = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 export function ToastHost(): ReactElement | null {
   const toast = shown.useContent();
+  const lift = footRoom.useContent();
   const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return undefined;
@@ -59,7 +65,7 @@ export function ToastHost(): ReactElement | null {
       <Box
         pointerEvents="box-none"
         className="absolute inset-x-4 items-center"
-        style={{ bottom: LIFT + insets.bottom }}
+        style={{ bottom: LIFT + (lift ?? insets.bottom) }}
       >
         <Box
           role="status"

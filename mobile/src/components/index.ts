@@ -39,7 +39,7 @@ export { Tag } from './Tag';
 export { TextBox } from './TextBox';
 export { MiniTimeline } from './timeline/MiniTimeline';
 export { TimeRow } from './TimeRow';
-export { showProblem, showToast, ToastHost } from './ToastHost';
+export { liftToasts, showProblem, showToast, ToastHost } from './ToastHost';
 export { ToggleRow } from './ToggleRow';
 export type { Mood } from './tones';
 export { useFormHeader } from './useFormHeader';

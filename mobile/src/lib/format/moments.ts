@@ -16,18 +16,20 @@ import { deviceDateFormat } from '../../platform/locale';
 type Writer = (wallClock: number) => string;
 
 /** Writes a wall clock reading, given as if it were UTC. Intl is slow on phones, so each answer is kept. */
-function writerOf(options: Intl.DateTimeFormatOptions): Writer {
+function writerOf(options: Intl.DateTimeFormatOptions, space = ' '): Writer {
   const written = new Map<number, string>();
   let format: Intl.DateTimeFormat | undefined;
   return (wallClock) => {
     format ??= deviceDateFormat({ ...options, timeZone: 'UTC' });
-    const text = written.get(wallClock) ?? format.format(wallClock);
+    const text = written.get(wallClock) ?? format.format(wallClock).replaceAll(' ', space);
     written.set(wallClock, text);
     return text;
   };
 }
 
-const writeTime = writerOf({ timeStyle: 'short' });
+/** Keeps "PM" on the line of its time. */
+const UNBROKEN_SPACE = '\u00a0';
+const writeTime = writerOf({ timeStyle: 'short' }, UNBROKEN_SPACE);
 const writeHour = writerOf({ hour: 'numeric' });
 
 const DAY_STYLES = {

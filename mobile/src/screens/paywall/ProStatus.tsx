@@ -25,7 +25,7 @@ export function ProStatus(): ReactElement {
     <Page>
       <Panel tone="success" className="items-center">
         <IconDisc icon="checkmark-circle" tone="success" size={56} />
-        <AppText role="heading" aria-level={2} variant="heading">
+        <AppText role="heading" aria-level={2} variant="heading" className="text-center">
           Your household has Pro
         </AppText>
         <AppText variant="plain" className="text-center">

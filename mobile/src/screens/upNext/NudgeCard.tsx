@@ -1,8 +1,17 @@
 import type { Nudge, NudgeKind } from '@family-calendar/shared/upNext';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton, AppText, Box, Icon, IconButton, PAGE_COLUMN, type IconName } from '../../components';
+import {
+  ActionButton,
+  AppText,
+  Box,
+  Icon,
+  IconButton,
+  liftToasts,
+  PAGE_COLUMN,
+  type IconName,
+} from '../../components';
 import { currentHousehold } from '../../hooks/useHousehold';
 import { noticeOf } from '../../lib/nudges/notices';
 import { dismissNudge } from '../../lib/nudges/nudger';
@@ -22,9 +31,11 @@ export function NudgeCard({ nudge }: { nudge: Nudge }): ReactElement {
   const { title, body } = noticeOf(currentHousehold().zone, nudge);
   const replies = NUDGE_REPLIES[nudge.kind];
   useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => () => liftToasts(null), []);
   return (
-    <Box
+    <View
       testID="nudge"
+      onLayout={({ nativeEvent }) => liftToasts(nativeEvent.layout.height)}
       role="alert"
       className="border-t border-line bg-accent-soft"
       style={{ paddingBottom: Math.max(bottom, 10), paddingLeft: left, paddingRight: right }}
@@ -60,6 +71,6 @@ export function NudgeCard({ nudge }: { nudge: Nudge }): ReactElement {
           </Box>
         )}
       </Box>
-    </Box>
+    </View>
   );
 }

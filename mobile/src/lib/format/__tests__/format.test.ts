@@ -26,6 +26,10 @@ test('a range across noon keeps both day periods', () => {
   expect(plain(text)).toBe('11:00 AM – 1:00 PM');
 });
 
+test('a line cannot break inside a time', () => {
+  expect(onDevice('en-US', false).formatWallTime(13 * 60)).toMatch(/^1:00[\u00a0\u202f]PM$/);
+});
+
 test('days are named by how near they are', () => {
   const { formatRelativeDay } = onDevice('en-US', false);
   const names = ['2027-01-05', '2027-01-06', '2027-01-07', '2027-01-12', '2027-01-13', '2028-01-06'].map(
