@@ -1,5 +1,5 @@
 import { TEST_PASSWORD } from '../server/src/test';
-import { expect, test } from './support';
+import { expect, expectAccessible, test } from './support';
 import { calendarFile, chooseFile, event } from './support/calendarFile';
 import { field, press } from './support/controls';
 
@@ -12,6 +12,8 @@ test('a calendar and one sentence give three slots, and the chosen one reaches a
   await field(page, 'Password').fill(TEST_PASSWORD);
   await press(page, 'Create account');
   await press(page, 'Continue');
+  await expect(page.getByRole('heading', { name: 'Your energy' })).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Finish');
 
   await field(second, 'Email').fill('ALEX@example.com');

@@ -23,7 +23,9 @@ test('a failed purchase leaves the household on free, and a good one reaches the
   await press(page, 'Start Pro');
   await expect(page.getByText('It runs until 2 Apr 2027.')).toBeVisible();
   await expect(partner.getByText('Your household has Pro')).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'End Pro');
+  await expectAccessible(page);
   await page.getByRole('dialog').getByRole('button', { name: 'End Pro' }).click();
   await expect(page.getByRole('button', { name: 'Start Pro' })).toBeVisible();
 });
@@ -36,7 +38,7 @@ test('settings are saved, and a bad value keeps what was typed', async ({ world 
   await expectAccessible(page);
 
   await press(page, 'Energy profile');
-  await page.getByLabel('Peak hours start').fill('10:00');
+  await page.getByLabel('Peak hours from').fill('10:00');
   await field(page, 'Drain threshold').fill('11');
   await press(page, 'Save');
   await expect(page.getByText('Enter a whole number from 1 to 10.')).toBeVisible();
@@ -51,6 +53,7 @@ test('settings are saved, and a bad value keeps what was typed', async ({ world 
   await field(page, 'Search').fill('scot');
   await expectAccessible(page);
   await press(page, 'Scotland');
+  await expectAccessible(page);
   await press(page, 'Save');
   await expect
     .poll(() => world.stored(me))

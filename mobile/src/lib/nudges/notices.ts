@@ -1,6 +1,6 @@
 import { itemPart, type ItemRef } from '@family-calendar/shared/model';
 import type { Zone } from '@family-calendar/shared/time';
-import { REPLIES, type Nudge, type NudgeKind, type Reply } from '@family-calendar/shared/upNext';
+import { REPLIES, placeToName, type Nudge, type NudgeKind, type Reply } from '@family-calendar/shared/upNext';
 import * as z from 'zod';
 import type { NoticePayload, NoticeResponse } from '../../platform/notifierPort';
 import { readStored } from '../../store/stored';
@@ -27,12 +27,13 @@ export function noticeOf(zone: Zone, { kind, commitment, unticked }: Nudge): Not
   const { item, leaveBy } = commitment;
   const start = formatTime(zone, item.start);
   const what = `${item.title} at ${start}`;
+  const place = placeToName(item);
   const words: Record<NudgeKind, { title: string; body: string }> = {
     getReady: {
       title: 'Time to get ready',
       body: leaveBy === null ? what : `${what} · leave ${formatTime(zone, leaveBy)}`,
     },
-    leave: { title: 'Time to leave', body: item.stop?.name ? `${what} · ${item.stop.name}` : what },
+    leave: { title: 'Time to leave', body: place ? `${what} · ${place}` : what },
     late: { title: 'A gentle reminder', body: `${item.title} began at ${start}.` },
   };
   return {

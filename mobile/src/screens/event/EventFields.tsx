@@ -36,7 +36,7 @@ export function EventFields(props: ComponentProps<typeof DutyFields>): ReactElem
           control={control}
           name="drainScore"
           label="How draining is it?"
-          subtitle="Errands stay off the afternoon of a heavy day."
+          subtitle="Errands stay off the afternoon of a drained day."
           options={DRAIN_OPTIONS}
         />
         {!includesChild(rows, memberIds) && (

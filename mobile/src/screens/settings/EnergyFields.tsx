@@ -1,21 +1,31 @@
 import { energyProfile, type EnergyProfile } from '@family-calendar/shared/protocol';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { FormNumber, ItemRow, PickerRow, RowGroup, TimePicker } from '../../components';
+import { FormNumber, ItemRow, RowGroup } from '../../components';
+import { HoursRow } from '../tasks/HoursRow';
 import { drainExample } from './drainExample';
 
 interface Props {
   control: Control<EnergyProfile>;
 }
 
-function HoursRow({ control, hours, label }: Props & { hours: 'peak' | 'low'; label: string }): ReactElement {
+function EnergyHours({
+  control,
+  hours,
+  label,
+}: Props & { hours: 'peak' | 'low'; label: string }): ReactElement {
   const start = useController({ control, name: `${hours}Start` });
   const end = useController({ control, name: `${hours}End` });
   return (
-    <PickerRow label={label} error={(start.fieldState.error ?? end.fieldState.error)?.message}>
-      <TimePicker label={`${label} start`} value={start.field.value} onChange={start.field.onChange} />
-      <TimePicker label={`${label} end`} value={end.field.value} onChange={end.field.onChange} />
-    </PickerRow>
+    <HoursRow
+      label={label}
+      value={{ start: start.field.value, end: end.field.value }}
+      error={(start.fieldState.error ?? end.fieldState.error)?.message}
+      onChange={(next) => {
+        start.field.onChange(next.start);
+        end.field.onChange(next.end);
+      }}
+    />
   );
 }
 
@@ -26,8 +36,8 @@ export function EnergyFields({ control }: Props): ReactElement {
   return (
     <>
       <RowGroup title="Energy" note="Hard tasks are offered in peak hours. Low hours are offered last.">
-        <HoursRow control={control} hours="peak" label="Peak hours" />
-        <HoursRow control={control} hours="low" label="Low hours" />
+        <EnergyHours control={control} hours="peak" label="Peak hours" />
+        <EnergyHours control={control} hours="low" label="Low hours" />
       </RowGroup>
       <RowGroup title="Breathing room">
         <FormNumber
@@ -38,7 +48,7 @@ export function EnergyFields({ control }: Props): ReactElement {
           unit="min"
         />
       </RowGroup>
-      <RowGroup title="Full days" note="On a full day, no errand is offered after noon.">
+      <RowGroup title="Drained days" note="On a drained day, no errand is offered after noon.">
         <FormNumber
           control={control}
           name="drainThreshold"

@@ -30,7 +30,7 @@ function zoneOptions(countries: readonly HolidayCountry[], chosen: string): Opti
 }
 
 export function HouseholdFields({ control }: Props): ReactElement {
-  const { data: countries, error, refetch } = useCountries();
+  const { data: countries, error, isPending, refetch } = useCountries();
   const zone = useController({ control, name: 'timeZone' });
   const country = useController({ control, name: 'country' });
   const region = useController({ control, name: 'region' });
@@ -51,6 +51,7 @@ export function HouseholdFields({ control }: Props): ReactElement {
           label="Country"
           options={countries?.map(asOption) ?? []}
           value={country.field.value}
+          unnamed={isPending ? 'Loading…' : undefined}
           onChange={(code) => {
             if (code !== country.field.value) region.field.onChange(null);
             country.field.onChange(code);

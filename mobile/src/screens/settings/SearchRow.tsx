@@ -21,6 +21,8 @@ interface Props {
   value: string;
   onChange: (value: string) => void;
   error?: string;
+  /** Shown in place of a value that no option names yet. */
+  unnamed?: string;
 }
 
 const withoutAccents = (text: string): string =>
@@ -88,13 +90,13 @@ function SearchPage({
 
 /** A choice among too many options for a sheet. */
 export function SearchRow(props: Props): ReactElement {
-  const { label, options, value, error } = props;
+  const { label, options, value, error, unnamed } = props;
   const [open, setOpen] = useState(false);
   return (
     <>
       <ItemRow
         title={label}
-        value={options.find((option) => option.value === value)?.label ?? (value || 'Choose')}
+        value={options.find((option) => option.value === value)?.label ?? unnamed ?? (value || 'Choose')}
         error={error}
         onPress={() => setOpen(true)}
       />

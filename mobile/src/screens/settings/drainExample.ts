@@ -6,6 +6,6 @@ export function drainExample(threshold: number): string {
   const inDaytime = (count: number): string => formatCount(count, 'daytime event');
   const evening = drain > 2 ? `${inDaytime(drain - 2)} and an evening out` : 'one evening out';
   return drain === 1
-    ? 'A single event makes a full day.'
-    : `${inDaytime(drain)}, or ${evening}, make a full day.`;
+    ? 'A single event makes a drained day.'
+    : `${inDaytime(drain)}, or ${evening}, make a drained day.`;
 }

@@ -6,12 +6,13 @@ interface Props {
   label: string;
   value: WallHours;
   onChange: (hours: WallHours) => void;
+  error?: string;
 }
 
-export function HoursRow({ label, value, onChange }: Props): ReactElement {
+export function HoursRow({ label, value, onChange, error }: Props): ReactElement {
   const runsOvernight = value.end <= value.start && value.end > 0;
   return (
-    <PickerRow label={runsOvernight ? `${label}, overnight` : label}>
+    <PickerRow label={runsOvernight ? `${label}, overnight` : label} error={error}>
       <TimePicker
         label={`${label} from`}
         value={value.start}

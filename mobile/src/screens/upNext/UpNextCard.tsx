@@ -1,6 +1,6 @@
 import type { Commitment } from '@family-calendar/shared/schedule';
 import { MINUTE, dateAt, type Instant } from '@family-calendar/shared/time';
-import { arrivalOf, commitmentsAhead, cueAt, headlineAt } from '@family-calendar/shared/upNext';
+import { arrivalOf, commitmentsAhead, cueAt, headlineAt, placeToName } from '@family-calendar/shared/upNext';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, type ReactElement } from 'react';
@@ -44,7 +44,7 @@ function Headline({
       : formatDayTime(zone, item.start, today);
   const facts = [
     when,
-    item.stop?.name,
+    placeToName(item),
     !hasBegun && tripThere?.shortMin && `${tripThere.shortMin} min short`,
   ].filter(Boolean);
   const counting = hasBegun ? 'ends in' : 'starts in';
