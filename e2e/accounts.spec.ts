@@ -113,3 +113,29 @@ test('a link opened while signed in asks before it changes the account', async (
   await press(page, 'Settings');
   await expect(page.getByText(other.email)).toBeVisible();
 });
+
+test('a first link asks who made a shared account, and each answer leads on', async ({ world }) => {
+  const maker = await world.organiser();
+  const second = await world.adult(maker);
+  const page = await world.open(null);
+  const useLinkOf = async ({ email }: { email: string }) => {
+    await maker.post('/auth/magic', { email }).expect(200);
+    await page.goto(latestLink(world));
+  };
+
+  await useLinkOf(second);
+  await press(page, 'Sign in with this link');
+  await page.route('**/account/maker', (route) => route.abort(), { times: 1 });
+  await press(page, 'Yes, I made it');
+  await expect(page.getByText('Needs a connection')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Yes, I made it');
+  await press(page, 'Later');
+  await expect(todayTab(page)).toBeVisible();
+
+  await useLinkOf(maker);
+  await press(page, 'Sign in');
+  await press(page, 'No, it was not me');
+  await press(page, 'Start afresh');
+  await expect(page.getByText(`Signed in as ${maker.email}`)).toBeVisible();
+});

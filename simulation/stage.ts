@@ -90,7 +90,7 @@ export class Stage {
           id,
           email: `${id}@example.com`,
           passwordHash: null,
-          provenAt: null,
+          provenAt: createdAt,
           createdAt,
         });
       }

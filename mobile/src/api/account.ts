@@ -1,11 +1,11 @@
 import {
+  accountReply,
   linkSentReply,
   passwordStateReply,
-  sessionReply,
+  type AccountReply,
   type LinkSentReply,
   type PasswordRequest,
   type PasswordStateReply,
-  type SessionReply,
 } from '@family-calendar/shared/protocol';
 import * as z from 'zod';
 import type { ApiClient } from './client';
@@ -22,14 +22,8 @@ export function postLinkRequest(api: ApiClient, email: string): Promise<LinkSent
   });
 }
 
-export function postLinkToken(api: ApiClient, token: string): Promise<SessionReply> {
-  return api.call({
-    method: 'POST',
-    path: '/auth/magic',
-    body: { token },
-    reply: sessionReply,
-    anonymous: true,
-  });
+export function postMakerAnswer(api: ApiClient, madeByMe: boolean): Promise<AccountReply> {
+  return api.call({ method: 'POST', path: '/account/maker', body: { madeByMe }, reply: accountReply });
 }
 
 export function fetchPasswordState(api: ApiClient): Promise<PasswordStateReply> {

@@ -3,6 +3,7 @@ import {
   sessionReply,
   type AccountReply,
   type Credentials,
+  type LinkTokenRequest,
   type SessionReply,
 } from '@family-calendar/shared/protocol';
 import * as z from 'zod';
@@ -18,6 +19,10 @@ export function postSignUp(api: ApiClient, credentials: Credentials): Promise<Se
 
 export function postLogIn(api: ApiClient, credentials: Credentials): Promise<SessionReply> {
   return askForSession(api, '/auth/login', credentials);
+}
+
+export function postLinkToken(api: ApiClient, link: LinkTokenRequest): Promise<SessionReply> {
+  return askForSession(api, '/auth/magic', link);
 }
 
 export function postRefresh(api: ApiClient, refreshToken: string): Promise<SessionReply> {

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { ProFeature } from '@family-calendar/shared/model';
 import type { ScreenProps, TabParams, TabProps } from '../screens/routeTypes';
 
-export type Stage = 'signedOut' | 'needsHousehold' | 'ready';
+export type Stage = 'signedOut' | 'needsAnswer' | 'needsHousehold' | 'ready';
 
 interface Route<Props> {
   /** A function, so that the screen's module runs only when the screen is first shown. */

@@ -52,9 +52,11 @@ export class Session {
     await this.refreshing?.catch(this.device.warn);
     await this.reread();
     const held = this.current;
-    if (held?.account.userId !== account.userId || JSON.stringify(held.account) === JSON.stringify(account))
-      return;
-    await this.adopt({ ...held, account });
+    if (!held || JSON.stringify(held.account) === JSON.stringify(account)) return;
+    const { userId, email, makerUnknown } = held.account;
+    // Someone who did not make their account is given a new one, in the same session.
+    const isTheirs = makerUnknown ? email === account.email : userId === account.userId;
+    if (isTheirs) await this.adopt({ ...held, account });
   }
 
   /** Its calls fail once that user has signed out, so that they never go out in another's name. */

@@ -7,8 +7,11 @@ import type { RefusedSave } from './queue/refusedSaves';
 export type MyHousehold = HouseholdView & { me: Row<'member'> };
 
 export interface StoreState {
-  /** `loading` lasts until the local copy is open or, on a new device, the first pull is whole. */
-  status: 'loading' | 'signedOut' | 'needsHousehold' | 'ready';
+  /**
+   * `loading` lasts until the local copy is open or, on a new device, the first pull is whole.
+   * `needsAnswer` lasts until the user has said whether they made the account.
+   */
+  status: 'loading' | 'signedOut' | 'needsAnswer' | 'needsHousehold' | 'ready';
   account: AccountReply | null;
   /** The user is signed out because the server refused the session. Their queue is kept. */
   expired: boolean;

@@ -1,7 +1,7 @@
 import type { RowEdit } from '@family-calendar/shared/model';
 import type { AccountReply, Credentials, Membership, SessionReply } from '@family-calendar/shared/protocol';
 import type { Span } from '@family-calendar/shared/time';
-import { fetchAccount, postLogIn, postLogOut, postSignUp } from '../api/auth';
+import { fetchAccount, postLinkToken, postLogIn, postLogOut, postSignUp } from '../api/auth';
 import type { ApiClient } from '../api/client';
 import type { Unsubscribe } from '../platform/ports';
 import { takeTurns } from '../platform/turns';
@@ -29,10 +29,11 @@ export interface Store {
 
   signUp(credentials: Credentials): Promise<void>;
   logIn(credentials: Credentials): Promise<void>;
+  logInByLink(token: string): Promise<SessionReply>;
   adoptSession(reply: SessionReply): Promise<void>;
   /** Call it after making, joining or deleting a household. */
   adoptAccount(account: AccountReply): Promise<void>;
-  /** Removes all that this device keeps for the user, unsent changes too. */
+  /** Removes all that this device keeps for the user, unsent changes too, unless an answer is needed. */
   signOut(): Promise<void>;
 
   /** Resolves once all the edits are in the queue. Rejects, with words for the user, if none is. */
@@ -54,6 +55,12 @@ interface OpenHousehold {
 
 const NO_REFUSALS: StoreState['refused'] = [];
 
+function statusWithoutView(account: AccountReply | null | undefined): StoreState['status'] {
+  if (account === null) return 'signedOut';
+  if (account === undefined || account.membership) return 'loading';
+  return account.makerUnknown ? 'needsAnswer' : 'needsHousehold';
+}
+
 export function createStore(device: Device): Store {
   const listeners = new Set<() => void>();
   const inTurn = takeTurns();
@@ -69,9 +76,8 @@ export function createStore(device: Device): Store {
 
   function readState(): StoreState {
     const view = open?.mirror.view() ?? null;
-    const isLoading = account === undefined || account?.membership;
     return {
-      status: view ? 'ready' : isLoading ? 'loading' : account ? 'needsHousehold' : 'signedOut',
+      status: view ? 'ready' : statusWithoutView(account),
       account: account ?? null,
       expired: session.expired && !account,
       view,
@@ -121,9 +127,12 @@ export function createStore(device: Device): Store {
       const [was, now] = [account, session.current?.account ?? null];
       if (isStopped || JSON.stringify(was) === JSON.stringify(now)) return;
       const closed = await closeHousehold();
-      if (now && closed && now.userId === was?.userId && now.membership?.memberId !== closed.place.memberId) {
-        await closed.leave().catch(device.warn);
-      } else if (now && !now.membership) await diskOf(now.userId).erase().catch(device.warn);
+      // While an answer is needed, the household may yet turn out to be theirs.
+      if (now && !now.makerUnknown) {
+        if (closed && now.userId === was?.userId && now.membership?.memberId !== closed.place.memberId) {
+          await closed.leave().catch(device.warn);
+        } else if (!now.membership) await diskOf(now.userId).erase().catch(device.warn);
+      }
       const [, opened] = await Promise.all([
         values.load(now?.userId ?? null).catch(device.warn),
         now?.membership && openHousehold(now.userId, now.membership),
@@ -146,14 +155,23 @@ export function createStore(device: Device): Store {
     await follow();
   }
 
+  async function logInByLink(token: string): Promise<SessionReply> {
+    await started;
+    const reply = await postLinkToken(api, { token, refreshToken: session.current?.refreshToken });
+    await adoptSession(reply);
+    return reply;
+  }
+
   async function signOut(): Promise<void> {
     const ending = session.current;
     if (!ending) return;
-    const { userId } = ending.account;
+    const { userId, makerUnknown } = ending.account;
     const disk = open?.mirror.place.disk ?? diskOf(userId);
     await adoptSession(null);
     // Offline, the server's session is left to expire: no copy of its tokens remains.
     postLogOut(api, ending.refreshToken).catch(device.warn);
+    // No warning of unsent changes could be given, so they wait as after a session that ran out.
+    if (makerUnknown) return;
     await inTurn(async () => {
       await Promise.all([
         disk.erase(),
@@ -175,9 +193,9 @@ export function createStore(device: Device): Store {
     await started;
     // The keychain cannot be read when the system starts the app before the phone's first unlock.
     await session.reread();
-    // The user may have made or joined a household on another device. An answer that says no may be stale.
+    // The user may have answered, or made or joined a household, on another device. A reply that says no may be stale.
     const latest = session.current?.account.membership === null ? await fetchAccount(api) : null;
-    if (latest?.membership) await adoptAccount(latest);
+    if (latest && (latest.membership || session.current?.account.makerUnknown)) await adoptAccount(latest);
   }
 
   function openMirror(): HouseholdMirror {
@@ -217,6 +235,7 @@ export function createStore(device: Device): Store {
     },
     signUp: async (credentials) => adoptSession(await postSignUp(api, credentials)),
     logIn: async (credentials) => adoptSession(await postLogIn(api, credentials)),
+    logInByLink,
     adoptSession,
     adoptAccount,
     signOut,

@@ -1,11 +1,15 @@
 import type { Request, RequestHandler } from 'express';
-import { callerOf } from '../services/accounts/sessions';
+import { callerOf, claimsOf } from '../services/accounts/sessions';
+import type { TokenClaims } from '../services/accounts/tokens';
 import { ApiError } from '../services/apiError';
 import { asMember, type MemberCaller, type ServerContext, type UserCaller } from '../services/context';
 import { householdHasPro } from '../services/sync';
 
-/** Who may call a route. `pro` is any member of a household that has Pro. */
-export type Access = 'anyone' | 'user' | 'member' | 'organiser' | 'pro';
+/**
+ * Who may call a route. `session` includes a user who has yet to say whether they made the account.
+ * `pro` is any member of a household that has Pro.
+ */
+export type Access = 'anyone' | 'session' | 'user' | 'member' | 'organiser' | 'pro';
 
 const callers = new WeakMap<Request, UserCaller | MemberCaller>();
 
@@ -18,6 +22,8 @@ async function admit(
   access: Access,
   user: UserCaller,
 ): Promise<UserCaller | MemberCaller> {
+  if (access === 'session') return user;
+  if (user.mustAnswer) throw new ApiError('answerFirst', 'First say whether you made this account.');
   if (access === 'user') return user;
   const member = asMember(user);
   if (access === 'organiser' && member.role !== 'organiser') {
@@ -29,13 +35,25 @@ async function admit(
   return member;
 }
 
-/** A token is taken from the Authorization header only, never from an address or a cookie. */
-export function requireAccess(context: ServerContext, access: Access): RequestHandler {
-  return async (request, _response, next) => {
-    if (access !== 'anyone') {
-      const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-      callers.set(request, await admit(context, access, await callerOf(context, token)));
-    }
+/**
+ * A body is read only for a valid token, which is taken from the Authorization header alone. The session
+ * is looked up once the body is in, so that a request cannot be held open to outlast a sign-out or a removal.
+ */
+export function guarded(
+  context: ServerContext,
+  access: Access,
+  readBody: RequestHandler[],
+): RequestHandler[] {
+  if (access === 'anyone') return readBody;
+  const checkToken: RequestHandler = (request, response, next) => {
+    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    response.locals.claims = claimsOf(context, token);
     next();
   };
+  const checkSession: RequestHandler = async (request, response, next) => {
+    const user = await callerOf(context, response.locals.claims as TokenClaims);
+    callers.set(request, await admit(context, access, user));
+    next();
+  };
+  return [checkToken, ...readBody, checkSession];
 }

@@ -1,4 +1,5 @@
-import { accountReply } from '@family-calendar/shared/protocol';
+import { accountReply, makerAnswer } from '@family-calendar/shared/protocol';
+import { answerWhoMade } from '../services/accounts/makerQuestion';
 import { describeAccount } from '../services/accounts/sessions';
 import type { ServerContext } from '../services/context';
 import { exportCalendar, exportEverything } from '../services/exports/exportFiles';
@@ -11,9 +12,19 @@ export function accountEndpoints(context: ServerContext): Endpoint[] {
       method: 'get',
       path: '/account',
       summary: "The caller's address and household",
-      access: 'user',
+      access: 'session',
       reply: accountReply,
       handle: ({ caller }) => describeAccount(context.db, caller.userId),
+    }),
+    endpoint({
+      method: 'post',
+      path: '/account/maker',
+      summary:
+        'Say whether the caller made the account. Yes keeps it; no gives them a new one. The first answer stands',
+      access: 'session',
+      body: makerAnswer,
+      reply: accountReply,
+      handle: ({ caller, body }) => answerWhoMade(context, caller, body.madeByMe),
     }),
     endpoint({
       method: 'delete',

@@ -48,7 +48,7 @@ export function authEndpoints(context: ServerContext): Endpoint[] {
       body: z.union([linkRequest, linkTokenRequest]),
       reply: z.union([linkSentReply, sessionReply]),
       handle: async ({ body }) =>
-        'email' in body ? mailLink(context, body.email) : signInByLink(context, body.token),
+        'email' in body ? mailLink(context, body.email) : signInByLink(context, body),
     }),
     endpoint({
       method: 'post',

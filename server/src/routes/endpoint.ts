@@ -6,6 +6,7 @@ import type { MemberCaller, UserCaller } from '../services/context';
 
 interface CallerByAccess {
   anyone: null;
+  session: UserCaller;
   user: UserCaller;
   member: MemberCaller;
   organiser: MemberCaller;

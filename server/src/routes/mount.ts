@@ -1,7 +1,7 @@
 import express, { type Express, type RequestHandler } from 'express';
 import type * as z from 'zod';
 import { rateLimiters } from '../middleware/rateLimits';
-import { callerIn, requireAccess } from '../middleware/session';
+import { callerIn, guarded } from '../middleware/session';
 import { ApiError } from '../services/apiError';
 import type { ServerContext } from '../services/context';
 import { successStatusOf, type Endpoint } from './endpoint';
@@ -40,13 +40,12 @@ function answer(endpoint: Endpoint): RequestHandler {
   };
 }
 
-/** Nothing of a body is read before its sender is known to be allowed. */
+/** Nothing of an upload is read before its sender is known to be allowed. */
 export function mountEndpoint(app: Express, context: ServerContext, endpoint: Endpoint): void {
   const { method, path, access, body, bodyBytes = USUAL_BODY_BYTES, rateLimits = [], upload } = endpoint;
   app[method](
     path,
-    requireAccess(context, access),
-    ...(body ? [express.json({ limit: bodyBytes })] : []),
+    ...guarded(context, access, body ? [express.json({ limit: bodyBytes })] : []),
     ...rateLimits.flatMap((name) => rateLimiters(context, name)),
     ...(upload ? [upload.read] : []),
     answer(endpoint),

@@ -7,6 +7,7 @@ import { endpoint, successStatusOf, type Endpoint } from './endpoint';
 
 const WHO_MAY_CALL: Record<Access, string> = {
   anyone: 'Needs no access token.',
+  session: 'For any signed-in user, also one who has yet to say whether they made the account.',
   user: 'For any signed-in user.',
   member: 'For a member of a household.',
   organiser: 'For an organiser.',

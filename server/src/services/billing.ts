@@ -5,6 +5,7 @@ import { TZDate } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
 import { accountById, holdAccount, updateAccount } from '../db/accounts/accounts';
 import type { AccountRecord } from '../db/accounts/tables';
+import type { Database } from '../db/database';
 import type { MemberCaller, ServerContext } from './context';
 import { writeAsServer } from './sync';
 
@@ -24,6 +25,19 @@ function entitlementFrom({ planId, proUntil }: Purchase, now: Instant): Entitlem
 export function carriedEntitlement(account: AccountRecord, now: Instant): RowEdit[] {
   const fields = entitlementFrom(account, now);
   return fields.isPro ? [{ entity: 'entitlement', id: account.id, fields }] : [];
+}
+
+/** Gives a purchase to another account, unless its own lasts longer. Returns the edits that tell its household. */
+export async function passPurchaseOn(
+  trx: Database,
+  { planId, proUntil }: Purchase,
+  heirId: string,
+  now: Instant,
+): Promise<RowEdit[]> {
+  const heir = await accountById(trx, heirId);
+  if (!heir || (proUntil ?? 0) <= (heir.proUntil ?? 0)) return [];
+  await updateAccount(trx, heirId, { planId, proUntil });
+  return carriedEntitlement({ ...heir, planId, proUntil }, now);
 }
 
 function changePurchase(

@@ -32,6 +32,8 @@ export interface UserCaller {
   userId: string;
   sessionId: string;
   member: Seat | null;
+  /** Until they have said whether they made the account, they count as in no household. */
+  mustAnswer: boolean;
 }
 
 export type MemberCaller = UserCaller & Seat;

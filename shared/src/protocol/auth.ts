@@ -39,7 +39,12 @@ export const refreshRequest = z.object({ refreshToken: secretToken });
 
 /** `POST /auth/magic` mails a link when it is given an address, and signs in when it is given the link's token. */
 export const linkRequest = z.object({ email: emailAddress });
-export const linkTokenRequest = z.object({ token: secretToken });
+export const linkTokenRequest = z.object({
+  token: secretToken,
+  /** Of the session that this device holds. If it is the same account's, nobody is asked who made it. */
+  refreshToken: secretToken.optional(),
+});
+export type LinkTokenRequest = z.infer<typeof linkTokenRequest>;
 
 /** `folder` means that the server has no mail set up, and keeps its mail in its data folder. */
 export const linkSentReply = z.object({ delivery: z.enum(['mail', 'folder']) });
@@ -60,8 +65,12 @@ export const accountReply = z.object({
   email: z.string(),
   /** Null until onboarding is done, and again after leaving or being removed. */
   membership: membership.nullable(),
+  /** Present until `POST /account/maker` is answered. Until then `membership` is null. */
+  makerUnknown: z.object({ madeAt: z.int() }).optional(),
 });
 export type AccountReply = z.infer<typeof accountReply>;
+
+export const makerAnswer = z.object({ madeByMe: z.boolean('Say whether you made this account.') });
 
 export const sessionReply = z.object({
   accessToken: z.string(),

@@ -13,6 +13,8 @@ export const ERROR_STATUS = {
   forbidden: 403,
   /** The user never had a household, left it or was removed from it. */
   noHousehold: 403,
+  /** The user has to say whether they made the account. */
+  answerFirst: 403,
   notFound: 404,
   inviteUnknown: 404,
   conflict: 409,

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { askToConfirm, showProblem, showToast } from '../../components';
 import { useSession } from '../../hooks';
-import { openedToken, passwordOffer, signInWithToken } from './signInLink';
+import { isBeingUsed, openedToken, passwordOffer, signInWithToken } from './signInLink';
 
 /** Asks what to do with a link that is opened while someone is signed in. */
 export function useLinkWhileSignedIn(): void {
   const token = openedToken.useContent();
   const { email } = useSession();
   useEffect(() => {
-    if (!token) return;
+    if (!token || isBeingUsed(token)) return;
     openedToken.set(null);
     askToConfirm({
       title: 'Sign in with this link?',
@@ -37,7 +37,7 @@ export function LinkFollowUp(): null {
     void askToConfirm({
       title: 'Your address is confirmed',
       message:
-        'To be sure that only you can get in, the earlier password was removed and other devices were signed out. If you did not make this account, check who is in its household.',
+        'To be sure that only you can get in, the earlier password was removed and other devices were signed out.',
       confirmLabel: 'Set a password',
       cancelLabel: 'Later',
     }).then((agreed) => agreed && setPassword());

@@ -3,5 +3,6 @@ export {};
 declare global {
   interface AppRoutes {
     SignIn: undefined;
+    AccountMaker: undefined;
   }
 }

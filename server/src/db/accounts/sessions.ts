@@ -1,39 +1,37 @@
 import type { Row } from '@family-calendar/shared/model';
 import type { Instant } from '@family-calendar/shared/time';
-import { CompiledQuery } from 'kysely';
 import type { Database } from '../database';
-import type { SessionRecord } from './tables';
+import { prepared } from '../prepared';
+import type { AccountRecord, SessionRecord } from './tables';
 
-interface SessionWithMember extends Pick<SessionRecord, 'userId' | 'seenTurn'> {
+interface SessionWithMember
+  extends Pick<SessionRecord, 'userId' | 'seenTurn'>, Pick<AccountRecord, 'passwordHash' | 'provenAt'> {
   householdId: string | null;
   memberId: string | null;
   role: Row<'member'>['role'] | null;
 }
 
-const lookUpTexts = new WeakMap<Database, string>();
+const selectWithMember = prepared<{ id: string }, SessionWithMember>((db, slot) =>
+  db
+    .selectFrom('session')
+    .innerJoin('account', 'account.id', 'session.userId')
+    .leftJoin('member', (join) =>
+      join.onRef('member.userId', '=', 'session.userId').on((row) => row('member.deleted', '=', row.lit(0))),
+    )
+    .select([
+      'session.userId',
+      'session.seenTurn',
+      'account.passwordHash',
+      'account.provenAt',
+      'member.householdId',
+      'member.id as memberId',
+      'member.role',
+    ])
+    .where('session.id', '=', slot('id')),
+);
 
-/** Every signed-in request runs this, so its text is built once. */
 export async function sessionWithMember(db: Database, id: string): Promise<SessionWithMember | undefined> {
-  const text =
-    lookUpTexts.get(db) ??
-    db
-      .selectFrom('session')
-      .leftJoin('member', (join) =>
-        join
-          .onRef('member.userId', '=', 'session.userId')
-          .on((row) => row('member.deleted', '=', row.lit(0))),
-      )
-      .select([
-        'session.userId',
-        'session.seenTurn',
-        'member.householdId',
-        'member.id as memberId',
-        'member.role',
-      ])
-      .where('session.id', '=', id)
-      .compile().sql;
-  lookUpTexts.set(db, text);
-  return (await db.executeQuery<SessionWithMember>(CompiledQuery.raw(text, [id]))).rows[0];
+  return (await selectWithMember(db, { id }))[0];
 }
 
 export async function insertSession(db: Database, session: SessionRecord): Promise<void> {
@@ -83,4 +81,8 @@ export async function deleteSession(db: Database, id: string): Promise<void> {
 
 export async function deleteSessionsOf(db: Database, userId: string, exceptId = ''): Promise<void> {
   await db.deleteFrom('session').where('userId', '=', userId).where('id', '!=', exceptId).execute();
+}
+
+export async function moveSessions(db: Database, fromUserId: string, toUserId: string): Promise<void> {
+  await db.updateTable('session').set({ userId: toUserId }).where('userId', '=', fromUserId).execute();
 }

@@ -5,7 +5,7 @@ export interface AccountRecord {
   /** In lower case. */
   email: string;
   passwordHash: string | null;
-  /** When a link first proved that the address is the user's. */
+  /** When the account became known to be that of the address's owner. */
   provenAt: Instant | null;
   /** The purchase, which outlasts a household. The synced `entitlement` row is its copy. */
   planId: string | null;

@@ -4,17 +4,20 @@ import {
   MAGIC_LINK_LIFE,
   MAGIC_LINK_PATH,
   type LinkSentReply,
+  type LinkTokenRequest,
   type SessionReply,
 } from '@family-calendar/shared/protocol';
 import { MINUTE } from '@family-calendar/shared/time';
-import { accountByEmail, insertAccount, updateAccount } from '../../db/accounts/accounts';
+import { accountByEmail, holdAccount, insertAccount, updateAccount } from '../../db/accounts/accounts';
 import { revokeInvitesMadeBy } from '../../db/accounts/invites';
 import { insertLink, takeLink } from '../../db/accounts/magicLinks';
 import { deleteSessionsOf } from '../../db/accounts/sessions';
+import type { Database } from '../../db/database';
 import { ApiError } from '../apiError';
 import type { ServerContext } from '../context';
 import { describeFault } from '../faults';
-import { beginSession } from './sessions';
+import { companyOf } from '../households/company';
+import { beginSession, isSessionOf } from './sessions';
 
 const LIFE_IN_WORDS = `${MAGIC_LINK_LIFE / MINUTE} minutes`;
 
@@ -48,7 +51,25 @@ export async function mailLink(context: ServerContext, email: string): Promise<L
   return { delivery: mailer.delivery };
 }
 
-export async function signInByLink(context: ServerContext, token: string): Promise<SessionReply> {
+/** Whoever signed up with the address may not have been its owner, so all that they hold ends. */
+async function takeFromMaker(
+  context: ServerContext,
+  trx: Database,
+  userId: string,
+  refreshToken = '',
+): Promise<void> {
+  const knewPassword = await isSessionOf(context, trx, userId, refreshToken);
+  // Anyone else in the household may be the maker again, under another address.
+  const mustAsk = !knewPassword && Boolean((await companyOf(trx, userId))?.otherAdults.length);
+  await updateAccount(trx, userId, { provenAt: mustAsk ? null : context.clock(), passwordHash: null });
+  await deleteSessionsOf(trx, userId);
+  await revokeInvitesMadeBy(trx, userId);
+}
+
+export async function signInByLink(
+  context: ServerContext,
+  { token, refreshToken }: LinkTokenRequest,
+): Promise<SessionReply> {
   const now = context.clock();
   const { userId, passwordRemoved } = await context.db.transaction().execute(async (trx) => {
     const email = await takeLink(trx, hashOf(token), now);
@@ -60,15 +81,11 @@ export async function signInByLink(context: ServerContext, token: string): Promi
     }
     const fresh = { id: randomUUID(), email, passwordHash: null, provenAt: now, createdAt: now };
     await insertAccount(trx, fresh);
-    const account = (await accountByEmail(trx, email)) ?? fresh;
-    const isFirstProof = account.provenAt === null;
-    if (isFirstProof) {
-      // Whoever signed up with this address may not have been its owner, so all that they hold ends.
-      await updateAccount(trx, account.id, { provenAt: now, passwordHash: null });
-      await deleteSessionsOf(trx, account.id);
-      await revokeInvitesMadeBy(trx, account.id);
-    }
-    return { userId: account.id, passwordRemoved: isFirstProof };
+    const { id } = (await accountByEmail(trx, email)) ?? fresh;
+    const account = (await holdAccount(trx, id)) ?? fresh;
+    const isFirstProof = account.provenAt === null && account.passwordHash !== null;
+    if (isFirstProof) await takeFromMaker(context, trx, id, refreshToken);
+    return { userId: id, passwordRemoved: isFirstProof };
   });
   return { ...(await beginSession(context, userId, now)), passwordRemoved };
 }

@@ -5,6 +5,7 @@ import { accountById } from '../../db/accounts/accounts';
 import { membershipOf } from '../../db/accounts/memberships';
 import { keepSecret } from '../../db/accounts/secrets';
 import * as sessions from '../../db/accounts/sessions';
+import type { AccountRecord, SessionRecord } from '../../db/accounts/tables';
 import type { Database } from '../../db/database';
 import { ApiError } from '../apiError';
 import type { ServerContext, UserCaller } from '../context';
@@ -29,10 +30,24 @@ export async function loadSigningKey(db: Database, configured: string | undefine
   return createSecretKey(secret, 'utf8');
 }
 
+/** A link has removed the password, but its user has not yet said whether the account is theirs. */
+export function isMakerUnknown(account: Pick<AccountRecord, 'passwordHash' | 'provenAt'>): boolean {
+  return account.provenAt === null && account.passwordHash === null;
+}
+
 export async function describeAccount(db: Database, userId: string): Promise<AccountReply> {
   const account = await accountById(db, userId);
   if (!account) throw signedOut();
-  return { userId, email: account.email, membership: await membershipOf(db, userId) };
+  const { email, createdAt } = account;
+  if (isMakerUnknown(account))
+    return { userId, email, membership: null, makerUnknown: { madeAt: createdAt } };
+  return { userId, email, membership: await membershipOf(db, userId) };
+}
+
+export async function accountOfSession(db: Database, sessionId: string): Promise<AccountReply> {
+  const session = await sessions.sessionById(db, sessionId);
+  if (!session) throw signedOut();
+  return describeAccount(db, session.userId);
 }
 
 async function sessionReplyFor(
@@ -64,23 +79,48 @@ export async function beginSession(
   return sessionReplyFor(context, userId, { sessionId: session.id, turn: 0 });
 }
 
+export function claimsOf({ signingKey, clock }: ServerContext, accessToken: string): TokenClaims {
+  const claims = readAccessToken(signingKey, accessToken, clock());
+  if (!claims) throw signedOut();
+  return claims;
+}
+
 /** Reads the session and the membership afresh, so that a sign-out or a removal takes effect at once. */
-export async function callerOf(context: ServerContext, accessToken: string): Promise<UserCaller> {
-  const claims = readAccessToken(context.signingKey, accessToken, context.clock());
-  const found = claims && (await sessions.sessionWithMember(context.db, claims.sessionId));
-  if (!claims || !found) throw signedOut();
-  if (found.seenTurn < claims.turn) await sessions.markTurnSeen(context.db, claims.sessionId, claims.turn);
+export async function callerOf({ db }: ServerContext, { sessionId, turn }: TokenClaims): Promise<UserCaller> {
+  const found = await sessions.sessionWithMember(db, sessionId);
+  if (!found) throw signedOut();
+  if (found.seenTurn < turn) await sessions.markTurnSeen(db, sessionId, turn);
+  const mustAnswer = isMakerUnknown(found);
   const { userId, householdId, memberId, role } = found;
-  const isMember = householdId !== null && memberId !== null && role !== null;
-  return { userId, sessionId: claims.sessionId, member: isMember ? { householdId, memberId, role } : null };
+  const isMember = !mustAnswer && householdId !== null && memberId !== null && role !== null;
+  return { userId, sessionId, mustAnswer, member: isMember ? { householdId, memberId, role } : null };
+}
+
+/** Whether this is a refresh token of one of the user's sessions. */
+export async function isSessionOf(
+  { signingKey, clock }: ServerContext,
+  db: Database,
+  userId: string,
+  refreshToken: string,
+): Promise<boolean> {
+  return (await liveSessionOf(db, readRefreshToken(signingKey, refreshToken), clock()))?.userId === userId;
+}
+
+async function liveSessionOf(
+  db: Database,
+  claims: TokenClaims | null,
+  now: Instant,
+): Promise<SessionRecord | null> {
+  const session = claims && (await sessions.sessionById(db, claims.sessionId));
+  return session && now - session.refreshedAt <= SESSION_IDLE_LIFE ? session : null;
 }
 
 export async function refreshSession(context: ServerContext, refreshToken: string): Promise<SessionReply> {
   const { db } = context;
   const now = context.clock();
   const claims = readRefreshToken(context.signingKey, refreshToken);
-  const session = claims && (await sessions.sessionById(db, claims.sessionId));
-  if (!claims || !session || now - session.refreshedAt > SESSION_IDLE_LIFE) throw sessionEnded();
+  const session = await liveSessionOf(db, claims, now);
+  if (!claims || !session) throw sessionEnded();
 
   // A token ahead of the session is honest too: the server was restored from an older backup.
   const next = claims.turn + 1;

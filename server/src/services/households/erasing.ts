@@ -2,13 +2,13 @@ import type { AccountReply } from '@family-calendar/shared/protocol';
 import { eraseAccount, holdAccount } from '../../db/accounts/accounts';
 import { deleteInvitesMadeBy, deleteInvitesOf } from '../../db/accounts/invites';
 import { deleteLinksFor } from '../../db/accounts/magicLinks';
-import { membershipOf, membersOf } from '../../db/accounts/memberships';
 import type { Database } from '../../db/database';
 import { describeAccount } from '../accounts/sessions';
 import { ApiError } from '../apiError';
 import type { MemberCaller, ServerContext } from '../context';
 import { describeFault } from '../faults';
 import { eraseHousehold, eraseMember, lockHousehold } from '../sync';
+import { companyOf } from './company';
 
 async function eraseForGood(
   { db, connection, logger }: ServerContext,
@@ -21,7 +21,11 @@ async function eraseForGood(
   });
 }
 
-async function eraseWithInvites(context: ServerContext, trx: Database, householdId: string): Promise<void> {
+export async function eraseWithInvites(
+  context: ServerContext,
+  trx: Database,
+  householdId: string,
+): Promise<void> {
   await deleteInvitesOf(trx, householdId);
   await eraseHousehold(context, trx, householdId);
 }
@@ -41,13 +45,9 @@ export async function closeHousehold(
 }
 
 async function takeOutOfHousehold(context: ServerContext, trx: Database, userId: string): Promise<void> {
-  const membership = await membershipOf(trx, userId);
-  if (!membership) return;
-  const { householdId, memberId } = membership;
-  await lockHousehold(trx, householdId);
-  const otherAdults = (await membersOf(trx, householdId)).filter(
-    ({ id, role }) => id !== memberId && role !== 'child',
-  );
+  const company = await companyOf(trx, userId);
+  if (!company) return;
+  const { householdId, memberId, otherAdults } = company;
   if (otherAdults.length === 0) return eraseWithInvites(context, trx, householdId);
   if (!otherAdults.some(({ role }) => role === 'organiser')) {
     throw new ApiError('conflict', 'Make another adult an organiser first, or delete the household.');

@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import { HINT, HINTS_PATH, HINTS_REFUSED } from '@family-calendar/shared/protocol';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { callerOf } from '../accounts/sessions';
+import { callerOf, claimsOf } from '../accounts/sessions';
 import { ApiError } from '../apiError';
 import { asMember, type ServerContext } from '../context';
 
@@ -24,7 +24,7 @@ export function serveHints(http: Server, context: ServerContext): () => void {
   /** The token's household, or null once the socket has been closed. */
   async function admit(socket: WebSocket, token: string): Promise<string | null> {
     try {
-      return asMember(await callerOf(context, token)).householdId;
+      return asMember(await callerOf(context, claimsOf(context, token))).householdId;
     } catch (error) {
       socket.close(error instanceof ApiError ? HINTS_REFUSED : TRY_AGAIN_LATER);
       return null;
