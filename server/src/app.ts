@@ -20,10 +20,11 @@ import type { ServerContext } from './services/context';
 function allEndpoints(context: ServerContext): Endpoint[] {
   return withOpenApi([
     healthEndpoint,
+    // Express tries routes in order, and these are called the most.
+    ...syncEndpoints(context),
     ...authEndpoints(context),
     ...accountEndpoints(context),
     ...householdEndpoints(context),
-    ...syncEndpoints(context),
     ...billingEndpoints(context),
     ...aiEndpoints(context),
     ...holidayEndpoints,

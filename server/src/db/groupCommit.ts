@@ -1,5 +1,8 @@
 import type { Connection, Database } from './connection';
 
+/** Commits the work, or rolls it back if it fails. */
+export type Transact = (work: (trx: Database) => Promise<void>) => Promise<void>;
+
 interface Job {
   /** Does the work, and returns what to call once it has been committed. */
   run(trx: Database): Promise<() => void>;
@@ -10,13 +13,13 @@ interface Job {
  * Work that arrives in one turn of the event loop shares a transaction, and so one wait for the disk.
  * If any of it fails, all is rolled back and each is run again alone.
  */
-export function groupCommits(db: Database): Connection['commitSoon'] {
+export function groupCommits(transact: Transact): Connection['commitSoon'] {
   let waiting: Job[] = [];
 
   async function commit(jobs: Job[]): Promise<void> {
     const answers: (() => void)[] = [];
     try {
-      await db.transaction().execute(async (trx) => {
+      await transact(async (trx) => {
         for (const job of jobs) answers.push(await job.run(trx));
       });
     } catch (error) {

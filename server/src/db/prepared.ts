@@ -1,4 +1,5 @@
 import { sql, type Compilable, type CompiledQuery, type Kysely, type RawBuilder } from 'kysely';
+import { RecentValues } from '../recentValues';
 import type { StoredRecord } from './columns';
 import type { Database } from './connection';
 
@@ -11,11 +12,17 @@ class Placeholder {
 
 type Statement<Args, Result> = (db: Database, args: Args) => Promise<Result[]>;
 
-type Shortcut = (text: string) => (parameters: unknown[]) => unknown[];
+export type DirectStatement = (parameters: unknown[]) => unknown[];
+
+interface Shortcut {
+  prepare(text: string): DirectStatement;
+  /** False while someone else's transaction holds the connection. */
+  isOpenTo(caller: Database): boolean;
+}
 
 const shortcuts = new WeakMap<object, Shortcut>();
 
-/** Gives prepared queries a way straight to the driver, for use where a transaction holds the connection. */
+/** Gives prepared queries a way straight to the driver. */
 export function offerShortcut(db: Database, shortcut: Shortcut): void {
   shortcuts.set(db.getExecutor().adapter, shortcut);
 }
@@ -24,20 +31,21 @@ export function offerShortcut(db: Database, shortcut: Shortcut): void {
 export function prepared<Args extends object, Result = unknown>(
   build: (db: Database, slot: Slot<Args>) => Compilable<Result>,
 ): Statement<Args, Result> {
-  const built = new WeakMap<object, { query: CompiledQuery<Result>; direct?: ReturnType<Shortcut> }>();
+  const built = new WeakMap<object, { query: CompiledQuery<Result>; direct?: DirectStatement }>();
   return async (db, args) => {
     const executor = db.getExecutor();
+    const shortcut = shortcuts.get(executor.adapter);
     let ready = built.get(executor.adapter);
     if (!ready) {
       const query = build(db, (name) => sql`${new Placeholder(name)}`).compile();
-      ready = { query, direct: shortcuts.get(executor.adapter)?.(query.sql) };
+      ready = { query, direct: shortcut?.prepare(query.sql) };
       built.set(executor.adapter, ready);
     }
     const { query, direct } = ready;
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
-    if (direct && db.isTransaction) return direct(parameters) as Result[];
+    if (direct && shortcut?.isOpenTo(db)) return direct(parameters) as Result[];
     return (await executor.executeQuery<Result>({ ...query, parameters })).rows;
   };
 }
@@ -105,17 +113,12 @@ export function writerFor<Stored extends object>(
         .set(slotsFor(slot, columns))
         .where((row) => row.and(slotsFor(slot, key as readonly string[]))),
     );
-  const updates = new Map<string, Statement<StoredRecord, unknown>>();
+  const updates = new RecentValues<Statement<StoredRecord, unknown>>(MOST_UPDATE_SHAPES);
 
-  return async (trx, record, old) => {
+  return (trx, record, old) => {
     if (!old) return insert(trx, record as StoredRecord);
     const changed = values.filter((name) => record[name] !== undefined && record[name] !== old[name]);
-    if (changed.length === 0) return;
-    let update = updates.get(changed.join());
-    if (!update) {
-      if (updates.size >= MOST_UPDATE_SHAPES) updates.clear();
-      updates.set(changed.join(), (update = updateOf(changed)));
-    }
-    return update(trx, record as StoredRecord);
+    if (changed.length === 0) return Promise.resolve();
+    return updates.keep(changed.join(), () => updateOf(changed))(trx, record as StoredRecord);
   };
 }

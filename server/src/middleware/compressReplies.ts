@@ -6,6 +6,8 @@ import type { RequestHandler } from 'express';
 const forSync = compression({
   threshold: '8kb',
   level: constants.Z_BEST_SPEED,
+  // Rows resemble their neighbours, so a small window packs them as tightly, and sooner.
+  windowBits: 13,
   chunkSize: 512 * 1024,
   brotli: { chunkSize: 512 * 1024, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 });

@@ -1,5 +1,5 @@
 import express, { type Express, type RequestHandler } from 'express';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { rateLimiters } from '../middleware/rateLimits';
 import { callerIn, guarded } from '../middleware/session';
 import { ApiError } from '../services/apiError';
@@ -24,18 +24,25 @@ function parse(schema: z.ZodType | undefined, input: unknown): unknown {
 
 function answer(endpoint: Endpoint): RequestHandler {
   const status = successStatusOf(endpoint);
+  const textType = `${endpoint.replyType ?? 'application/json'}; charset=utf-8`;
+  const [params, query, body] = [endpoint.params, endpoint.query, endpoint.body].map(
+    (schema) => schema && z.compile(schema),
+  );
   return async (request, response) => {
     const reply = await endpoint.handle({
       caller: callerIn(request),
-      params: parse(endpoint.params, request.params),
-      query: endpoint.query && parse(endpoint.query, request.query),
-      body: parse(endpoint.body, request.body ?? {}),
+      params: parse(params, request.params),
+      query: query && parse(query, request.query),
+      body: parse(body, request.body ?? {}),
       request,
       response,
     });
-    response.status(status).set('Cache-Control', 'no-store');
-    if (typeof reply === 'string') response.type(endpoint.replyType ?? 'json').send(reply);
-    else if (reply === undefined) response.end();
+    response.status(status).setHeader('Cache-Control', 'no-store');
+    if (typeof reply === 'string') {
+      // `send` would work the type out anew for each reply.
+      const bytes = Buffer.from(reply);
+      response.setHeader('Content-Type', textType).setHeader('Content-Length', bytes.length).end(bytes);
+    } else if (reply === undefined) response.end();
     else response.json(reply);
   };
 }

@@ -38,8 +38,8 @@ export interface UserCaller {
 
 export type MemberCaller = UserCaller & Seat;
 
-export function asMember(caller: UserCaller): MemberCaller {
-  if (!caller.member)
-    throw new ApiError('noHousehold', 'You are not in a household. Create one, or join one.');
-  return { ...caller, ...caller.member };
+export function asMember({ userId, sessionId, mustAnswer, member }: UserCaller): MemberCaller {
+  if (!member) throw new ApiError('noHousehold', 'You are not in a household. Create one, or join one.');
+  const { householdId, memberId, role } = member;
+  return { userId, sessionId, mustAnswer, member, householdId, memberId, role };
 }

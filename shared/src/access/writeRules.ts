@@ -61,6 +61,7 @@ function pointerDenial(write: Write): Denial | null {
   const idsIn = (row: object | undefined, field: string): string[] =>
     [(row as FieldValues | undefined)?.[field] ?? []].flat() as string[];
   for (const [field, targets = []] of Object.entries(shapeOf(entity).declaration.points ?? {})) {
+    if (before && (before as AnyRow)[field] === (after as AnyRow)[field]) continue;
     const known = idsIn(before, field);
     for (const id of idsIn(after, field).filter((given) => !known.includes(given))) {
       const found = targets.map((target) => rows.get(target, id)).find((row) => row !== undefined);

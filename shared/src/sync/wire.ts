@@ -48,9 +48,12 @@ function impliedStamps(entity: EntityName, fields: FieldValues, stamp: Stamp): R
 export function packStamps(entity: EntityName, fields: FieldValues, stamps: Stamps): WireStamps {
   const base = stamps.deleted ?? 0;
   const implied = impliedStamps(entity, fields, base);
-  const others = Object.keys({ ...implied, ...stamps }).filter((key) => stamps[key] !== implied[key]);
+  const others = Object.keys(stamps).filter((key) => stamps[key] !== implied[key]);
+  for (const key in implied) if (!(key in stamps)) others.push(key);
   if (others.length === 0) return base;
-  return { deleted: base, ...Object.fromEntries(others.sort().map((key) => [key, stamps[key] ?? 0])) };
+  const packed: Record<string, Stamp> = { deleted: base };
+  for (const key of others.sort()) packed[key] = stamps[key] ?? 0;
+  return packed;
 }
 
 export function unpackRow(entity: EntityName, [, id, fields, packed]: SealedRow): StampedRow {

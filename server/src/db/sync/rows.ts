@@ -41,14 +41,14 @@ export class RowTables {
 
   async whereIn(entity: EntityName, field: string, values: readonly string[]): Promise<StampedRow[]> {
     const [id] = values;
-    const pages: StoredRecord[][] = [];
+    let records: StoredRecord[] = [];
     if (field === 'id' && id !== undefined && values.length === 1) {
-      pages.push(await STATEMENTS[entity].byId(this.db, { householdId: this.householdId, id }));
+      records = await STATEMENTS[entity].byId(this.db, { householdId: this.householdId, id });
     } else {
       for (const chunk of chunksOf(values))
-        pages.push(await this.select(entity).where(field, 'in', chunk).execute());
+        records = records.concat(await this.select(entity).where(field, 'in', chunk).execute());
     }
-    return pages.flat().map((record) => fromRecord(entity, record));
+    return records.map((record) => fromRecord(entity, record));
   }
 
   async near(entity: DatedEntity, { start, end }: Span): Promise<StampedRow[]> {

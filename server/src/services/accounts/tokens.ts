@@ -2,12 +2,18 @@ import { createHmac, timingSafeEqual, type KeyObject } from 'node:crypto';
 import { MINUTE, type Instant } from '@family-calendar/shared/time';
 import jwt from 'jsonwebtoken';
 import * as z from 'zod';
+import { RecentValues } from '../../recentValues';
 
 const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 const SECOND = 1000;
+const MOST_TOKENS_KEPT = 5000;
 
-const claims = z.object({ sessionId: z.string(), turn: z.int() });
-export type TokenClaims = z.infer<typeof claims>;
+const accessClaims = z.object({ sessionId: z.string(), turn: z.int(), exp: z.int() });
+type AccessClaims = z.infer<typeof accessClaims>;
+export type TokenClaims = Omit<AccessClaims, 'exp'>;
+
+/** A device sends one token for 15 minutes, so its signature is checked once and its age each time. */
+const verifiedByKey = new WeakMap<KeyObject, RecentValues<AccessClaims>>();
 
 export function accessTokenFor(key: KeyObject, { sessionId, turn }: TokenClaims, now: Instant): string {
   const exp = Math.floor((now + ACCESS_TOKEN_LIFE) / SECOND);
@@ -15,8 +21,13 @@ export function accessTokenFor(key: KeyObject, { sessionId, turn }: TokenClaims,
 }
 
 export function readAccessToken(key: KeyObject, token: string, now: Instant): TokenClaims | null {
+  let verified = verifiedByKey.get(key);
+  if (!verified) verifiedByKey.set(key, (verified = new RecentValues(MOST_TOKENS_KEPT)));
   try {
-    return claims.parse(jwt.verify(token, key, { algorithms: ['HS256'], clockTimestamp: now / SECOND }));
+    const claims = verified.keep(token, () =>
+      accessClaims.parse(jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true })),
+    );
+    return now < claims.exp * SECOND ? claims : null;
   } catch {
     return null;
   }

@@ -59,12 +59,12 @@ function dependantsOfRow(
 
 /** The rows whose audience or redacted form may have changed with these. */
 export async function dependantsOf(write: HouseholdWrite, changes: readonly RowChange[]): Promise<RowKey[]> {
-  const dependants = await write.rows.settle(() => changes.map((change) => dependantsOfRow(write, change)));
+  let dependants = await write.rows.settle(() => changes.flatMap((change) => dependantsOfRow(write, change)));
   for (const { entity, before, after } of changes) {
     if (entity !== 'place') continue;
     const versions: AnyRow[] = before ? [before.row, after.row] : [after.row];
     const stopKeys = (versions as Row<'place'>[]).flatMap(stopKeysOfPlace);
-    dependants.push(await privateItemsAt(write.trx, write.head.householdId, stopKeys));
+    dependants = dependants.concat(await privateItemsAt(write.trx, write.head.householdId, stopKeys));
   }
-  return dependants.flat();
+  return dependants;
 }

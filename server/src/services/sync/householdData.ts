@@ -34,15 +34,15 @@ export async function rowsSeenBy(db: Database, householdId: string, memberId: st
   for (let since = 0, more = true; more;) {
     const head = await readHead(db, householdId);
     if (!head) throw notInHousehold();
-    const page = await readPage(db, head, memberId, since, 0);
-    for (const text of page.rows) {
+    const { envelope, rows } = await readPage(db, head, memberId, since, 0);
+    for (const text of rows) {
       const decoded = decodeRow(JSON.parse(text) as WireRow);
       if (decoded?.row?.deleted === false) seen.get(decoded.entity)?.set(decoded.id, decoded.row);
       else if (decoded) seen.get(decoded.entity)?.delete(decoded.id);
     }
     // A row that changed during the reading has moved past the head that the page was read under.
-    more = page.more || (await readHead(db, householdId))?.version !== page.since;
-    since = page.since;
+    since = envelope.since;
+    more = envelope.more || (await readHead(db, householdId))?.version !== since;
   }
   return Object.fromEntries([...seen].map(([entity, rows]) => [entity, [...rows.values()]]));
 }

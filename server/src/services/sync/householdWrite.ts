@@ -4,6 +4,7 @@ import type { Connection, Database } from '../../db/database';
 import { closeEra, lockHead, saveHead } from '../../db/sync/heads';
 import { RowTables } from '../../db/sync/rows';
 import type { SyncHead } from '../../db/tables';
+import { RecentValues } from '../../recentValues';
 import type { ServerContext } from '../context';
 import { LoadedRows, type CoreTables } from './loadedRows';
 
@@ -11,8 +12,8 @@ const MOST_HOUSEHOLDS_KEPT = 500;
 
 /** What one server process remembers about a database. Neither part can go stale. */
 interface Memory {
-  /** By `coreMark`, the least recently used first. */
-  cores: Map<string, CoreTables>;
+  /** By `coreMark`. */
+  cores: RecentValues<CoreTables>;
   /** The last version of each household that this process wrote. */
   versions: Map<string, number>;
 }
@@ -21,17 +22,12 @@ const memories = new WeakMap<Connection, Memory>();
 
 function memoryOf(connection: Connection): Memory {
   let memory = memories.get(connection);
-  if (!memory) memories.set(connection, (memory = { cores: new Map(), versions: new Map() }));
+  if (!memory)
+    memories.set(
+      connection,
+      (memory = { cores: new RecentValues(MOST_HOUSEHOLDS_KEPT), versions: new Map() }),
+    );
   return memory;
-}
-
-function coreAt({ cores }: Memory, coreMark: string): CoreTables {
-  const core = cores.get(coreMark) ?? new Map();
-  cores.delete(coreMark);
-  cores.set(coreMark, core);
-  const [oldest = ''] = cores.keys();
-  if (cores.size > MOST_HOUSEHOLDS_KEPT) cores.delete(oldest);
-  return core;
 }
 
 function randomText(bytes = 9): string {
@@ -57,7 +53,8 @@ export class HouseholdWrite {
     this.head = { ...headBefore };
     this.now = context.clock();
     this.tables = new RowTables(trx, headBefore.householdId);
-    this.rows = new LoadedRows(this.tables, coreAt(memoryOf(context.connection), headBefore.coreMark));
+    const core = memoryOf(context.connection).cores.keep(headBefore.coreMark, () => new Map());
+    this.rows = new LoadedRows(this.tables, core);
   }
 
   static async open(
@@ -90,7 +87,7 @@ export class HouseholdWrite {
     }
     memory.versions.set(head.householdId, head.version);
     if (this.coreChanged) {
-      memory.cores.delete(head.coreMark);
+      memory.cores.drop(head.coreMark);
       head.coreMark = randomText();
     }
     await saveHead(trx, head, headBefore);

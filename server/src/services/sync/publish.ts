@@ -30,7 +30,7 @@ function mayBeHeldByOthers(old: FeedEntry | undefined, audience: readonly string
 
 function contentsOf(
   { rows, head }: HouseholdWrite,
-  places: PlaceBook,
+  places: () => PlaceBook,
   entity: EntityName,
   stamped: StampedRow,
   old: FeedEntry | undefined,
@@ -46,7 +46,7 @@ function contentsOf(
   let others = mayBeHeldByOthers(old, audience) ? goneMarker(entity, row.id) : null;
   if (redacted) {
     const hasOwnLocation = where !== null && where.location !== null;
-    const shown = { ...redacted, ...(hasOwnLocation && hiddenStopFields(places, head.secret, where)) };
+    const shown = { ...redacted, ...(hasOwnLocation && hiddenStopFields(places(), head.secret, where)) };
     others = JSON.stringify([entity, row.id, packFields(entity, shown)]);
   }
   return { id: row.id, whole, stopKey, audience: JSON.stringify(audience), others };
@@ -74,7 +74,8 @@ export async function publish(
     (await readEntries(trx, householdId, entity, ids)).map((entry) => [entry.id, entry]),
   );
   const found = await rows.settle(() => {
-    const places = new PlaceBook(withEdits(rows, []));
+    let book: PlaceBook | undefined;
+    const places = (): PlaceBook => (book ??= new PlaceBook(withEdits(rows, [])));
     return ids.flatMap((id) => {
       const stamped = rows.stored(entity, id);
       return stamped ? [contentsOf(write, places, entity, stamped, oldEntries.get(id))] : [];
@@ -84,8 +85,10 @@ export async function publish(
   for (const entry of found) {
     const old = oldEntries.get(entry.id);
     if (isUnchanged(old, entry)) continue;
-    await saveEntry(trx, { householdId, entity, version: ++head.version, ...entry }, old);
-    if (old?.stopKey === entry.stopKey && old.audience === entry.audience) continue;
-    for (const key of [old?.stopKey, entry.stopKey]) if (key) stirredStops.add(key);
+    const { id, audience, stopKey, whole, others } = entry;
+    const version = ++head.version;
+    await saveEntry(trx, { householdId, entity, id, version, audience, stopKey, whole, others }, old);
+    if (old?.stopKey === stopKey && old.audience === audience) continue;
+    for (const key of [old?.stopKey, stopKey]) if (key) stirredStops.add(key);
   }
 }

@@ -10,15 +10,18 @@ import type { MemberCaller, ServerContext } from '../context';
 
 const MOST_PAGE_CHARACTERS = 3_000_000;
 
-/** A reply whose rows are still the JSON that the feed holds. */
-export type Page = Omit<PullReply, 'rows'> & { rows: string[] };
+/** A reply, apart from its rows, which are still the JSON that the feed holds. */
+export interface Page<Reply = PullReply> {
+  envelope: Omit<Reply, 'rows'>;
+  rows: string[];
+}
 
 export function notInHousehold(): ApiError {
   return new ApiError('noHousehold', 'You are no longer in this household.');
 }
 
-export function pageAsJson(page: Page): string {
-  return `${JSON.stringify({ ...page, rows: undefined }).slice(0, -1)},"rows":[${page.rows.join(',')}]}`;
+export function pageAsJson({ envelope, rows }: Page): string {
+  return `${JSON.stringify(envelope).slice(0, -1)},"rows":[${rows.join(',')}]}`;
 }
 
 /** Whether the device has read versions that this database does not have. */
@@ -33,9 +36,23 @@ export async function isAheadOfHistory(
   return since > (last ?? 0);
 }
 
-export function emptyPage(head: SyncHead, memberId: string, { since, era }: SyncCursor, now: Instant): Page {
+function emptyPage(
+  head: SyncHead,
+  memberId: string,
+  { since, era }: SyncCursor,
+  now: Instant,
+  restored = false,
+): Page {
   const { householdId, latestStamp } = head;
-  return { householdId, memberId, now, latestStamp, since, era, more: false, restored: false, rows: [] };
+  return {
+    envelope: { householdId, memberId, now, latestStamp, since, era, more: false, restored },
+    rows: [],
+  };
+}
+
+/** For a device that is ahead of this database. */
+export function restoredPage(head: SyncHead, memberId: string, cursor: SyncCursor, now: Instant): Page {
+  return emptyPage(head, memberId, cursor, now, true);
 }
 
 /** Nothing past `head` is read, so the cursor always lies inside the era that it names. */
@@ -55,7 +72,9 @@ export async function readPage(
     if (line.text !== null) page.rows.push(line.text);
     characters += line.text?.length ?? 0;
     const isFull = index + 1 === SYNC_LIMITS.rowsPerPage || characters > MOST_PAGE_CHARACTERS;
-    if (isFull) return { ...page, since: line.version, more: line.version < version };
+    if (!isFull) continue;
+    Object.assign(page.envelope, { since: line.version, more: line.version < version });
+    break;
   }
   return page;
 }
@@ -67,7 +86,6 @@ export async function pull(
 ): Promise<Page> {
   const head = await readHead(db, caller.householdId);
   if (!head) throw notInHousehold();
-  if (await isAheadOfHistory(db, head, cursor))
-    return { ...emptyPage(head, caller.memberId, cursor, clock()), restored: true };
+  if (await isAheadOfHistory(db, head, cursor)) return restoredPage(head, caller.memberId, cursor, clock());
   return readPage(db, head, caller.memberId, cursor.since, clock());
 }

@@ -16,7 +16,7 @@ import {
   type Stamp,
 } from '@family-calendar/shared/sync';
 import { DAY } from '@family-calendar/shared/time';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type { Database } from '../../db/database';
 import { readQueue, saveQueue } from '../../db/sync/queues';
 import type { QueueRecord } from '../../db/tables';
@@ -24,20 +24,22 @@ import type { MemberCaller, ServerContext } from '../context';
 import { describeFault } from '../faults';
 import { HouseholdWrite } from './householdWrite';
 import { judge, refusedWhole, type Refusal, type Submission, type Verdict } from './judge';
-import { emptyPage, isAheadOfHistory, notInHousehold, readPage, type Page } from './pull';
+import { isAheadOfHistory, notInHousehold, readPage, restoredPage, type Page } from './pull';
 import { proUntil, saveRows } from './saveRows';
 
 type Push = z.output<typeof pushRequest>;
-type PushPage = Page & Pick<PushReply, 'handled' | 'refusals'>;
+type PushPage = Page<PushReply>;
 
 /** How long work that was done offline under Pro is still taken after Pro has ended. */
 const OFFLINE_GRACE = 90 * DAY;
 /** Past this, a queue waits until its device has acknowledged some. */
 const MOST_REFUSALS_KEPT = 2000;
 
+const compiledChange = z.compile(changeBody);
+
 /** The change's edits with their values tidied, or what is wrong with it. */
 function readChange(change: unknown): { stamp: Stamp; edits: CheckedEdit[] } | string {
-  const { data, error } = changeBody.safeParse(change);
+  const { data, error } = compiledChange.safeParse(change);
   if (!data)
     return error.issues[0]?.code === 'too_big'
       ? 'This change is too large.'
@@ -128,14 +130,12 @@ async function pushWithin(
   const refusals = (JSON.parse(queue.refusals) as ChangeRefusal[]).filter(
     ({ seq }) => seq > push.acknowledged,
   );
-  if (await isAheadOfHistory(trx, write.head, push)) {
-    return {
-      ...emptyPage(write.head, memberId, push, write.now),
-      restored: true,
-      handled: queue.handled,
-      refusals,
-    };
-  }
+  const withOutcomes = ({ envelope, rows }: Page): PushPage => ({
+    envelope: Object.assign(envelope, { handled: queue.handled, refusals }),
+    rows,
+  });
+  if (await isAheadOfHistory(trx, write.head, push))
+    return withOutcomes(restoredPage(write.head, memberId, push, write.now));
 
   let editCount = 0;
   for (const change of push.changes) {
@@ -150,8 +150,7 @@ async function pushWithin(
   queue.refusals = JSON.stringify(refusals);
   if (queue.handled > 0) await saveQueue(trx, queue, stored);
   await write.finish();
-  const page = await readPage(trx, write.head, memberId, push.since, write.now);
-  return Object.assign(page, { handled: queue.handled, refusals });
+  return withOutcomes(await readPage(trx, write.head, memberId, push.since, write.now));
 }
 
 export function push(context: ServerContext, caller: MemberCaller, request: Push): Promise<PushPage> {

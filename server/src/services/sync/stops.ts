@@ -43,19 +43,20 @@ export function whereaboutsOf(rows: HouseholdRows, entity: EntityName, row: AnyR
   return { ownerId, location, placeId, travelMin, isLive: !deleted };
 }
 
-function keyOfName(name: string): string {
-  return `name ${nameKey(stopLocation(name) ?? name)}`;
+function keyOfAddress(address: string): string {
+  return `name ${nameKey(address)}`;
 }
 
 /** By this key the feed finds the items at a place. */
 export function stopKeyOf(rows: HouseholdRows, { location, placeId, isLive }: Whereabouts): string | null {
-  if (!isLive || location === null || stopLocation(location) === null) return null;
+  const address = isLive ? stopLocation(location) : null;
+  if (address === null) return null;
   const isLinked = placeId !== null && rows.get('place', placeId)?.deleted === false;
-  return isLinked ? `id ${placeId}` : keyOfName(location);
+  return isLinked ? `id ${placeId}` : keyOfAddress(address);
 }
 
 export function stopKeysOfPlace({ id, name, aliases }: Row<'place'>): string[] {
-  return [`id ${id}`, ...[name, ...aliases].map(keyOfName)];
+  return [`id ${id}`, ...[name, ...aliases].map((text) => keyOfAddress(stopLocation(text) ?? text))];
 }
 
 /** The fields that let others draw the trips of an item whose location they may not read. */
