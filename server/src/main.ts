@@ -1,3 +1,0 @@
-import { reportFailure, serveUntilStopped } from './serve';
-
-await serveUntilStopped(process.env).catch(reportFailure);
