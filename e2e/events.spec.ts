@@ -62,9 +62,9 @@ test('an item moves without dragging, to a valid time only', async ({ world }) =
   await expect(page.getByText(/You have .?Review.? then/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Move here' })).toBeDisabled();
   await expectAccessible(page);
-  await page.getByLabel('New start').fill('13:00');
+  await page.getByRole('radio', { name: '12:45' }).click();
   await press(page, 'Move here');
   await expect
     .poll(async () => (await world.stored(me)).event?.find(({ title }) => title === 'Call')?.start)
-    .toBe(at('13:00'));
+    .toBe(at('12:45'));
 });

@@ -1,16 +1,9 @@
-import { chromiumPath } from '../scripts/setup/chromium.mjs';
 import { TEST_PASSWORD } from '../server/src/test';
 import { expect, newEvent, test } from './support';
 import { field, press } from './support/controls';
+import { block } from './support/timeline';
 
 // Browsers trust loopback as they trust https, so the test's server is given another name.
-test.use({
-  launchOptions: {
-    executablePath: chromiumPath(),
-    args: ['--no-proxy-server', '--host-resolver-rules=MAP home.test 127.0.0.1'],
-  },
-});
-
 test('the app works over plain http, under its content policy, with live updates', async ({ world }) => {
   const me = await world.organiser();
   const page = await world.open(null, '/health');
@@ -27,6 +20,6 @@ test('the app works over plain http, under its content policy, with live updates
   await expect.poll(() => world.stored(me)).toMatchObject({ profile: [{ bufferMin: 30 }] });
   await press(page, 'Back');
   await world.save(me, [newEvent(me.memberId, 'Dentist', '08:00', '09:00')]);
-  await expect(page.getByTestId('time-grid').getByRole('button', { name: /^Dentist/ })).toBeVisible();
+  await expect(block(page, /^Dentist/)).toBeVisible();
   expect(blocked).toEqual([]);
 });

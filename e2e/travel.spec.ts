@@ -30,6 +30,7 @@ test('a new place is asked about once, and its trips follow the event', async ({
   await expect(page.getByText('Enter a whole number from 0 to 480 minutes.')).toBeVisible();
   await expect(field(page, 'Minutes')).toHaveValue('900');
   await field(page, 'Minutes').fill('45');
+  await expect(page.getByText('To be there at 09:00')).toBeVisible();
   await page.getByRole('switch', { name: 'Remember for this trip' }).click();
   await expectAccessible(page);
   await press(page, 'Save');

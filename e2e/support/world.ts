@@ -49,11 +49,7 @@ export async function startWorld(browser: Browser, env: Record<string, string> =
       const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
       const device = await browser.newContext({ baseURL: server.url, storageState, ...options });
       devices.push(device);
-      device.on('weberror', (failure) => {
-        // A jump of the clock while the icon font loads trips the font loader's own time-out.
-        if (!/^\d+ms timeout exceeded$/.test(failure.error().message))
-          pageErrors.push(String(failure.error().stack));
-      });
+      device.on('weberror', (failure) => pageErrors.push(String(failure.error().stack)));
       device.on('console', (line) => {
         // A crash that the app catches is only logged. A refused or offline request is not one.
         if (line.type() === 'error' && !/Failed to load resource|WebSocket connection/.test(line.text()))
