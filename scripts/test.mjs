@@ -1,53 +1,43 @@
 // Runs every check, or those named: `npm test -- lint shared`.
 import { availableParallelism } from 'node:os';
 import { runAll } from './checks/runAll.mjs';
-import { EXPO_ENV, ensureBrowserApp } from './setup/browserApp.mjs';
-import { ensureChromium } from './setup/chromium.mjs';
-import { ensureDependencies } from './setup/dependencies.mjs';
+import { ensurePackages } from './setup/dependencies.mjs';
 
+const [addons, chromium, app] = ['addons', 'chromium', 'app'].map((step) => ({
+  name: `set up ${step}`,
+  command: `node scripts/checks/setUp.mjs ${step}`,
+}));
 const nodeTests = 'node scripts/checks/nodeTests.mjs';
 const serverTests = `${nodeTests} server/src simulation`;
 
 // The longest come first, so that the cores finish together.
 const CHECKS = [
-  {
-    name: 'phones',
-    command: 'cd mobile && npx expo export -p ios -p android --output-dir ../.cache/phones',
-    env: EXPO_ENV,
-  },
-  { name: 'postgres', command: `node scripts/postgres.mjs ${serverTests}` },
-  { name: 'server', command: serverTests },
-  { name: 'mobile', command: 'cd mobile && npx jest --ci --runInBand' },
-  { name: 'shared', command: `${nodeTests} shared/src scripts` },
-  { name: 'lint', command: 'npm run -s lint' },
+  { name: 'browser', command: 'npx playwright test', needs: [chromium, app, addons] },
+  { name: 'postgres', command: `node scripts/postgres.mjs ${serverTests}`, needs: [addons] },
+  { name: 'server', command: serverTests, needs: [addons] },
+  { name: 'phones', command: 'node scripts/checks/phoneBundles.mjs' },
+  { name: 'mobile', command: 'cd mobile && npx jest --ci --runInBand', needs: [addons] },
   {
     name: 'types',
     command: ['shared', 'server', 'mobile', '.'].map((project) => `npx tsc -p ${project}`).join(' && '),
   },
+  { name: 'lint', command: 'npm run -s lint' },
+  { name: 'shared', command: `${nodeTests} shared/src scripts` },
   { name: 'format', command: 'npx prettier --check .' },
   { name: 'unused', command: 'npx knip' },
 ];
-const BROWSER = { name: 'browser', command: 'npx playwright test' };
 
-const known = [...CHECKS, BROWSER].map(({ name }) => name);
+const known = CHECKS.map(({ name }) => name);
 const named = process.argv.slice(2);
 if (named.some((name) => !known.includes(name))) {
   console.error(`Choose from: ${known.join(', ')}.`);
   process.exit(2);
 }
 // PostgreSQL has to be installed, so that check runs only when it is named, as CI does.
-const chosen = named.length > 0 ? named : known.filter((name) => name !== 'postgres');
+const chosen = CHECKS.filter(({ name }) => (named.length > 0 ? named.includes(name) : name !== 'postgres'));
 
-ensureDependencies();
-const failed = await runAll(
-  CHECKS.filter(({ name }) => chosen.includes(name)),
-  availableParallelism(),
-);
-if (chosen.includes(BROWSER.name)) {
-  ensureChromium();
-  ensureBrowserApp();
-  failed.push(...(await runAll([BROWSER], 1)));
-}
+ensurePackages();
+const failed = await runAll(chosen, availableParallelism());
 
 if (failed.length > 0) console.log(`These checks failed: ${failed.join(', ')}`);
 console.log(`checks: ${chosen.length - failed.length} passed, ${failed.length} failed`);

@@ -3,18 +3,21 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { ROOT } from '../setup/run.mjs';
 
-/** @typedef {{ name: string, command: string, env?: Record<string, string> }} Check */
+/** @typedef {{ name: string, command: string, needs?: Check[] }} Check */
+
+// Compilers make much short-lived garbage, and with Node's default they spend a fifth of their time on it.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 /**
  * Prints the check's output in one piece, so that checks which run together stay readable.
  * @param {Check} check
  */
-async function passes({ name, command, env }) {
+async function passes({ name, command }) {
   const started = Date.now();
   const child = spawn(command, {
     cwd: ROOT,
     shell: true,
-    env: { ...process.env, ...env },
+    env: { ...process.env, NODE_OPTIONS },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const output = [];
@@ -26,16 +29,26 @@ async function passes({ name, command, env }) {
 }
 
 /**
- * Runs the checks, `atOnce` at a time, and gives the names of those that failed.
+ * Runs the checks, `atOnce` at a time, and gives the names of those that failed. What they need is run
+ * once, by the first to need it, and a check fails with it.
  * @param {Check[]} checks
  * @param {number} atOnce
  */
 export async function runAll(checks, atOnce) {
   const waiting = [...checks];
   const failed = [];
+  const outcomes = new Map();
+  /** @param {Check} check */
+  async function passesWithNeeds(check) {
+    for (const need of check.needs ?? []) {
+      if (!outcomes.has(need)) outcomes.set(need, passes(need));
+      if (!(await outcomes.get(need))) return false;
+    }
+    return passes(check);
+  }
   async function work() {
     for (let check = waiting.shift(); check; check = waiting.shift())
-      if (!(await passes(check))) failed.push(check.name);
+      if (!(await passesWithNeeds(check))) failed.push(check.name);
   }
   await Promise.all(Array.from({ length: atOnce }, work));
   return failed;
