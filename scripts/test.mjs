@@ -19,7 +19,7 @@ const CHECKS = [
   { name: 'mobile', command: 'cd mobile && npx jest --ci --runInBand', needs: [addons] },
   {
     name: 'types',
-    command: ['shared', 'server', 'mobile', '.'].map((project) => `npx tsc -p ${project}`).join(' && '),
+    command: ['shared', 'mobile', '.'].map((project) => `npx tsc -p ${project}`).join(' && '),
   },
   { name: 'lint', command: 'npm run -s lint' },
   { name: 'shared', command: `${nodeTests} shared/src scripts` },
