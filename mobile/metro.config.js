@@ -9,6 +9,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Set by `npm test` alone. A real build keeps Expo's own transformer, and reads none of this one's cache.
+if (process.env.COMPILE_PHONES_TOGETHER) {
+  config.transformerPath = require.resolve('./metro.transformer');
+  config.cacheVersion = 'phones together';
+}
+
 /** Large optional parts of libraries that nothing in the app reaches. */
 function isLeftOut(importer, name, platform) {
   const isFrom = (library) => importer.split(/[\\/]/).includes(library);

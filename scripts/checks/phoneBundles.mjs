@@ -11,7 +11,7 @@ const folder = scratchFolder();
 // Expo's own call to Hermes also optimises, which takes seven times as long and shows nothing more.
 run(`npx expo export -p ios -p android --no-bytecode --no-minify --output-dir "${folder}"`, {
   cwd: join(ROOT, 'mobile'),
-  env: { ...process.env, ...EXPO_ENV },
+  env: { ...process.env, ...EXPO_ENV, COMPILE_PHONES_TOGETHER: '1' },
 });
 
 const compiler = hermesProgram(join(ROOT, 'node_modules/hermes-compiler/hermesc'), 'hermesc');
