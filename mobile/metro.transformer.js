@@ -3,7 +3,7 @@
 const expo = require(require('expo/metro-config').unstable_transformerPath);
 
 /** All that babel-preset-expo compiles differently for iOS and for Android. */
-const NAMES_THE_PLATFORM = /\bPlatform\b|EXPO_OS|use dom/;
+const NAMES_THE_PLATFORM = /\bPlatform\s*[.[]|EXPO_OS|use dom/;
 
 /** The last result for each file. Metro always sends a file to the same worker. */
 const compiled = new Map();

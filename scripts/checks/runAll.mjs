@@ -5,8 +5,8 @@ import { ROOT } from '../setup/run.mjs';
 
 /** @typedef {{ name: string, command: string, needs?: Check[] }} Check */
 
-// Compilers make much short-lived garbage, and with Node's default they spend a fifth of their time on it.
-const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+// Compilers make much short-lived garbage, and every core is too busy for V8's helper threads to be of use.
+const NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ''}`;
 
 /**
  * Prints the check's output in one piece, so that checks which run together stay readable.
