@@ -6,6 +6,7 @@ export type { Placement } from './layout';
 export {
   dueRepairs,
   freshTime,
+  giveAnotherWeek,
   smallerEstimate,
   type RefusedBlock,
   type FreshTime,

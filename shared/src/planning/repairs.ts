@@ -1,7 +1,16 @@
 import { ESTIMATE_MIN, type Row, type RowEdit } from '../model';
-import type { HouseholdView } from '../rows';
+import type { HouseholdRows, HouseholdView } from '../rows';
 import { checkSlotIn, diaryOf, type Blocker } from '../slots';
-import { blockOf, changeTask, hasTimeAhead, openPartsOf, rootOf, type Task, type TaskChange } from '../tasks';
+import {
+  DUE_IN_DAYS,
+  blockOf,
+  changeTask,
+  hasTimeAhead,
+  openPartsOf,
+  rootOf,
+  type Task,
+  type TaskChange,
+} from '../tasks';
 import { MINUTES_PER_DAY, dateAt, shiftDate, type Instant, type LocalDate, type Span } from '../time';
 import type { Placement } from './layout';
 import { namesATime, partOf } from './narrowing';
@@ -81,6 +90,25 @@ function bestPlacements(view: HouseholdView, taskId: string, now: Instant): Plac
   return Array.isArray(placed) ? placed : null;
 }
 
+function dropNamedTimes(rows: HouseholdRows, root: Task): RowEdit[] {
+  return openPartsOf(rows, root).flatMap((part) =>
+    changeTask(rows, part, { limits: part.limits.filter((limit) => !namesATime(limit)) }),
+  );
+}
+
+/** A fresh start for tasks whose dates have gone by: each is due in a week, on no day or hour in particular. */
+export function giveAnotherWeek(
+  { rows, zone }: HouseholdView,
+  tasks: readonly Task[],
+  now: Instant,
+): RowEdit[] {
+  const deadline = shiftDate(dateAt(zone, now), DUE_IN_DAYS);
+  return tasks.flatMap((task) => [
+    ...dropNamedTimes(rows, task),
+    ...changeTask(rows, task, { deadline, dueTime: null }),
+  ]);
+}
+
 /**
  * The time that a repair has ready. It gives up as little as it must: first a day or hour that was named,
  * then the rule that the due day stays free, then the due date.
@@ -94,12 +122,7 @@ export function freshTime(
   const { rows, zone } = view;
   const root = rootOf(rows, task);
   const resized = changeTask(rows, task, { estimateMin });
-  const unnamed = [
-    ...resized,
-    ...openPartsOf(rows, root).flatMap((part) =>
-      changeTask(rows, part, { limits: part.limits.filter((limit) => !namesATime(limit)) }),
-    ),
-  ];
+  const unnamed = [...resized, ...dropNamedTimes(rows, root)];
   const due = (change: TaskChange): RowEdit[] => [...unnamed, ...changeTask(rows, root, change)];
   const farOff = due({ deadline: shiftDate(dateAt(zone, now), LOOK_AHEAD_DAYS), dueTime: null });
   const onDueDay = due({ dueTime: MINUTES_PER_DAY });

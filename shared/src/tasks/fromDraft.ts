@@ -4,7 +4,7 @@ import { isChild, type HouseholdRows, type HouseholdView } from '../rows';
 import { dateAt, shiftDate, type Instant } from '../time';
 import type { Task } from './status';
 
-const DUE_IN_DAYS = 7;
+export const DUE_IN_DAYS = 7;
 
 /** Whose a task is, when `viewerId` hands it to `memberId`. Only another adult can decline. */
 export function assignment(

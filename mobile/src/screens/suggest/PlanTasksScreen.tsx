@@ -1,4 +1,10 @@
-import { UNPLACED_WORDS, planEdits, planTasks, type Placement } from '@family-calendar/shared/planning';
+import {
+  UNPLACED_WORDS,
+  giveAnotherWeek,
+  planEdits,
+  planTasks,
+  type Placement,
+} from '@family-calendar/shared/planning';
 import { rootOf } from '@family-calendar/shared/tasks';
 import { MINUTE, dateAt, minutesIn, type LocalDate, type Zone } from '@family-calendar/shared/time';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -44,6 +50,12 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
   const count = formatCount(new Set(placed.map(({ task }) => task.parentId ?? task.id)).size, 'task');
   const accept = (): void =>
     commit(planEdits(rows, placed, now), `${count} scheduled`, () => navigation.goBack());
+  const lapsed = unplaced.filter(({ cause }) => cause === 'due').map(({ task }) => task);
+  const renew = (): void =>
+    commit(
+      giveAnotherWeek(view, lapsed, Date.now()),
+      `${formatCount(lapsed.length, 'task')} now due in a week`,
+    );
 
   if (placed.length + unplaced.length + leftOutIds.length === 0) {
     return (
@@ -116,6 +128,13 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
             />
           ))}
         </RowGroup>
+      )}
+      {lapsed.length > 0 && (
+        <ActionButton
+          kind={placed.length > 0 ? 'soft' : 'filled'}
+          label={`Give ${formatCount(lapsed.length, 'task')} another week`}
+          onPress={renew}
+        />
       )}
       {byDate(zone, placed).map(([date, placements]) => (
         <RowGroup key={date} title={formatRelativeDay(date, today)}>

@@ -5,7 +5,7 @@ import { TODAY, TestHousehold } from '../../schedule/__tests__/household';
 import { checkSlotIn, diaryOf, slotsByTime, type Diary } from '../../slots';
 import { blockOf, stepsOf, type Task } from '../../tasks';
 import { MINUTE, dayAt, instantOn, shiftDate } from '../../time';
-import { planEdits, planTasks, scheduleSteps, viewAfter, type TaskPlan } from '..';
+import { giveAnotherWeek, planEdits, planTasks, scheduleSteps, viewAfter, type TaskPlan } from '..';
 import { writingAt } from './support';
 
 const timesOf = (home: TestHousehold, { placed }: TaskPlan) =>
@@ -43,6 +43,25 @@ test('the daily cap counts accepted blocks, which never move, and what does not 
     plan.unplaced.map(({ task, cause }) => `${task.title} ${cause}`),
     ['late due', 'second cap'],
   );
+});
+
+test('tasks whose dates have gone by can all be given another week, and are then planned', () => {
+  const home = new TestHousehold();
+  const past = { deadline: '2027-05-03', dueTime: 720 };
+  const tasks = [home.task({ title: 'plain', ...past }), home.task({ title: 'big', ...past })];
+  home.task({ title: 'step', parentId: tasks[1]?.id, ...past });
+  const now = home.at('07:00');
+  assert.deepEqual(planTasks(home.view, 'ana', now).placed, []);
+  const { placed, unplaced } = planTasks(
+    viewAfter(home.view, giveAnotherWeek(home.view, tasks, now)),
+    'ana',
+    now,
+  );
+  assert.deepEqual(placed.map(({ task }) => `${task.title} ${task.deadline}`).sort(), [
+    'plain 2027-05-17',
+    'step 2027-05-17',
+  ]);
+  assert.deepEqual(unplaced, []);
 });
 
 test('a drained day is used only when no other day will do', () => {
