@@ -30,13 +30,16 @@ export function Banner({ title, message, tone = 'accent', icon, action, onDismis
       className={`min-h-11 flex-row items-center rounded-xl pl-3 ${SOFT_GROUNDS[tone]}`}
     >
       <Icon name={icon ?? ICONS[tone]} tone={tone} />
-      <Box className="flex-1 gap-0.5 px-2.5 py-2.5">
-        {title ? <AppText variant="row">{title}</AppText> : null}
-        <AppText variant="note" tone="ink">
-          {message}
-        </AppText>
+      {/* With large text the action drops under the words, before it squeezes them. */}
+      <Box className="flex-1 flex-row flex-wrap items-center justify-end">
+        <Box className="min-w-[168px] flex-1 gap-0.5 px-2.5 py-2.5">
+          {title ? <AppText variant="row">{title}</AppText> : null}
+          <AppText variant="note" tone="ink">
+            {message}
+          </AppText>
+        </Box>
+        {action && <ActionButton compact kind="link" className="shrink" {...action} />}
       </Box>
-      {action && <ActionButton compact kind="link" className="max-w-[45%]" {...action} />}
       {onDismiss && <IconButton icon="close" label="Dismiss" tone="muted" onPress={onDismiss} />}
     </Box>
   );

@@ -41,26 +41,28 @@ export function ItemRow({
   ...rest
 }: Props): ReactElement {
   const frame = `min-h-12 flex-1 flex-row items-center gap-3 px-3.5 py-2.5 ${rest.disabled ? 'opacity-60' : ''}`;
+  const words = (
+    <Box className="shrink grow gap-0.5">
+      <AppText variant="row" tone={tone}>
+        {title}
+      </AppText>
+      {subtitle ? <AppText variant="note">{subtitle}</AppText> : null}
+    </Box>
+  );
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} tone={tone} />)}
-      <Box className={`flex-1 gap-y-0.5 ${subtitle ? '' : 'flex-row flex-wrap justify-between gap-x-3'}`}>
-        <AppText variant="row" tone={tone} className="shrink">
-          {title}
-        </AppText>
-        {subtitle ? <AppText variant="note">{subtitle}</AppText> : null}
-        {/* It drops under the title when both do not fit, so that neither breaks in mid-word. */}
-        {value && !subtitle ? (
+      {value ? (
+        // The value drops under the title when both do not fit, so that neither breaks in mid-word.
+        <Box className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
+          {words}
           <AppText variant="plain" tone="muted" numberOfLines={2} className="shrink">
             {value}
           </AppText>
-        ) : null}
-      </Box>
-      {value && subtitle ? (
-        <AppText variant="plain" tone="muted" numberOfLines={2} className="max-w-[55%] text-right">
-          {value}
-        </AppText>
-      ) : null}
+        </Box>
+      ) : (
+        words
+      )}
       {trailing ?? (onPress && !tone && !action && <Icon name="chevron-forward" size={16} />)}
     </>
   );
