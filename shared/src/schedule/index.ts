@@ -6,6 +6,7 @@ export { childrenAt, dutySpan, dutyTitle } from './duties';
 export { checkEvent, type EventCheck, type EventProblem } from './eventCheck';
 export { gapsIn, type Gap } from './gaps';
 export { ItemReader, inItemOrder } from './items';
+export { dutiesAlongside, jointTitle } from './jointDuties';
 export { HIDDEN_HOME_KEY, isHome, nameKey, stopLocation } from './locations';
 export { fallsIn, gatherOccurrences, occurrenceOf, occurrencesIn } from './occurrences';
 export { MINUTES_FIELD, PlaceBook, placeFor, savedMinutes } from './places';

@@ -1,11 +1,24 @@
-import type { HouseholdView } from '../rows';
-import { agendaOf, inItemOrder, type Commitment } from '../schedule';
+import type { HouseholdRows, HouseholdView } from '../rows';
+import { agendaOf, inItemOrder, jointTitle, type Commitment, type Item } from '../schedule';
 import { DAY, MINUTE, type Instant } from '../time';
+
+/** One headline or nudge stands for a whole school run, so it must leave no child out. */
+export function namingEveryChild(
+  rows: HouseholdRows,
+  commitment: Commitment,
+  items: readonly Item[],
+): Commitment {
+  const { item } = commitment;
+  const title = jointTitle(rows, item, items);
+  return title === item.title ? commitment : { ...commitment, item: { ...item, title } };
+}
 
 /** What Up Next can choose from during the minute that begins at `from`, in order of start. */
 export function commitmentsAhead(view: HouseholdView, memberId: string, from: Instant): Commitment[] {
-  return agendaOf(view, memberId, { start: from, end: from + DAY + MINUTE })
-    .commitments.filter(({ item }) => !item.done)
+  const { commitments, items } = agendaOf(view, memberId, { start: from, end: from + DAY + MINUTE });
+  return commitments
+    .filter(({ item }) => !item.done)
+    .map((commitment) => namingEveryChild(view.rows, commitment, items))
     .sort((a, b) => inItemOrder(a.item, b.item));
 }
 

@@ -5,6 +5,7 @@ import { agendaOf, type Commitment, type Item } from '../schedule';
 import { DAY, HOUR, MINUTE, type Instant, type Span } from '../time';
 import { arrivalKeyOf, arrivalOf, arrivalWindow, isOnTheWay } from './arrival';
 import { leavingTimeOf } from './cue';
+import { namingEveryChild } from './headline';
 
 const LATE_AFTER = 5 * MINUTE;
 /** How long an unanswered late alert is still worth showing. */
@@ -83,7 +84,9 @@ export function planNudges(view: HouseholdView, memberId: string, now: Instant):
     if (!item.done) arrivals.set(arrivalKeyOf(item), { first, items: [...items, item] });
   }
   return [...arrivals.values()]
-    .flatMap(({ first, items }) => nudgesFor(view.rows, profile, first, items))
+    .flatMap(({ first, items }) =>
+      nudgesFor(view.rows, profile, namingEveryChild(view.rows, first, items), items),
+    )
     .filter(({ until }) => until > now)
     .sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
 }

@@ -34,7 +34,10 @@ export function noticeOf(zone: Zone, { kind, commitment, unticked }: Nudge): Not
       body: leaveBy === null ? what : `${what} · leave ${formatTime(zone, leaveBy)}`,
     },
     leave: { title: 'Time to leave', body: place ? `${what} · ${place}` : what },
-    late: { title: 'A gentle reminder', body: `${item.title} began at ${start}.` },
+    late: {
+      title: 'A gentle reminder',
+      body: `${item.title} ${item.kind === 'event' ? 'began at' : 'was planned for'} ${start}.`,
+    },
   };
   return {
     title: words[kind].title,

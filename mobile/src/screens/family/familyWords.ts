@@ -2,8 +2,7 @@ import { presenceAt, type MemberDay, type Presence } from '@family-calendar/shar
 import type { DutyKind, Row } from '@family-calendar/shared/model';
 import type { HouseholdRows, HouseholdView } from '@family-calendar/shared/rows';
 import {
-  childrenAt,
-  dutyTitle,
+  jointTitle,
   stopLocation,
   type Cover,
   type DutyCover,
@@ -60,20 +59,8 @@ function shortPlace(name: string | null | undefined): string | undefined {
   return name?.split(/[,\n]/)[0]?.trim() || undefined;
 }
 
-/** The school run is one errand, however many children it is for. */
-function jointTitle(rows: HouseholdRows, { items }: MemberDay, item: Item): string {
-  if (item.kind !== 'duty') return item.title;
-  const { title } = item.occurrence;
-  const children = items.flatMap(({ start, duty, occurrence }) =>
-    start === item.start && duty?.kind === item.duty.kind && occurrence?.title === title
-      ? childrenAt(rows, occurrence)
-      : [],
-  );
-  return dutyTitle([...new Set(children)], title, item.duty.kind);
-}
-
 function whereabouts(rows: HouseholdRows, day: MemberDay, item: Item): string {
-  if (item.kind === 'duty' || item.atHome) return jointTitle(rows, day, item);
+  if (item.kind === 'duty' || item.atHome) return jointTitle(rows, item, day.items);
   const place = shortPlace(item.stop ? item.stop.name : stopLocation(item.location));
   return place ? `At ${place}` : item.title;
 }
@@ -114,13 +101,13 @@ interface Headline {
 export function headlineOf(view: Viewer, day: MemberDay, now: Instant): Headline {
   const { rows, zone } = view;
   const timeAndTitle = (item: Item): string =>
-    `${formatTime(zone, item.start)} ${jointTitle(rows, day, item)}`;
+    `${formatTime(zone, item.start)} ${jointTitle(rows, item, day.items)}`;
   if (day.items.length === 0) return { first: 'Nothing planned', second: null };
   if (day.drain.date !== dateAt(zone, now)) {
     const timed = day.items.filter(({ allDay }) => !allDay);
     const [opening] = timed;
     if (!opening) return { first: 'Nothing at a set time', second: null };
-    const later = [...new Set(timed.map((item) => jointTitle(rows, day, item)))].slice(1);
+    const later = [...new Set(timed.map((item) => jointTitle(rows, item, day.items)))].slice(1);
     const cover = day.covers.get(opening.id);
     const isCarriedOver = dateAt(zone, opening.start) < day.drain.date;
     const notes = [cover && wordsOfOuting(view, cover), later.length > 0 && `Then ${later.join(', ')}`];

@@ -6,6 +6,7 @@ import { useHousehold } from '../../hooks';
 import { whyFixed } from '../../lib/moving/planMove';
 import { ChecklistPanel } from '../checklists/ChecklistPanel';
 import { DutyPanel } from '../duties/DutyPanel';
+import { SameRun } from '../duties/SameRun';
 import type { ScreenProps } from '../routeTypes';
 import { BlockPanel } from '../tasks/BlockPanel';
 import { TripPanel } from '../trip/TripPanel';
@@ -36,6 +37,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   return (
     <Page>
       <ItemHeading item={item} />
+      <SameRun item={item} />
       <ArrivalPanel item={item} />
       <BlockPanel item={item} />
       <DutyPanel item={item} />

@@ -109,6 +109,20 @@ test('two children taken to one place are one set of nudges', () => {
   assert.deepEqual(times(home, '08:50'), []);
 });
 
+test('the headline and the nudges of a school run name every child, and no child from elsewhere', () => {
+  const titlesWith = (title: string, location: string) => {
+    const home = new TestHousehold();
+    const first = home.event('09:00', '15:00', { memberId: 'kit', title: 'Year 4', location: 'School' });
+    for (const event of [first, home.event('09:00', '15:00', { memberId: 'liv', title, location })])
+      home.duty(event, 'take', 'ana');
+    const told = [headline(home, '08:30'), ...plan(home).map(({ commitment }) => commitment)];
+    return [...new Set(told.map((commitment) => commitment?.item.title.toLowerCase()))].sort();
+  };
+  assert.deepEqual(titlesWith('Year 4', 'School'), ['take kit and liv to year 4']);
+  assert.deepEqual(titlesWith('Year 1', 'School'), ['take kit and liv to school']);
+  assert.deepEqual(titlesWith('Nursery', 'Church hall'), ['take kit to year 4', 'take liv to nursery']);
+});
+
 test('the leave nudge lists what is unticked', () => {
   const { home, swim } = swimAtNine();
   const eventId = swim.id;
