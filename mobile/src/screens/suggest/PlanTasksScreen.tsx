@@ -52,10 +52,7 @@ export function PlanTasksScreen({ navigation }: ScreenProps<'PlanTasks'>): React
     commit(planEdits(rows, placed, now), `${count} scheduled`, () => navigation.goBack());
   const lapsed = unplaced.filter(({ cause }) => cause === 'due').map(({ task }) => task);
   const renew = (): void =>
-    commit(
-      giveAnotherWeek(view, lapsed, Date.now()),
-      `${formatCount(lapsed.length, 'task')} now due in a week`,
-    );
+    commit(giveAnotherWeek(view, lapsed, now), `${formatCount(lapsed.length, 'task')} now due in a week`);
 
   if (placed.length + unplaced.length + leftOutIds.length === 0) {
     return (
