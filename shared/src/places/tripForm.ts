@@ -3,6 +3,7 @@ import { changeOccurrence } from '../events';
 import {
   ENTITIES,
   EVERY_DATE,
+  deletionOf,
   itemIdOf,
   travelMinutes,
   tripMode,
@@ -77,7 +78,7 @@ function plainEdits(rows: HouseholdRows, item: Item, { minutes: travelMin, scope
     scope === 'all' || item.ref.occurrenceKey === EVERY_DATE ? [item.ref, seriesOf(item.ref)] : [item.ref];
   const cleared = refs
     .flatMap((ref) => choiceOf(rows, ref) ?? [])
-    .map(({ id }): RowEdit => ({ entity: 'tripChoice', id, fields: { deleted: true } }));
+    .map(({ id }) => deletionOf('tripChoice', id));
   if (item.kind === 'task') return [...cleared, { entity: 'task', id: item.task.id, fields: { travelMin } }];
   const { occurrence } = item;
   if (scope === 'this') return [...cleared, ...changeOccurrence(occurrence, { travelMin })];

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { includesChild } from '@family-calendar/shared/events';
 import { membersInOrder } from '@family-calendar/shared/rows';
@@ -11,7 +11,7 @@ import { PeopleField } from './PeopleField';
 import { RepeatFields } from './RepeatFields';
 import { TimeFields } from './TimeFields';
 
-export function EventFields(props: ComponentProps<typeof DutyFields>): ReactElement {
+export const EventFields = memo(function EventFields(props: ComponentProps<typeof DutyFields>): ReactElement {
   const { form, occurrence } = props;
   const { rows, zone } = useHousehold();
   const { control } = form;
@@ -53,4 +53,4 @@ export function EventFields(props: ComponentProps<typeof DutyFields>): ReactElem
       </RowGroup>
     </>
   );
-}
+});

@@ -26,7 +26,6 @@ export function PlaceEditorScreen({ route }: ScreenProps<'PlaceEditor'>): ReactE
   const { close } = useFormHeader({
     title: opened.name === '' ? 'New place' : 'Edit place',
     dirty: formState.isDirty,
-    saving: formState.isSubmitting,
     onSave: () => handleSubmit(submit)(),
   });
   return (

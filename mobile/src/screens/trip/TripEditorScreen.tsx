@@ -76,7 +76,6 @@ function Editor({ item, stop }: { item: Item; stop: Stop }): ReactElement {
 
   const { close } = useFormHeader({
     dirty: formState.isDirty,
-    saving: formState.isSubmitting,
     onSave: () => handleSubmit(submit)(),
   });
   return (

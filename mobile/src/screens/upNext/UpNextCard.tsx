@@ -1,5 +1,5 @@
 import type { Commitment } from '@family-calendar/shared/schedule';
-import { MINUTE, dateAt, type Instant } from '@family-calendar/shared/time';
+import { MINUTE, SECOND, dateAt, type Instant } from '@family-calendar/shared/time';
 import { arrivalOf, commitmentsAhead, cueAt, headlineAt, placeToName } from '@family-calendar/shared/upNext';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -12,7 +12,6 @@ import { Countdown } from './Countdown';
 import { CueRow } from './CueRow';
 import { formatTimeTo, wordsOfCue } from './cueWords';
 
-const SECOND = 1000;
 const FRAME = 'rounded-2xl border bg-card px-3.5';
 
 function ScreenKeptOn(): null {
