@@ -15,16 +15,17 @@ const CHECKS = [
   { name: 'browser', command: 'npx playwright test', needs: [chromium, app, addons] },
   { name: 'postgres', command: `node scripts/postgres.mjs ${serverTests}`, needs: [addons] },
   { name: 'server', command: serverTests, needs: [addons] },
-  { name: 'phones', command: 'node scripts/checks/phoneBundles.mjs' },
+  { name: 'phones', command: 'node scripts/checks/phoneBundles.mjs', givesWay: true },
   { name: 'mobile', command: 'cd mobile && npx jest --ci --runInBand', needs: [addons] },
   {
     name: 'types',
     command: ['shared', 'mobile', '.'].map((project) => `npx tsc -p ${project}`).join(' && '),
+    givesWay: true,
   },
-  { name: 'lint', command: 'npm run -s lint' },
+  { name: 'lint', command: 'npm run -s lint', givesWay: true },
   { name: 'shared', command: `${nodeTests} shared/src scripts` },
-  { name: 'format', command: 'npx prettier --check .' },
-  { name: 'unused', command: 'npx knip' },
+  { name: 'format', command: 'npx prettier --check .', givesWay: true },
+  { name: 'unused', command: 'npx knip', givesWay: true },
 ];
 
 const known = CHECKS.map(({ name }) => name);
@@ -37,7 +38,8 @@ if (named.some((name) => !known.includes(name))) {
 const chosen = CHECKS.filter(({ name }) => (named.length > 0 ? named.includes(name) : name !== 'postgres'));
 
 ensurePackages();
-const failed = await runAll(chosen, availableParallelism());
+// One more than there are cores, to use the time that tests spend waiting.
+const failed = await runAll(chosen, availableParallelism() + 1);
 
 if (failed.length > 0) console.log(`These checks failed: ${failed.join(', ')}`);
 console.log(`checks: ${chosen.length - failed.length} passed, ${failed.length} failed`);

@@ -1,9 +1,16 @@
 import { Buffer } from 'node:buffer';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
 import { ROOT } from '../setup/run.mjs';
 
-/** @typedef {{ name: string, command: string, needs?: Check[] }} Check */
+/**
+ * @typedef {object} Check
+ * @property {string} name
+ * @property {string} command
+ * @property {Check[]} [needs]
+ * @property {boolean} [givesWay] it has no time-out, so it runs at low priority
+ */
 
 // Compilers make much short-lived garbage, and every core is too busy for V8's helper threads to be of use.
 const NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ''}`;
@@ -12,7 +19,7 @@ const NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NO
  * Prints the check's output in one piece, so that checks which run together stay readable.
  * @param {Check} check
  */
-async function passes({ name, command }) {
+async function passes({ name, command, givesWay }) {
   const started = Date.now();
   const child = spawn(command, {
     cwd: ROOT,
@@ -20,6 +27,7 @@ async function passes({ name, command }) {
     env: { ...process.env, NODE_OPTIONS },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
+  if (givesWay && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
   const [code] = await once(child, 'close');

@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { emailAddress } from '@family-calendar/shared/protocol';
-import { HOUR, MINUTE } from '@family-calendar/shared/time';
+import { HOUR, MINUTE, QUARTER_HOUR } from '@family-calendar/shared/time';
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit, type Store } from 'express-rate-limit';
 import { addHit, forgetHits, takeBackHit } from '../db/accounts/rateCounts';
@@ -22,7 +22,6 @@ const user = (request: Request): string | null => callerIn(request)?.userId ?? n
 const address = (request: Request): string | null => emailAddress.safeParse(request.body?.email).data ?? null;
 const addressOnNetwork = (request: Request): string => `${address(request)} ${network(request)}`;
 
-const QUARTER_HOUR = 15 * MINUTE;
 
 /** docs/limits.md states each of these. */
 const ALLOWANCES = {

@@ -1,11 +1,10 @@
 import { createHmac, timingSafeEqual, type KeyObject } from 'node:crypto';
-import { MINUTE, type Instant } from '@family-calendar/shared/time';
+import { MINUTE, SECOND, type Instant } from '@family-calendar/shared/time';
 import jwt from 'jsonwebtoken';
 import * as z from 'zod';
 import { RecentValues } from '../../recentValues';
 
 const ACCESS_TOKEN_LIFE = 15 * MINUTE;
-const SECOND = 1000;
 const MOST_TOKENS_KEPT = 5000;
 
 const accessClaims = z.object({ sessionId: z.string(), turn: z.int(), exp: z.int() });
