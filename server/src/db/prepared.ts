@@ -1,5 +1,5 @@
 import { sql, type Compilable, type CompiledQuery, type Kysely, type RawBuilder } from 'kysely';
-import { RecentValues } from '../recentValues';
+import { LRUCache } from 'lru-cache';
 import type { StoredRecord } from './columns';
 import type { Database } from './connection';
 
@@ -113,12 +113,15 @@ export function writerFor<Stored extends object>(
         .set(slotsFor(slot, columns))
         .where((row) => row.and(slotsFor(slot, key as readonly string[]))),
     );
-  const updates = new RecentValues<Statement<StoredRecord, unknown>>(MOST_UPDATE_SHAPES);
+  const updates = new LRUCache<string, Statement<StoredRecord, unknown>>({
+    max: MOST_UPDATE_SHAPES,
+    memoMethod: (columns) => updateOf(columns.split(',')),
+  });
 
   return (trx, record, old) => {
     if (!old) return insert(trx, record as StoredRecord);
     const changed = values.filter((name) => record[name] !== undefined && record[name] !== old[name]);
     if (changed.length === 0) return Promise.resolve();
-    return updates.keep(changed.join(), () => updateOf(changed))(trx, record as StoredRecord);
+    return updates.memo(changed.join())(trx, record as StoredRecord);
   };
 }

@@ -1,8 +1,8 @@
+import { LRUCache } from 'lru-cache';
 import { EventEmitter } from 'node:events';
 import { closeSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, SqliteDriver, sql, type SqliteDatabase } from 'kysely';
-import { RecentValues } from '../recentValues';
 import { columnsByTable, type Connection, type Database } from './connection';
 import { groupCommits, type Transact } from './groupCommit';
 import { offerShortcut, type DirectStatement } from './prepared';
@@ -12,13 +12,16 @@ const MOST_STATEMENTS = 500;
 
 /** Preparing a statement costs more than running it. */
 function reusingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new RecentValues<Sqlite.Statement>(MOST_STATEMENTS);
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: MOST_STATEMENTS,
+    memoMethod: (text) => file.prepare(text),
+  });
   return {
     close: () => file.close(),
     prepare(text) {
       // SQLite rolls back by itself when the disk is full, and a second rollback would hide that error.
       const wanted = text === 'rollback' && !file.inTransaction ? 'select 1' : text;
-      return statements.keep(wanted, () => file.prepare(wanted));
+      return statements.memo(wanted);
     },
   };
 }

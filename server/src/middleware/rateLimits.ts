@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { emailAddress } from '@family-calendar/shared/protocol';
-import { HOUR, MINUTE, QUARTER_HOUR } from '@family-calendar/shared/time';
+import { HOUR, QUARTER_HOUR } from '@family-calendar/shared/time';
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit, type Store } from 'express-rate-limit';
 import { addHit, forgetHits, takeBackHit } from '../db/accounts/rateCounts';
@@ -21,7 +21,6 @@ const network = (request: Request): string => ipKeyGenerator(request.ip ?? '');
 const user = (request: Request): string | null => callerIn(request)?.userId ?? null;
 const address = (request: Request): string | null => emailAddress.safeParse(request.body?.email).data ?? null;
 const addressOnNetwork = (request: Request): string => `${address(request)} ${network(request)}`;
-
 
 /** docs/limits.md states each of these. */
 const ALLOWANCES = {

@@ -1,8 +1,8 @@
+import { LRUCache } from 'lru-cache';
 import { createHmac, timingSafeEqual, type KeyObject } from 'node:crypto';
 import { MINUTE, SECOND, type Instant } from '@family-calendar/shared/time';
 import jwt from 'jsonwebtoken';
 import * as z from 'zod';
-import { RecentValues } from '../../recentValues';
 
 const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 const MOST_TOKENS_KEPT = 5000;
@@ -12,7 +12,7 @@ type AccessClaims = z.infer<typeof accessClaims>;
 export type TokenClaims = Omit<AccessClaims, 'exp'>;
 
 /** A device sends one token for 15 minutes, so its signature is checked once and its age each time. */
-const verifiedByKey = new WeakMap<KeyObject, RecentValues<AccessClaims>>();
+const verifiedByKey = new WeakMap<KeyObject, LRUCache<string, AccessClaims>>();
 
 export function accessTokenFor(key: KeyObject, { sessionId, turn }: TokenClaims, now: Instant): string {
   const exp = Math.floor((now + ACCESS_TOKEN_LIFE) / SECOND);
@@ -21,11 +21,12 @@ export function accessTokenFor(key: KeyObject, { sessionId, turn }: TokenClaims,
 
 export function readAccessToken(key: KeyObject, token: string, now: Instant): TokenClaims | null {
   let verified = verifiedByKey.get(key);
-  if (!verified) verifiedByKey.set(key, (verified = new RecentValues(MOST_TOKENS_KEPT)));
+  if (!verified) verifiedByKey.set(key, (verified = new LRUCache({ max: MOST_TOKENS_KEPT })));
   try {
-    const claims = verified.keep(token, () =>
-      accessClaims.parse(jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true })),
-    );
+    const claims =
+      verified.get(token) ??
+      accessClaims.parse(jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true }));
+    verified.set(token, claims);
     return now < claims.exp * SECOND ? claims : null;
   } catch {
     return null;

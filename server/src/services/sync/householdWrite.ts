@@ -1,10 +1,10 @@
+import { LRUCache } from 'lru-cache';
 import { randomBytes } from 'node:crypto';
 import type { Instant } from '@family-calendar/shared/time';
 import type { Connection, Database } from '../../db/database';
 import { closeEra, lockHead, saveHead } from '../../db/sync/heads';
 import { RowTables } from '../../db/sync/rows';
 import type { SyncHead } from '../../db/tables';
-import { RecentValues } from '../../recentValues';
 import type { ServerContext } from '../context';
 import { LoadedRows, type CoreTables } from './loadedRows';
 
@@ -13,7 +13,7 @@ const MOST_HOUSEHOLDS_KEPT = 500;
 /** What one server process remembers about a database. Neither part can go stale. */
 interface Memory {
   /** By `coreMark`. */
-  cores: RecentValues<CoreTables>;
+  cores: LRUCache<string, CoreTables>;
   /** The last version of each household that this process wrote. */
   versions: Map<string, number>;
 }
@@ -22,11 +22,13 @@ const memories = new WeakMap<Connection, Memory>();
 
 function memoryOf(connection: Connection): Memory {
   let memory = memories.get(connection);
-  if (!memory)
-    memories.set(
-      connection,
-      (memory = { cores: new RecentValues(MOST_HOUSEHOLDS_KEPT), versions: new Map() }),
-    );
+  if (!memory) {
+    const cores = new LRUCache<string, CoreTables>({
+      max: MOST_HOUSEHOLDS_KEPT,
+      memoMethod: () => new Map(),
+    });
+    memories.set(connection, (memory = { cores, versions: new Map() }));
+  }
   return memory;
 }
 
@@ -53,7 +55,7 @@ export class HouseholdWrite {
     this.head = { ...headBefore };
     this.now = context.clock();
     this.tables = new RowTables(trx, headBefore.householdId);
-    const core = memoryOf(context.connection).cores.keep(headBefore.coreMark, () => new Map());
+    const core = memoryOf(context.connection).cores.memo(headBefore.coreMark);
     this.rows = new LoadedRows(this.tables, core);
   }
 
@@ -87,7 +89,7 @@ export class HouseholdWrite {
     }
     memory.versions.set(head.householdId, head.version);
     if (this.coreChanged) {
-      memory.cores.drop(head.coreMark);
+      memory.cores.delete(head.coreMark);
       head.coreMark = randomText();
     }
     await saveHead(trx, head, headBefore);
