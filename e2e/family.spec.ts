@@ -109,6 +109,9 @@ test('from the evening, Today says when to leave tomorrow, who takes whom and wh
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: 'Towel' }).click();
   await expect.poll(async () => (await world.stored(alex)).tick?.map(({ done }) => done)).toEqual([true]);
+  await page.getByRole('button', { name: /Nobody collecting yet/ }).click();
+  await page.getByRole('button', { name: /^I’ll do it/ }).click();
+  await expect(page.getByText('09:00 – 10:00 · You take')).not.toContainText('Nobody');
 
   await page.getByRole('button', { name: 'See everyone’s day' }).click();
   await expect(rowOf(page, 'Maya')).toContainText('09:00 Swimming');

@@ -1,4 +1,5 @@
 import { checklistFor, type ChecklistEntry } from '../checklists';
+import type { DutyKind } from '../model';
 import type { HouseholdView } from '../rows';
 import { agendaOf, coverOf, occurrencesIn, type Cover, type Occurrence, type Trip } from '../schedule';
 import { dateAt, shiftDate, spanOfDates, wallMinutesAt, type Instant, type LocalDate } from '../time';
@@ -10,7 +11,8 @@ interface Outing {
   cover: Cover;
   /** It began before tomorrow, so only collecting is left. */
   overnight: boolean;
-  uncovered: boolean;
+  /** The first duty that nobody has. */
+  uncovered: DutyKind | null;
   /** Its checklist, when the viewer is the one who brings the child. */
   toPack: ChecklistEntry[];
 }
@@ -41,7 +43,7 @@ export function tomorrowFrom(view: HouseholdView, memberId: string, now: Instant
       const cover = coverOf(view, occurrence);
       if (!cover) return [];
       const overnight = occurrence.start < span.start;
-      const uncovered = overnight ? cover.missing.includes('collect') : cover.missing.length > 0;
+      const uncovered = cover.missing.find((kind) => !overnight || kind === 'collect') ?? null;
       const isMine = !overnight && isBroughtBy(memberId, occurrence, cover);
       const toPack = isMine ? checklistFor(rows, occurrence.event.id, occurrence.occurrenceKey) : [];
       return { occurrence, cover, overnight, uncovered, toPack };

@@ -3,10 +3,20 @@ import { mayEdit } from '@family-calendar/shared/access';
 import { tickEdit } from '@family-calendar/shared/checklists';
 import { tomorrowFrom, type Tomorrow } from '@family-calendar/shared/family';
 import { QUARTER_HOUR, type Zone } from '@family-calendar/shared/time';
-import { useMemo, useState, type ReactElement } from 'react';
-import { ActionButton, Banner, CheckRow, InitialDisc, ItemRow, RowGroup, Sheet } from '../../components';
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import {
+  ActionButton,
+  Banner,
+  CheckRow,
+  Icon,
+  InitialDisc,
+  ItemRow,
+  RowGroup,
+  Sheet,
+} from '../../components';
 import { useHousehold, useNow, useSave } from '../../hooks';
 import { formatCount, formatDay, formatTime, formatTimeRange } from '../../lib/format';
+import { DutySheet } from '../duties/DutySheet';
 import { shortTitle, wordsOfOuting } from './familyWords';
 
 function summaryOf(zone: Zone, { firstTrip, outings }: Tomorrow): string {
@@ -27,6 +37,7 @@ export function TomorrowCard(): ReactElement | null {
   const now = useNow(QUARTER_HOUR);
   const save = useSave();
   const [open, setOpen] = useState(false);
+  const [duty, setDuty] = useState<Omit<ComponentProps<typeof DutySheet>, 'onClose'> | null>(null);
   const tomorrow = useMemo(() => tomorrowFrom(view, view.me.id, now), [view, now]);
   if (!tomorrow) return null;
   const { date, firstTrip, outings } = tomorrow;
@@ -55,7 +66,7 @@ export function TomorrowCard(): ReactElement | null {
         )}
         {outings.length > 0 && (
           <RowGroup title="Who takes whom">
-            {outings.map(({ occurrence, cover, overnight }) => (
+            {outings.map(({ occurrence, cover, overnight, uncovered }) => (
               <ItemRow
                 key={occurrence.event.id + occurrence.occurrenceKey}
                 leading={cover.children.slice(0, 1).map(({ id, displayName, colour }) => (
@@ -63,6 +74,8 @@ export function TomorrowCard(): ReactElement | null {
                 ))}
                 title={`${cover.children.map(({ displayName }) => displayName).join(' and ')}: ${occurrence.title}`}
                 subtitle={`${overnight ? `Until ${formatTime(view.zone, occurrence.end)}` : formatTimeRange(view.zone, occurrence)} · ${wordsOfOuting(view, cover)}`}
+                trailing={uncovered && <Icon name="alert-circle" tone="warning" />}
+                onPress={uncovered ? () => setDuty({ occurrence, kind: uncovered }) : undefined}
               />
             ))}
           </RowGroup>
@@ -83,6 +96,7 @@ export function TomorrowCard(): ReactElement | null {
             </RowGroup>
           ))}
         <ActionButton label="See everyone’s day" onPress={seeFamily} />
+        {duty && <DutySheet {...duty} onClose={() => setDuty(null)} />}
       </Sheet>
     </>
   );

@@ -99,7 +99,7 @@ test('a sleepover that nobody collects from is part of tomorrow', () => {
   const { outings } = tomorrowFrom(home.view, 'ana', home.at('19:00'))!;
   assert.deepEqual(
     outings.map(({ overnight, uncovered }) => [overnight, uncovered]),
-    [[true, true]],
+    [[true, 'collect']],
   );
 });
 
