@@ -45,6 +45,7 @@ test('a wrong code is explained, the right one joins, and a removed member is ba
   await field(page, 'Invite code').fill('AAAAA-AAAAA');
   await press(page, 'Continue');
   await expect(page.getByText('No invite has this code.')).toBeVisible();
+  await expectAccessible(page);
   await field(page, 'Invite code').fill(code.toLowerCase());
   await press(page, 'Continue');
   await field(page, 'Buffer').fill('5');
@@ -82,6 +83,7 @@ test('a link signs in only on a tap, is good for a new password, and works once'
   const page = await world.open(null);
   await field(page, 'Email').fill(me.email);
   await press(page, 'No password? Email me a link');
+  await expectAccessible(page);
   await press(page, 'Send link');
   await expect(page.getByText('This server sends no email')).toBeVisible();
 

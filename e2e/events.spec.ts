@@ -1,6 +1,6 @@
 import { at, expect, expectAccessible, newEvent, test } from './support';
 import { field, press } from './support/controls';
-import { block } from './support/timeline';
+import { block, timelineMeasured } from './support/timeline';
 
 test('a weekly event is made, changed for one date, deleted and brought back', async ({ world }) => {
   const me = await world.organiser();
@@ -56,13 +56,18 @@ test('an item moves without dragging, to a valid time only', async ({ world }) =
     newEvent(me.memberId, 'Call', '11:00', '11:30'),
   ]);
   const page = await world.open(me);
-  await block(page, /^Call/).click();
+  // Half an hour is drawn 36 points tall, and takes taps on 44.
+  await timelineMeasured(page);
+  const { x = 0, y = 0 } = (await block(page, /^Call/).boundingBox()) ?? {};
+  await page.mouse.click(x + 100, y - 3);
   await press(page, 'Move');
   await page.getByLabel('New start').fill('09:15');
   await expect(page.getByText(/You have .?Review.? then/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Move here' })).toBeDisabled();
   await expectAccessible(page);
   await page.getByRole('radio', { name: '12:45' }).click();
+  await press(page, 'Close');
+  await press(page, 'Keep editing');
   await press(page, 'Move here');
   await expect
     .poll(async () => (await world.stored(me)).event?.find(({ title }) => title === 'Call')?.start)

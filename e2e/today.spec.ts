@@ -43,7 +43,7 @@ test('Today draws trips, the drained day and all-day events, and moves between d
     }),
   ]);
   const page = await world.open(me, '/', { timezoneId: 'America/New_York' });
-  const trip = page.getByRole('img', { name: '15 min short · Listening time · leave 08:45 to Mill Lane' });
+  const trip = page.getByRole('img', { name: '15 min short · Listening time · leave 08:45 for Mill Lane' });
   await expect(trip).toBeVisible();
   expect((await trip.boundingBox())?.height).toBeCloseTo(30, 0);
   await expect(page.getByRole('button', { name: 'Bin day, all day' })).toBeVisible();
@@ -103,7 +103,7 @@ test('a school run for two children is one block between its two trips', async (
   await expect(block).toBeVisible();
   const [there, duty, home] = await Promise.all(
     [
-      timeline.getByRole('img', { name: 'leave 08:50 to School' }),
+      timeline.getByRole('img', { name: 'leave 08:50 for School' }),
       block,
       timeline.getByRole('img', { name: 'leave 09:05 for home' }),
     ].map((part) => part.boundingBox()),

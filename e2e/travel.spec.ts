@@ -18,7 +18,7 @@ test('a new place is asked about once, and its trips follow the event', async ({
   await expect(page.getByText('How long from home?')).toBeVisible();
   await press(page, '20 min');
   await press(page, 'Save');
-  await expect(band(page, /Listening time · leave 08:40 to Pool/)).toBeVisible();
+  await expect(band(page, /Listening time · leave 08:40 for Pool/)).toBeVisible();
   await expect(band(page, /leave 10:00 for home/)).toBeVisible();
 
   await block(page, /^Swim/).click();
@@ -56,7 +56,7 @@ test('close stops are chained, and a short trip offers its fix', async ({ world 
     newEvent(me.memberId, 'Picnic', '10:10', '11:00', { location: 'Park' }),
   ]);
   const page = await world.open(me);
-  await expect(band(page, /^15 min short.*leave 09:45 to Park/)).toBeVisible();
+  await expect(band(page, /^15 min short.*leave 09:45 for Park/)).toBeVisible();
   await block(page, /^Picnic/).click();
   await expect(page.getByText('Needs 25 min; you have 10.')).toBeVisible();
   await expect(page.getByText('From Pool · 25 min, a guess')).toBeVisible();
@@ -90,7 +90,7 @@ test('a long address is linked to a saved place, and duplicates are merged', asy
   await page.getByRole('radio', { name: 'Pool' }).click();
   await expect(page.getByText('Merged into Pool')).toBeVisible();
   await page.goto('/?date=2027-03-03');
-  await expect(band(page, /leave 08:35 to/)).toBeVisible();
+  await expect(band(page, /leave 08:35 for/)).toBeVisible();
 });
 
 test('after three timed trips the real time is offered, and changes only when accepted', async ({

@@ -36,6 +36,13 @@ input[type='time'] {
   touch-action: manipulation;
 }
 
+.reaching::before {
+  content: '';
+  position: absolute;
+  inset: var(--reach);
+  z-index: -1;
+}
+
 .untouchable,
 .untouchable-itself {
   pointer-events: none !important;

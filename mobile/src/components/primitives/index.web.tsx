@@ -24,14 +24,21 @@ export const Tappable: typeof Phone.Tappable = ({
   testID,
   onPress,
   accessible: _accessible,
-  hitSlop: _slop,
+  hitSlop,
+  style,
   ...rest
 }) => {
   const press = (event: MouseEvent): void => {
     event.stopPropagation();
     onPress?.();
   };
-  const props = { className: `box tappable ${className}`, 'data-testid': testID, onClick: press, ...rest };
+  const props = {
+    className: `box tappable ${hitSlop ? 'reaching' : ''} ${className}`,
+    style: hitSlop ? { ...style, '--reach': `${-hitSlop.top}px 0 ${-hitSlop.bottom}px` } : style,
+    'data-testid': testID,
+    onClick: press,
+    ...rest,
+  };
   return rest.tabIndex === -1 ? <div {...props} /> : <button type="button" {...props} />;
 };
 

@@ -35,7 +35,9 @@ export interface BoxProps extends CommonProps, Pick<ViewProps, 'accessible'> {
   pointerEvents?: 'none' | 'box-none';
 }
 
-export interface TappableProps extends CommonProps, Pick<PressableProps, 'accessible' | 'hitSlop'> {
+export interface TappableProps extends CommonProps, Pick<PressableProps, 'accessible'> {
+  /** How far beyond its edges a tap still counts, where nothing else takes it. */
+  hitSlop?: { top: number; bottom: number };
   disabled?: boolean;
   /** -1 for a wider target of a control that the keyboard already reaches. */
   tabIndex?: -1;

@@ -29,6 +29,7 @@ function Backdrop({
       {waits.map(({ top, height, wait }, index) => (
         <Box
           key={index}
+          pointerEvents="none"
           className="absolute inset-x-0 justify-center rounded-md bg-well px-2"
           style={{ top, height }}
         >
@@ -39,6 +40,7 @@ function Backdrop({
         buffers.map(({ byTrip, ...extent }, index) => (
           <Box
             key={index}
+            pointerEvents="none"
             className="absolute inset-x-0 items-end justify-center rounded-md border border-dashed border-rim px-2"
             style={extent}
           >
@@ -53,7 +55,7 @@ function Backdrop({
 export const AgendaColumn = memo(function AgendaColumn({ layout, ...shared }: Props): ReactElement {
   const narrow = shared.narrowDay !== undefined;
   return (
-    <Box className="flex-1">
+    <Box className="flex-1 web:isolate">
       <Backdrop layout={layout} narrow={narrow} />
       {/* Keyed by position, so that another day reuses these views instead of making new ones. */}
       {layout.pieces.map((piece, index) =>

@@ -1,5 +1,5 @@
 import type { HouseholdView } from '@family-calendar/shared/rows';
-
+import { jointTitle } from '@family-calendar/shared/schedule';
 import type { ReactElement } from 'react';
 import { formatTime, formatTimeRange } from '../../lib/format';
 import { usePalette, useTint } from '../../theme';
@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Box, Tappable } from '../primitives';
 import type { Piece } from './dayLayout';
-import { boxOf, colourOfItem, iconOfItem, spokenItem, stateOfItem, titleOfBlock } from './itemLook';
+import { boxOf, colourOfItem, iconOfItem, spokenItem, stateOfItem } from './itemLook';
 
 /** The heights at which a block has room for more lines. */
 const ROOM_FOR = { time: 38, place: 54, secondTitleLine: 76 };
@@ -28,7 +28,7 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
   const tint = useTint(colourOfItem(view, item));
   const isContext = item.occurrence?.context === true;
   const colour = isContext || item.done ? palette.muted : tint.text;
-  const title = titleOfBlock(view, piece);
+  const title = jointTitle(view.rows, item, piece.others);
   const icon = iconOfItem(item);
   const state = item.kind === 'task' ? null : stateOfItem(item);
   const struck = item.done ? 'line-through' : '';
@@ -82,20 +82,21 @@ export function ItemBlock({ view, piece, narrowDay, onOpen }: PieceProps): React
     </>
   );
 
+  const reach = Math.max(0, (THUMB - height) / 2);
   // The page-coloured edges are the gaps between neighbours.
-  const frame = `absolute overflow-hidden border-b border-r border-b-page border-r-page ${narrowDay ? 'rounded border-l-2 pl-0.5 pt-0.5' : 'rounded-lg border-l-[3px] px-1.5 pt-1'}`;
+  // A short block's one line fits, and clipping would cut off its reach.
+  const frame = `absolute ${reach > 0 ? '' : 'overflow-hidden'} border-b border-r border-b-page border-r-page ${narrowDay ? 'rounded border-l-2 pl-0.5 pt-0.5' : 'rounded-lg border-l-[3px] px-1.5 pt-1'}`;
   if (!onOpen)
     return (
       <Box className={frame} style={{ ...boxOf(piece), ...ground }}>
         {content}
       </Box>
     );
-  const reach = Math.max(0, (THUMB - height) / 2);
   return (
     <Tappable
       role="button"
       aria-label={spokenItem(view.zone, item, title) + (narrowDay ? `, ${narrowDay}` : '')}
-      hitSlop={{ top: reach, bottom: reach }}
+      hitSlop={reach > 0 ? { top: reach, bottom: reach } : undefined}
       onPress={() => onOpen(piece)}
       className={`${frame} active:opacity-70`}
       style={{ ...boxOf(piece), ...ground }}

@@ -8,7 +8,7 @@ import { layOutAgenda } from './dayLayout';
 import { HourRules, LABELS_WIDTH } from './HourRules';
 import { elapsedScale, hourMarksOf } from './scale';
 
-const HOUR_POINTS = 66;
+const HOUR_POINTS = 72;
 const MARGIN = 40 * MINUTE;
 const LONGEST = 3 * HOUR;
 

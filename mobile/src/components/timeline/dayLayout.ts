@@ -1,4 +1,11 @@
-import { fallsIn, type Agenda, type Item, type Trip, type Wait } from '@family-calendar/shared/schedule';
+import {
+  dutiesAlongside,
+  fallsIn,
+  type Agenda,
+  type Item,
+  type Trip,
+  type Wait,
+} from '@family-calendar/shared/schedule';
 import type { Span } from '@family-calendar/shared/time';
 import { collide, shareWidth, type Extent, type Share } from './lanes';
 import type { TimeScale } from './scale';
@@ -38,9 +45,8 @@ export function blockExtent(scale: TimeScale, span: Span): Extent {
 }
 
 function isSameCall(a: Item, b: Item): boolean {
-  if (a.kind !== 'duty' || b.kind !== 'duty' || a.redacted || b.redacted) return false;
-  const isSameJob = a.duty.kind === b.duty.kind && a.duty.state === b.duty.state;
-  return isSameJob && a.start === b.start && a.end === b.end && a.stop?.key === b.stop?.key;
+  if (a.redacted || b.redacted || a.end !== b.end || a.duty?.state !== b.duty?.state) return false;
+  return dutiesAlongside(a, [b]).length > 0;
 }
 
 /** One block an item, except that duties at one place and time share a block. */

@@ -1,5 +1,5 @@
 import { isChild, type HouseholdView } from '@family-calendar/shared/rows';
-import { childrenAt, dutyTitle, type Item, type Trip } from '@family-calendar/shared/schedule';
+import { type Item, type Trip } from '@family-calendar/shared/schedule';
 import { MEMBER_COLOURS } from '@family-calendar/shared/model';
 import type { Zone } from '@family-calendar/shared/time';
 import { formatTime, formatTimeRange } from '../../lib/format';
@@ -27,16 +27,6 @@ export function stateOfItem(item: Item): string | null {
   return item.occurrence.context ? 'context only' : null;
 }
 
-/** "Collect Maya and Leo from School", for a block that stands for several duties. */
-export function titleOfBlock({ rows }: HouseholdView, { item, others }: Piece): string {
-  if (item.kind !== 'duty' || others.length === 0) return item.title;
-  const occurrences = [item, ...others].flatMap(({ occurrence }) => occurrence ?? []);
-  const children = new Set(occurrences.flatMap((occurrence) => childrenAt(rows, occurrence)));
-  const isOneTitle = occurrences.every(({ title }) => title === item.occurrence.title);
-  const where = isOneTitle ? null : item.stop?.name;
-  return dutyTitle([...children], where ?? item.occurrence.title, item.duty.kind);
-}
-
 export function spokenItem(zone: Zone, item: Item, title = item.title): string {
   const when = item.allDay ? 'all day' : formatTimeRange(zone, item);
   return [title, when, item.location, stateOfItem(item)].filter(Boolean).join(', ');
@@ -44,10 +34,8 @@ export function spokenItem(zone: Zone, item: Item, title = item.title): string {
 
 /** The time comes before the place, which is what a narrow band cuts off. */
 export function wordsOfTrip(zone: Zone, { start, leg, to, shortMin }: Trip): string {
-  const destination = leg === 'home' ? 'home' : to?.name && `to ${to.name}`;
-  const leaving = [`leave ${formatTime(zone, start)}`, destination]
-    .filter(Boolean)
-    .join(leg === 'home' ? ' for ' : ' ');
+  const destination = leg === 'home' ? 'home' : to?.name;
+  const leaving = [`leave ${formatTime(zone, start)}`, destination].filter(Boolean).join(' for ');
   return [shortMin > 0 && `${shortMin} min short`, 'Listening time', leaving].filter(Boolean).join(' · ');
 }
 

@@ -55,12 +55,12 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
 
   return (
     <Box style={{ width: axis.height }}>
-      <Box style={{ height }}>
+      <Box className="web:isolate" style={{ height }}>
         <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={onUnfold}
-          className="absolute inset-0 rounded-lg bg-page active:opacity-60"
+          className="absolute inset-0 rounded-lg bg-page active:opacity-60 web:-z-10"
         >
           {axis.marks.map(({ top }) => top > 0 && <Box key={top} style={ruleAt(top, 1, palette.line)} />)}
           {bands.map(({ trip, ...place }, index) => (

@@ -14,6 +14,7 @@ import {
   PillChoices,
   RowGroup,
   TimePicker,
+  useUnsavedGuard,
 } from '../../components';
 import { useHousehold, useNow, useSave, useToday } from '../../hooks';
 import { formatDaySpan, formatDayTime, formatTime } from '../../lib/format';
@@ -31,6 +32,7 @@ function Mover({ item, onMoved }: { item: Item; onMoved: () => void }): ReactEle
   const [time, setTime] = useState(wallMinutesAt(zone, item.start));
   const start = instantOn(zone, date, time);
   const isMoved = start !== item.start;
+  const release = useUnsavedGuard(isMoved);
   const { edits, refusal, warning } = useMemo(
     () => planMove(view, item, start, now),
     [view, item, start, now],
@@ -40,7 +42,9 @@ function Mover({ item, onMoved }: { item: Item; onMoved: () => void }): ReactEle
   const remark = isMoved ? (refusal ?? warning) : null;
 
   async function move(): Promise<void> {
-    if (await save(edits, { undoMessage: `Moved to ${formatDayTime(zone, start, today)}` })) onMoved();
+    if (!(await save(edits, { undoMessage: `Moved to ${formatDayTime(zone, start, today)}` }))) return;
+    release();
+    onMoved();
   }
 
   return (

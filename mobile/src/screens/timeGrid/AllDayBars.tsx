@@ -45,7 +45,7 @@ export function AllDayBars({ view, items, columns }: Props): ReactElement | null
             role="button"
             aria-label={`${folded} more all-day`}
             aria-expanded={unfolded}
-            hitSlop={8}
+            hitSlop={{ top: 6, bottom: 6 }}
             onPress={() => setUnfolded(!unfolded)}
             className="h-8 w-11 items-end justify-center active:opacity-60"
           >
@@ -63,7 +63,7 @@ export function AllDayBars({ view, items, columns }: Props): ReactElement | null
                 key={item.id}
                 role="button"
                 aria-label={spokenItem(view.zone, item)}
-                hitSlop={9}
+                hitSlop={{ top: 9, bottom: 9 }}
                 onPress={() => navigation.navigate('ItemDetail', item.ref)}
                 className="absolute inset-y-0 justify-center rounded-md border-r border-page px-1.5 active:opacity-70"
                 style={{
