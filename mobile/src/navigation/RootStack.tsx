@@ -17,7 +17,7 @@ import { TYPE_SIZES, useCalmMotion, usePalette, useScheme } from '../theme';
 import { ADDRESSES } from './addresses';
 import type { Stage } from './area';
 import { BACKGROUNDS, STACK_ROUTES } from './areas';
-import { BrowserHeader } from './BrowserHeader';
+import { browserStack } from './BrowserStack';
 import { MainTabs } from './MainTabs';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -69,11 +69,11 @@ export function RootStack({ stage }: { stage: Stage }): ReactElement {
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Family Calendar` }}
     >
       <Stack.Navigator
+        layout={Platform.OS === 'web' ? browserStack : undefined}
         screenOptions={{
           headerShadowVisible: false,
           headerTitleAlign: 'center',
           headerTitleStyle: { fontSize: TYPE_SIZES.base, fontWeight: '700' },
-          header: Platform.OS === 'web' ? (props) => <BrowserHeader {...props} /> : undefined,
           headerBackButtonDisplayMode: 'minimal',
           headerBackButtonMenuEnabled: false,
           animation: calm ? 'none' : 'default',

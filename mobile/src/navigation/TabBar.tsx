@@ -9,7 +9,7 @@ const ICONS: Record<string, [idle: IconName, chosen: IconName]> = {
   Tasks: ['checkmark-circle-outline', 'checkmark-circle'],
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: Omit<BottomTabBarProps, 'descriptors'>): ReactElement {
   return (
     <Box className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
       <Box role="tablist" className={`${PAGE_COLUMN} flex-row`}>

@@ -84,7 +84,7 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
       <ScrollView
         stickyHeaderIndices={[DATES_AND_AXIS]}
         refreshControl={Platform.OS === 'web' ? undefined : <RefreshControl {...refresh} />}
-        // A browser reports no width while another screen covers this one.
+        // A browser reports no width for a screen that was opened beneath another.
         onContentSizeChange={(inner) => inner > 0 && setUnusable(Math.round(windowWidth - inner))}
       >
         <Box className="px-4 py-1">

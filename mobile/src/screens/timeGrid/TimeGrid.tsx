@@ -63,7 +63,7 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
       contentContainerClassName={`pb-24 pt-3 ${isWeek ? '' : 'pr-2'}`}
       showsVerticalScrollIndicator={!isWeek}
       refreshControl={Platform.OS === 'web' ? undefined : <RefreshControl {...refresh} />}
-      // A browser reports no height while another screen covers this one.
+      // A browser reports no height for a screen that was opened beneath another.
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeightInView(layout.height)}
     >
       <DragSurface view={view} columns={columns} onSwipe={onSwipe} onGestureEnd={ignoreNextClick}>
