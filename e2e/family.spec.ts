@@ -53,7 +53,7 @@ test('each row says where its member is, keeps private items private, and stays 
   await expect(alexRow).toContainText('Organiser');
   await expect(alexRow).toContainText(/Calendars last synced Fri,? 26 Feb/);
   await expect(alexRow.getByRole('button', { name: /^Busy, 10:00 – 13:00/ })).toBeVisible();
-  await expect(page.getByTestId('now-line')).toHaveCount(3);
+  await expect(page.getByTestId('family-rows').getByTestId('now-line')).toHaveCount(3);
 
   for (const row of [alexRow, mayaRow]) await row.getByRole('button', { expanded: false }).click();
   await expect(alexRow.getByRole('button', { name: /^Collect Maya from School.*Leave 15:00/ })).toBeVisible();
@@ -65,7 +65,7 @@ test('each row says where its member is, keeps private items private, and stays 
   await expect(alexRow).toContainText('Run until 07:45');
 
   await page.getByRole('button', { name: 'Next day' }).click();
-  await expect(page.getByTestId('now-line')).toHaveCount(0);
+  await expect(page.getByTestId('family-rows').getByTestId('now-line')).toHaveCount(0);
   await alexRow.getByRole('button', { name: /^Quick call, 09:00/ }).click();
   await expect(page.getByRole('heading', { name: 'Quick call' })).toBeVisible();
 });

@@ -49,7 +49,7 @@ test('Today draws trips, the drained day and all-day events, and moves between d
   await expect(page.getByRole('button', { name: 'Bin day, all day' })).toBeVisible();
   await expect(page.getByText('Drained day')).toBeVisible();
   await expect(page.getByText('Times are in London time')).toBeVisible();
-  await expect(page.getByTestId('now-line')).toContainText('07:0');
+  await expect(page.getByRole('group', { name: 'Timeline' }).getByTestId('now-line')).toContainText('07:0');
   await expectAccessible(page);
 
   await page.mouse.move(320, 640);

@@ -1,5 +1,5 @@
 import type { BottomTabNavigatorProps } from '@react-navigation/bottom-tabs';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '../components';
 import { BrowserScene } from './BrowserScene';
@@ -7,22 +7,17 @@ import { TabBar } from './TabBar';
 
 type Props = ComponentProps<NonNullable<BottomTabNavigatorProps['layout']>>;
 
-/** Draws the tabs in a browser. Each is mounted at its first visit, and then kept. */
+/** Draws the tabs in a browser. */
 export function BrowserTabs({ state, descriptors, navigation }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const [visited, setVisited] = useState([state.index]);
-  if (!visited.includes(state.index)) setVisited([...visited, state.index]);
   return (
     <>
       <Box className="isolate flex-1">
-        {state.routes.map(
-          ({ key }, index) =>
-            visited.includes(index) && (
-              <BrowserScene key={key} isShown={index === state.index}>
-                {descriptors[key]?.render()}
-              </BrowserScene>
-            ),
-        )}
+        {state.routes.map(({ key }, index) => (
+          <BrowserScene key={key} isShown={index === state.index}>
+            {descriptors[key]?.render()}
+          </BrowserScene>
+        ))}
       </Box>
       <TabBar
         state={state}
