@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { Platform, RefreshControl, ScrollView } from 'react-native';
+import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { Dimensions, Platform, RefreshControl, ScrollView } from 'react-native';
 import { askToChoose, Box } from '../../components';
 import { AgendaColumn, LABELS_WIDTH, type HourMark, type Piece } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
@@ -29,11 +29,13 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
   const scroller = useRef<ScrollView>(null);
   const [heightInView, setHeightInView] = useState(0);
   const isMeasured = heightInView > 0;
-  const scrollToOpening = useEffectEvent(() =>
-    scroller.current?.scrollTo({ y: Math.max(0, openingTop(heightInView)), animated: false }),
-  );
-  useEffect(() => {
-    if (isMeasured) scrollToOpening();
+  const scrollToOpening = useEffectEvent(() => {
+    // A guess serves for the first frame, which would otherwise show midnight.
+    const top = openingTop(heightInView || Dimensions.get('window').height / 2);
+    scroller.current?.scrollTo({ y: Math.max(0, top), animated: false });
+  });
+  useLayoutEffect(() => {
+    scrollToOpening();
   }, [isMeasured, openingKey]);
 
   // A timer, not a timestamp: on a slow phone the drop itself can outlast any fixed wait.
