@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { includesChild } from '@family-calendar/shared/events';
 import { membersInOrder } from '@family-calendar/shared/rows';
 import { FormSegments, FormText, FormToggle, RowGroup } from '../../components';
-import { useHousehold } from '../../hooks';
+import { useHousehold, useIsPainted } from '../../hooks';
 import { LocationField } from '../travel/LocationField';
 import { DRAIN_OPTIONS } from './drainOptions';
 import { DutyFields } from './DutyFields';
@@ -11,19 +11,16 @@ import { PeopleField } from './PeopleField';
 import { RepeatFields } from './RepeatFields';
 import { TimeFields } from './TimeFields';
 
-export const EventFields = memo(function EventFields(props: ComponentProps<typeof DutyFields>): ReactElement {
-  const { form, occurrence } = props;
-  const { rows, zone } = useHousehold();
+type Props = ComponentProps<typeof DutyFields>;
+
+function FurtherFields(props: Props): ReactElement {
+  const { form } = props;
   const { control } = form;
-  const [allDay, memberIds] = useWatch({ control, name: ['allDay', 'memberIds'] });
+  const { rows, zone } = useHousehold();
+  const memberIds = useWatch({ control, name: 'memberIds' });
   const members = membersInOrder(rows);
   return (
     <>
-      <RowGroup>
-        <FormText control={control} name="title" label="Title" autoFocus={occurrence === null} />
-        <LocationField control={control} travels={!allDay} />
-      </RowGroup>
-      <TimeFields form={form} />
       <RepeatFields form={form} zone={zone} />
       {members.length > 1 && (
         <RowGroup>
@@ -51,6 +48,24 @@ export const EventFields = memo(function EventFields(props: ComponentProps<typeo
       <RowGroup>
         <FormText control={control} name="notes" label="Notes" multiline />
       </RowGroup>
+    </>
+  );
+}
+
+/** What, where and when are painted first, and the rest follows beneath them. */
+export const EventFields = memo(function EventFields(props: Props): ReactElement {
+  const { form, occurrence } = props;
+  const { control } = form;
+  const allDay = useWatch({ control, name: 'allDay' });
+  const isPainted = useIsPainted();
+  return (
+    <>
+      <RowGroup>
+        <FormText control={control} name="title" label="Title" autoFocus={occurrence === null} />
+        <LocationField control={control} travels={!allDay} />
+      </RowGroup>
+      <TimeFields form={form} />
+      {isPainted && <FurtherFields {...props} />}
     </>
   );
 });
