@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { signUpUser } from '../server/src/test';
 import { at, expect, expectAccessible, newChild, newEvent, newTask, test, type World } from './support';
 import { field, press } from './support/controls';
+import { block } from './support/timeline';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const gap = (page: Page, name: RegExp) => page.getByTestId('decisions').getByRole('button', { name });
@@ -141,10 +142,7 @@ test('duties are set in the editor, declined, given to a helper, undone and paus
   await press(page, 'Undo');
   await expect.poll(async () => (await world.stored(me)).duty?.some((row) => row.helperName)).toBe(false);
 
-  await page
-    .getByTestId('time-grid')
-    .getByRole('button', { name: /^Collect Kit/ })
-    .click();
+  await block(page, /^Collect Kit/).click();
   await expect(page.getByRole('button', { name: 'Collect Every time You' })).toBeVisible();
   await press(page, 'Pause for a holiday');
   await expectAccessible(page);

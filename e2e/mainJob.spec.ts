@@ -2,6 +2,7 @@ import { TEST_PASSWORD } from '../server/src/test';
 import { expect, expectAccessible, test } from './support';
 import { calendarFile, chooseFile, event } from './support/calendarFile';
 import { field, press } from './support/controls';
+import { block } from './support/timeline';
 
 test('a calendar and one sentence give three slots, and the chosen one reaches a second browser', async ({
   world,
@@ -38,9 +39,7 @@ test('a calendar and one sentence give three slots, and the chosen one reaches a
   await cards.first().click();
 
   for (const device of [page, second]) {
-    await expect(
-      device.getByTestId('time-grid').getByRole('button', { name: /^Call the dentist, 08:00/ }),
-    ).toBeVisible();
+    await expect(block(device, /^Call the dentist, 08:00/)).toBeVisible();
     await expect(device.getByTestId('up-next')).toContainText('Call the dentist');
   }
 });

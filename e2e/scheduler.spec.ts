@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { at, expect, expectAccessible, newEvent, newRow, newTask, test } from './support';
 import { field, press } from './support/controls';
+import { block } from './support/timeline';
 
 const HOUR = 3_600_000;
 const cards = (page: Page) => page.getByRole('button', { name: /^Accept .*\d\d:\d\d/ });
@@ -19,8 +20,7 @@ async function offered(page: Page) {
   });
 }
 
-const onTimeline = (page: Page, title: string) =>
-  page.getByTestId('time-grid').getByRole('button', { name: new RegExp(`^${title}, `) });
+const onTimeline = (page: Page, title: string) => block(page, new RegExp(`^${title}, `));
 
 function blockFor(task: { id: string }, memberId: string, start: string, end: string) {
   return newRow('block', {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { at, expect, expectAccessible, newChild, newEvent, newTask, test } from './support';
 import { field, press } from './support/controls';
+import { timeGrid } from './support/timeline';
 
 const openTasks = (page: Page) => page.getByRole('tab', { name: 'Tasks' }).click();
 
@@ -36,7 +37,7 @@ test('on the free plan a title makes a task, which can be given a time, ticked a
 
   await page.goBack();
   await page.getByRole('tab', { name: 'Today' }).click();
-  const block = page.getByTestId('time-grid').getByRole('button', { name: /^Buy stamps/ });
+  const block = timeGrid(page).getByRole('button', { name: /^Buy stamps/ });
   await block.click();
   await press(page, 'Mark done');
   await expect(block).toBeHidden();

@@ -1,5 +1,5 @@
 import { at, expect, expectAccessible, newChild, newEvent, newRow, test } from './support';
-import { timelineMeasured } from './support/timeline';
+import { block, timeGrid } from './support/timeline';
 
 test(
   'Check 08: back-to-back events show buffers, and slots avoid them',
@@ -18,7 +18,7 @@ test(
       await page.getByLabel('End time').fill(end);
       await page.getByRole('button', { name: 'Save' }).click();
     }
-    const timeline = page.getByTestId('time-grid');
+    const timeline = timeGrid(page);
     await expect(timeline.getByText('No breather')).toBeVisible();
     await expect(timeline.getByText('Buffer')).toHaveCount(2);
 
@@ -67,8 +67,7 @@ test('holding empty time starts an event on that quarter hour', async ({ world }
   const me = await world.organiser();
   const page = await world.open(me);
   await expect(page.getByText('Nothing planned.')).toBeVisible();
-  await timelineMeasured(page);
-  await page.getByTestId('time-grid').hover({ position: { x: 200, y: 9.6 * 72 } });
+  await timeGrid(page).hover({ position: { x: 200, y: 9.6 * 72 } });
   await page.mouse.down();
   await expect(page.getByTestId('drag-ghost')).toContainText('09:30');
   await page.mouse.up();
@@ -98,20 +97,20 @@ test('a school run for two children is one block between its two trips', async (
   });
   await world.save(me, edits);
   const page = await world.open(me);
-  const timeline = page.getByTestId('time-grid');
-  const block = timeline.getByRole('button', { name: /^Collect Leo and Maya from School/ });
-  await expect(block).toBeVisible();
+  const timeline = timeGrid(page);
+  const run = block(page, /^Collect Leo and Maya from School/);
+  await expect(run).toBeVisible();
   const [there, duty, home] = await Promise.all(
     [
       timeline.getByRole('img', { name: 'leave 08:50 for School' }),
-      block,
+      run,
       timeline.getByRole('img', { name: 'leave 09:05 for home' }),
     ].map((part) => part.boundingBox()),
   );
   expect([there?.width, home?.width]).toEqual([duty?.width, duty?.width]);
   expect([there?.height, home?.height]).toEqual([12, 12]);
 
-  await block.click();
+  await run.click();
   await page.getByRole('dialog').getByRole('button', { name: 'Collect Maya from School' }).click();
   await expect(page.getByRole('heading', { name: 'Collect Maya from School' })).toBeVisible();
 });
@@ -123,10 +122,48 @@ test('coming back hours later shows the present again', async ({ world }) => {
     newRow('profile', { nudgeBreak: false }, me.memberId),
   ]);
   const page = await world.open(me);
-  const choir = page.getByTestId('time-grid').getByRole('button', { name: /^Choir/ });
+  const choir = block(page, /^Choir/);
   await expect(choir).toBeAttached();
   await expect(choir).not.toBeInViewport();
   await world.skipTo('19:00');
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(choir).toBeInViewport();
+});
+
+test('a day’s all-day events share one thumb-sized target, which reaches those that are not drawn', async ({
+  world,
+}) => {
+  const me = await world.organiser();
+  const allDay = (title: string, endDate: string) =>
+    newRow('event', { memberId: me.memberId, title, startDate: '2027-03-02', endDate });
+  await world.save(me, [
+    allDay('Bin day', '2027-03-03'),
+    allDay('Book day', '2027-03-03'),
+    allDay('Visit', '2027-03-04'),
+  ]);
+  const page = await world.open(me, '/?date=2027-03-03');
+  const visit = page.getByRole('button', { name: 'Visit, all day', exact: true });
+  expect((await visit.boundingBox())?.height).toBeGreaterThanOrEqual(44);
+  await visit.click();
+  await expect(page.getByRole('heading', { name: 'Visit' })).toBeVisible();
+
+  await page.goto('/week');
+  await page.getByRole('button', { name: /all day, Tuesday/ }).click();
+  const choices = page.getByRole('dialog').getByRole('button', { name: /day|Visit/ });
+  await expect(choices).toHaveCount(3);
+  await choices.filter({ hasText: 'Book day' }).click();
+  await expect(page.getByRole('heading', { name: 'Book day' })).toBeVisible();
+});
+
+test('a tab is built before its first visit, and then opens at its hour with what has changed since', async ({
+  world,
+}) => {
+  const me = await world.organiser();
+  const page = await world.open(me);
+  await expect(page.getByLabel('Next week')).toBeAttached();
+  await expect(page.getByRole('button', { name: 'Next week' })).toHaveCount(0);
+  await world.save(me, [newEvent(me.memberId, 'Choir', '18:00', '19:00')]);
+  await expect(block(page, /^Choir/)).toBeAttached();
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await expect(block(page, /^Choir.*Tuesday/)).toBeInViewport();
 });

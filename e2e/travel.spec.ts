@@ -3,9 +3,9 @@ import { itemIdOf } from '@family-calendar/shared/model';
 import { MINUTE } from '@family-calendar/shared/time';
 import { at, expect, expectAccessible, newEvent, newRow, test } from './support';
 import { field, press } from './support/controls';
-import { block } from './support/timeline';
+import { block, timeGrid } from './support/timeline';
 
-const band = (page: Page, name: RegExp) => page.getByTestId('time-grid').getByRole('img', { name });
+const band = (page: Page, name: RegExp) => timeGrid(page).getByRole('img', { name });
 const newPlace = (name: string, driveMin: number, more = {}) =>
   newRow('place', { name, driveMin, savedByHand: true, ...more });
 

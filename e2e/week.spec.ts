@@ -1,11 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 import { at, expect, expectAccessible, newEvent, newRow, newTask, test } from './support';
-import { block, timelineMeasured } from './support/timeline';
+import { block } from './support/timeline';
 
 const HOUR_POINTS = 52;
 
 async function pathOf(from: Locator, days: number, hours: number) {
-  await timelineMeasured(from.page());
   await from.hover();
   const box = (await from.boundingBox()) ?? { x: 0, y: 0, width: 0, height: 0 };
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];

@@ -77,7 +77,7 @@ export function QuestionHost(): ReactElement | null {
               <Box className="gap-2 pt-2">
                 {question.answers.map(({ label, destructive }, index) => (
                   <ActionButton
-                    key={label}
+                    key={index}
                     label={label}
                     kind={destructive ? 'danger' : question.answers.length > 1 ? 'soft' : 'filled'}
                     onPress={() => answer(index)}

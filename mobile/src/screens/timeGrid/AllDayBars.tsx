@@ -1,14 +1,15 @@
 import { fallsIn, type Item } from '@family-calendar/shared/schedule';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
 import { AppText, Box, Tappable } from '../../components';
 import { LABELS_WIDTH, lanesOf, spokenItem } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
+import { formatDay } from '../../lib/format';
 import { usePalette, useTint } from '../../theme';
+import { chooseItem } from './chooseItem';
 import type { Column } from './column';
 
-const FOLDED_ROWS = 2;
+const MOST_ROWS = 2;
 
 interface Props {
   view: MyHousehold;
@@ -16,56 +17,48 @@ interface Props {
   columns: readonly Column[];
 }
 
-/** All-day events, each a bar across its days. More than two rows fold away. */
+/** All-day events, each a bar across its days. A bar is too thin for a thumb, so a tap goes to its whole day. */
 export function AllDayBars({ view, items, columns }: Props): ReactElement | null {
   const navigation = useNavigation();
   const palette = usePalette();
   const tint = useTint(view.me.colour);
-  const [unfolded, setUnfolded] = useState(false);
+  const allDay = items.filter((item) => item.allDay);
+  if (allDay.length === 0) return null;
   // The lanes of a timeline, on their side: `top` is the first column and `height` the number of columns.
-  const bars = items
-    .filter((item) => item.allDay)
-    .map((item) => {
+  const rows = lanesOf(
+    allDay.map((item) => {
       const covered = columns.map(({ scale }) => fallsIn(item, scale.span));
       return { item, top: covered.indexOf(true), height: covered.filter(Boolean).length };
-    });
-  const rows = lanesOf(bars);
-  if (rows.length === 0) return null;
-  const folded = rows.slice(FOLDED_ROWS).flat().length;
+    }),
+  );
+  const undrawn = rows.slice(MOST_ROWS).flat().length;
   const percent = (count: number): `${number}%` => `${(count / columns.length) * 100}%`;
+  const isWeek = columns.length > 1;
+
+  async function open(ofDay: readonly Item[]): Promise<void> {
+    const chosen = await chooseItem(ofDay);
+    if (chosen) navigation.navigate('ItemDetail', chosen.ref);
+  }
 
   return (
-    <Box className={`flex-row pb-1 ${columns.length > 1 ? '' : 'pr-2'}`}>
-      <Box className="items-end pr-1.5 pt-1.5" style={{ width: LABELS_WIDTH }}>
+    <Box className={`min-h-11 flex-row ${isWeek ? '' : 'pr-2'}`}>
+      <Box aria-hidden className="items-end justify-center pr-1.5" style={{ width: LABELS_WIDTH }}>
         <AppText variant="caption" tone="muted" fixed>
           All day
         </AppText>
-        {folded > 0 && (
-          <Tappable
-            role="button"
-            aria-label={`${folded} more all-day`}
-            aria-expanded={unfolded}
-            hitSlop={{ top: 6, bottom: 6 }}
-            onPress={() => setUnfolded(!unfolded)}
-            className="h-8 w-11 items-end justify-center active:opacity-60"
-          >
-            <AppText variant="tag" tone="accent" fixed>
-              {unfolded ? 'Less' : `+${folded}`}
-            </AppText>
-          </Tappable>
+        {undrawn > 0 && (
+          <AppText variant="tag" tone="accent" fixed>
+            +{undrawn}
+          </AppText>
         )}
       </Box>
-      <ScrollView className="max-h-36 flex-1" contentContainerClassName="gap-0.5">
-        {(unfolded ? rows : rows.slice(0, FOLDED_ROWS)).map((row, index) => (
-          <Box key={index} className="h-[26px]">
+      <Box className="flex-1 justify-center gap-0.5 py-0.5">
+        {rows.slice(0, MOST_ROWS).map((row, index) => (
+          <Box key={index} aria-hidden className="h-[26px]">
             {row.map(({ item, top, height }) => (
-              <Tappable
+              <Box
                 key={item.id}
-                role="button"
-                aria-label={spokenItem(view.zone, item)}
-                hitSlop={{ top: 9, bottom: 9 }}
-                onPress={() => navigation.navigate('ItemDetail', item.ref)}
-                className="absolute inset-y-0 justify-center rounded-md border-r border-page px-1.5 active:opacity-70"
+                className={`absolute inset-y-0 justify-center rounded-md border-r border-page ${isWeek ? 'px-1' : 'px-1.5'}`}
                 style={{
                   left: percent(top),
                   width: percent(height),
@@ -73,18 +66,34 @@ export function AllDayBars({ view, items, columns }: Props): ReactElement | null
                 }}
               >
                 <AppText
-                  variant="small"
+                  variant={isWeek ? 'tiny' : 'small'}
                   fixed
                   numberOfLines={1}
                   colour={item.occurrence?.context ? palette.muted : tint.text}
                 >
                   {item.title}
                 </AppText>
-              </Tappable>
+              </Box>
             ))}
           </Box>
         ))}
-      </ScrollView>
+        {columns.map(({ date, scale }, index) => {
+          const ofDay = allDay.filter((item) => fallsIn(item, scale.span));
+          const words = ofDay.map((item) => spokenItem(view.zone, item)).join('; ');
+          return (
+            ofDay.length > 0 && (
+              <Tappable
+                key={date}
+                role="button"
+                aria-label={isWeek ? `${words}, ${formatDay(date, 'long')}` : words}
+                onPress={() => void open(ofDay)}
+                className="absolute inset-y-0 rounded-md active:bg-page/40"
+                style={{ left: percent(index), width: percent(1) }}
+              />
+            )
+          );
+        })}
+      </Box>
     </Box>
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { LABELS_WIDTH } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
@@ -26,7 +26,8 @@ export function DragSurface({
   children,
 }: PropsWithChildren<Props>): ReactElement {
   const surface = useRef<View>(null);
-  const [width, setWidth] = useState(0);
+  // The window's width serves a gesture that begins before the grid has been measured.
+  const [width, setWidth] = useState(Dimensions.get('window').width);
   const drag = useGridDrag(view, columns);
   useScrollLock(surface, drag.isDragging);
   const columnWidth = (width - LABELS_WIDTH) / columns.length;

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { Dimensions, Platform, RefreshControl, ScrollView } from 'react-native';
-import { askToChoose, Box } from '../../components';
+import { Platform, RefreshControl, ScrollView } from 'react-native';
+import { Box } from '../../components';
 import { AgendaColumn, LABELS_WIDTH, type HourMark, type Piece } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { formatDay } from '../../lib/format';
 import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
+import { chooseItem } from './chooseItem';
 import type { Column } from './column';
 import { DragSurface } from './DragSurface';
 import { RuledHours } from './RuledHours';
@@ -16,8 +17,8 @@ interface Props {
   view: MyHousehold;
   columns: readonly Column[];
   marks: readonly HourMark[];
-  /** Where to scroll to, given the height in view. Asked again whenever `openingKey` changes. */
-  openingTop: (heightInView: number) => number;
+  /** Where to scroll to. Asked again whenever `openingKey` changes. */
+  openingTop: () => number;
   openingKey?: string;
   onSwipe: (pages: number) => void;
 }
@@ -27,13 +28,11 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
   const navigation = useNavigation();
   const refresh = useRefreshCalendars();
   const scroller = useRef<ScrollView>(null);
-  const [heightInView, setHeightInView] = useState(0);
-  const isMeasured = heightInView > 0;
-  const scrollToOpening = useEffectEvent(() => {
-    // A guess serves for the first frame, which would otherwise show midnight.
-    const top = openingTop(heightInView || Dimensions.get('window').height / 2);
-    scroller.current?.scrollTo({ y: Math.max(0, top), animated: false });
-  });
+  // A browser can scroll before its first frame, and a phone only once it has laid the hours out.
+  const [isMeasured, setMeasured] = useState(false);
+  const scrollToOpening = useEffectEvent(() =>
+    scroller.current?.scrollTo({ y: Math.max(0, openingTop()), animated: false }),
+  );
   useLayoutEffect(() => {
     scrollToOpening();
   }, [isMeasured, openingKey]);
@@ -47,8 +46,7 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
   const open = useCallback(
     async ({ item, others }: Piece) => {
       if (justGestured.current) return;
-      const options = [item, ...others].map((one) => ({ value: one, label: one.title }));
-      const chosen = others.length === 0 ? item : await askToChoose({ title: 'Open which one?', options });
+      const chosen = await chooseItem([item, ...others]);
       if (chosen) navigation.navigate('ItemDetail', chosen.ref);
     },
     [navigation],
@@ -66,7 +64,7 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
       showsVerticalScrollIndicator={!isWeek}
       refreshControl={Platform.OS === 'web' ? undefined : <RefreshControl {...refresh} />}
       // A browser reports no height for a screen that was opened beneath another.
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeightInView(layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(true)}
     >
       <DragSurface view={view} columns={columns} onSwipe={onSwipe} onGestureEnd={ignoreNextClick}>
         <RuledHours zone={view.zone} marks={marks} columns={columns}>

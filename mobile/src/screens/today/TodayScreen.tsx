@@ -18,7 +18,7 @@ import { TodayNotices } from './TodayNotices';
 import { useHourOfReturn } from './useHourOfReturn';
 
 const HOUR_POINTS = 72;
-const NOW_FROM_TOP = 0.2;
+const NOW_FROM_TOP = 60;
 const EMPTY_DAY_OPENS_AT = 8 * 60;
 
 export function TodayScreen(props: TabProps<'Today'>): ReactElement {
@@ -40,8 +40,8 @@ export function TodayScreen(props: TabProps<'Today'>): ReactElement {
   }, [view, zone, me.id, date]);
 
   const [{ scale, layout }] = columns;
-  const openingTop = (heightInView: number): number => {
-    if (date === today) return scale.topOf(Date.now()) - heightInView * NOW_FROM_TOP;
+  const openingTop = (): number => {
+    if (date === today) return scale.topOf(Date.now()) - NOW_FROM_TOP;
     const firstOfDay = layout.pieces.find(({ top }) => top > 0)?.top;
     return (firstOfDay ?? scale.topOf(instantOn(zone, date, EMPTY_DAY_OPENS_AT))) - HOUR_POINTS / 2;
   };
