@@ -48,7 +48,7 @@ test('Today draws trips, the drained day and all-day events, and moves between d
   expect((await trip.boundingBox())?.height).toBeCloseTo(30, 0);
   await expect(page.getByRole('button', { name: 'Bin day, all day' })).toBeVisible();
   await expect(page.getByText('Drained day')).toBeVisible();
-  await expect(page.getByText('Times are in London time')).toBeVisible();
+  await expect(page.getByText('Times are in London time').filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Timeline' }).getByTestId('now-line')).toContainText('07:0');
   await expectAccessible(page);
 

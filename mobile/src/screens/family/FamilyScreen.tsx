@@ -20,6 +20,7 @@ import { formatDay, weekOpeningOf } from '../../lib/format';
 import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
 import { Decisions } from '../duties/Decisions';
 import type { TabProps } from '../routeTypes';
+import { DayNotes } from '../timeGrid/DayNotes';
 import { pagesSwiped, sidewaysPan } from '../timeGrid/swipe';
 import { useShownDate } from '../timeGrid/useShownDate';
 import { WeekStrip } from '../timeGrid/WeekStrip';
@@ -91,14 +92,8 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
           <Decisions />
         </Box>
         <Box className="bg-page">
-          <WeekStrip
-            zone={zone}
-            days={week}
-            holidays={holidays}
-            today={today}
-            chosen={date}
-            onChoose={show}
-          />
+          <WeekStrip days={week} holidays={holidays} today={today} chosen={date} onChoose={show} />
+          <DayNotes zone={zone} days={week.filter((day) => day.date === date)} holidays={holidays} />
           <Box className="items-end" style={{ paddingRight: TRACK_MARGIN }}>
             <AxisLabels zone={zone} axis={axis} now={date === today ? now : null} />
           </Box>

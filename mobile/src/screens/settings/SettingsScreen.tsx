@@ -94,7 +94,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           icon="people-outline"
           title="Members"
           subtitle={me.role === 'organiser' ? 'Invite an adult, or add a child' : 'Add a child'}
-          value={String(rows.all('member').length)}
           onPress={() => navigation.navigate('HouseholdMembers')}
         />
         <ItemRow

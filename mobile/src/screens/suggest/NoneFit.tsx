@@ -48,7 +48,7 @@ export function NoneFit({ task, shown, onChange }: Props): ReactElement {
       <TextBox
         look="boxed"
         label="Or in your own words"
-        placeholder="Not Wednesday, after the school run"
+        placeholder="After the school run"
         returnKeyType="search"
         value={text}
         error={error}

@@ -1,6 +1,7 @@
 import { agendaOf, drainsOf } from '@family-calendar/shared/schedule';
 import { daysFromTo, instantOn, shiftDate, spanOfDates } from '@family-calendar/shared/time';
 import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText, Box, IconButton, Page, PAGE_COLUMN, TabHeading } from '../../components';
 import { elapsedScale, hourMarksOf, layOutAgenda } from '../../components/timeline';
 import { useHistory, useHousehold, useProGate } from '../../hooks';
@@ -9,6 +10,7 @@ import { formatDay, formatRelativeDay, weekOpeningOf } from '../../lib/format';
 import { SyncStatus } from '../review/SyncStatus';
 import type { TabProps } from '../routeTypes';
 import { AllDayBars } from '../timeGrid/AllDayBars';
+import { DayNotes } from '../timeGrid/DayNotes';
 import { GridButtons } from '../timeGrid/GridButtons';
 import { HoverPill } from '../timeGrid/HoverPill';
 import { TimeGrid } from '../timeGrid/TimeGrid';
@@ -20,11 +22,14 @@ import { useHourOfReturn } from './useHourOfReturn';
 const HOUR_POINTS = 72;
 const NOW_FROM_TOP = 60;
 const EMPTY_DAY_OPENS_AT = 8 * 60;
+/** A shorter screen gives the dates' room to the hours. The arrows and Week still reach any day. */
+const LEAST_HEIGHT_FOR_DATES = 660;
 
 export function TodayScreen(props: TabProps<'Today'>): ReactElement {
   const { navigation } = props;
   const view = useHousehold();
   const { zone, me } = view;
+  const showsDates = useWindowDimensions().height >= LEAST_HEIGHT_FOR_DATES;
   const mayUse = useProGate();
   const hourOfReturn = useHourOfReturn();
   const { today, date, show } = useShownDate(props);
@@ -65,7 +70,10 @@ export function TodayScreen(props: TabProps<'Today'>): ReactElement {
           />
         </TabHeading>
         <TodayNotices />
-        <WeekStrip zone={zone} days={days} holidays={holidays} today={today} chosen={date} onChoose={show} />
+        {showsDates && (
+          <WeekStrip days={days} holidays={holidays} today={today} chosen={date} onChoose={show} />
+        )}
+        <DayNotes zone={zone} days={days.filter((day) => day.date === date)} holidays={holidays} />
         <AllDayBars view={view} items={items} columns={columns} />
         {isLoaded && items.length === 0 && (
           <AppText variant="note" className="px-4 pb-2 text-center">
