@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { tokenInLink } from '@family-calendar/shared/protocol';
 import { bodyOf, signUpUser, TEST_PASSWORD } from '../server/src/test';
 import { expect, expectAccessible, test, type World } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 
 const todayTab = (page: Page) => page.getByRole('tab', { name: 'Today' });
 const latestLink = (world: World) => `/sign-in#token=${tokenInLink(world.server.mails.at(-1)?.text ?? '')}`;
@@ -16,7 +16,7 @@ test(
     await field(page, 'Email').fill('Alex.Example@example.com');
     await field(page, 'Password').fill('short');
     await press(page, 'Create account');
-    await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
+    await expect(shownText(page, 'Use at least 8 characters.')).toBeVisible();
     await expectAccessible(page);
     await field(page, 'Password').fill(TEST_PASSWORD);
     await press(page, 'Create account');
@@ -25,13 +25,13 @@ test(
     await expect(page.getByRole('button', { name: /Country/ })).toContainText('United Kingdom');
     await expectAccessible(page);
     await press(page, 'Continue');
-    await expect(page.getByText('3 daytime events, or 1 daytime event and an evening out')).toBeVisible();
+    await expect(shownText(page, '3 daytime events, or 1 daytime event and an evening out')).toBeVisible();
     await press(page, 'Finish');
 
-    await expect(page.getByText('Nothing coming up')).toBeVisible();
+    await expect(shownText(page, 'Nothing coming up')).toBeVisible();
     await expect(todayTab(page)).toHaveAttribute('aria-selected', 'true');
     await page.reload();
-    await expect(page.getByText('Nothing coming up')).toBeVisible();
+    await expect(shownText(page, 'Nothing coming up')).toBeVisible();
   },
 );
 
@@ -44,7 +44,7 @@ test('a wrong code is explained, the right one joins, and a removed member is ba
   await page.getByRole('radio', { name: 'Join with a code' }).click();
   await field(page, 'Invite code').fill('AAAAA-AAAAA');
   await press(page, 'Continue');
-  await expect(page.getByText('No invite has this code.')).toBeVisible();
+  await expect(shownText(page, 'No invite has this code.')).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Invite code').fill(code.toLowerCase());
   await press(page, 'Continue');
@@ -56,7 +56,7 @@ test('a wrong code is explained, the right one joins, and a removed member is ba
   const id = member?.find(({ displayName }) => displayName === 'Sam')?.id ?? '';
   expect(profile).toMatchObject([{ id, bufferMin: 5 }]);
   await world.save(organiser, [{ entity: 'member', id, fields: { deleted: true } }]);
-  await expect(page.getByText('You are no longer in Test household.')).toBeVisible();
+  await expect(shownText(page, 'You are no longer in Test household.')).toBeVisible();
 });
 
 test('a slow sign-in shows a spinner, then a retry after 10 seconds', async ({ world }) => {
@@ -65,7 +65,7 @@ test('a slow sign-in shows a spinner, then a retry after 10 seconds', async ({ w
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill('not the password');
   await press(page, 'Sign in');
-  await expect(page.getByText('That email and password do not match.')).toBeVisible();
+  await expect(shownText(page, 'That email and password do not match.')).toBeVisible();
 
   await page.route('**/auth/login', () => {}, { times: 1 });
   await field(page, 'Password').fill(TEST_PASSWORD);
@@ -85,7 +85,7 @@ test('a link signs in only on a tap, is good for a new password, and works once'
   await press(page, 'No password? Email me a link');
   await expectAccessible(page);
   await press(page, 'Send link');
-  await expect(page.getByText('This server sends no email')).toBeVisible();
+  await expect(shownText(page, 'This server sends no email')).toBeVisible();
 
   const scanner = await world.open(null, latestLink(world));
   await expect(scanner.getByRole('button', { name: 'Sign in with this link' })).toBeVisible();
@@ -97,11 +97,11 @@ test('a link signs in only on a tap, is good for a new password, and works once'
   await field(page, 'New password').fill('a newer password');
   await expectAccessible(page);
   await press(page, 'Save');
-  await expect(page.getByText('Your password is set.')).toBeVisible();
+  await expect(shownText(page, 'Your password is set.')).toBeVisible();
   await me.post('/auth/login', { email: me.email, password: 'a newer password' }).expect(200);
 
   await press(scanner, 'Sign in with this link');
-  await expect(scanner.getByText('This link was used')).toBeVisible();
+  await expect(shownText(scanner, 'This link was used')).toBeVisible();
   await expect(scanner.getByRole('button', { name: 'Send link' })).toBeVisible();
 });
 
@@ -109,11 +109,11 @@ test('a link opened while signed in asks before it changes the account', async (
   const [me, other] = [await world.organiser(), await world.organiser({ displayName: 'Sam' })];
   await me.post('/auth/magic', { email: other.email }).expect(200);
   const page = await world.open(me, latestLink(world));
-  await expect(page.getByText(`You are signed in as ${me.email}.`)).toBeVisible();
+  await expect(shownText(page, `You are signed in as ${me.email}.`)).toBeVisible();
   await press(page, 'Sign in');
   await press(page, 'Later');
   await press(page, 'Settings');
-  await expect(page.getByText(other.email)).toBeVisible();
+  await expect(shownText(page, other.email)).toBeVisible();
 });
 
 test('a first link asks who made a shared account, and each answer leads on', async ({ world }) => {
@@ -129,7 +129,7 @@ test('a first link asks who made a shared account, and each answer leads on', as
   await press(page, 'Sign in with this link');
   await page.route('**/account/maker', (route) => route.abort(), { times: 1 });
   await press(page, 'Yes, I made it');
-  await expect(page.getByText('Needs a connection')).toBeVisible();
+  await expect(shownText(page, 'Needs a connection')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Yes, I made it');
   await press(page, 'Later');
@@ -139,5 +139,5 @@ test('a first link asks who made a shared account, and each answer leads on', as
   await press(page, 'Sign in');
   await press(page, 'No, it was not me');
   await press(page, 'Start afresh');
-  await expect(page.getByText(`Signed in as ${maker.email}`)).toBeVisible();
+  await expect(shownText(page, `Signed in as ${maker.email}`)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { at, expect, expectAccessible, newChild, newRow, test } from './support';
 import { calendarFile, chooseFile, event } from './support/calendarFile';
-import { press } from './support/controls';
+import { press, shownText } from './support/controls';
 
 const STANDUP = event(
   'a',
@@ -35,7 +35,7 @@ test('a file is connected as Busy only, and choosing it again refreshes it', asy
     'utf16le',
   );
   await chooseFile(page, 'Choose a calendar file', inUtf16);
-  await expect(page.getByText('Broken: It has no start.')).toBeVisible();
+  await expect(shownText(page, 'Broken: It has no start.')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Connect');
 
@@ -53,7 +53,7 @@ test('a file is connected as Busy only, and choosing it again refreshes it', asy
   await expect.poll(storedReview).toMatchObject({ id, start: at('15:00'), drainScore: 3 });
   expect(await titlesSeenBy(me)).toEqual(['Café standup', 'Review']);
   await chooseFile(page, 'Choose the file again', calendarFile(STANDUP, review('1500')));
-  await expect(page.getByText('Nothing has changed in Work')).toBeVisible();
+  await expect(shownText(page, 'Nothing has changed in Work')).toBeVisible();
   await expectAccessible(page);
 
   await page.goto('/');
@@ -64,7 +64,7 @@ test('a file that is no calendar, or another calendar, changes nothing', async (
   const me = await world.organiser();
   const page = await world.open(me, '/connect-calendar');
   await chooseFile(page, 'Choose a calendar file', 'name,date\nSwim,2027-03-02');
-  await expect(page.getByText('This file is not a calendar.')).toBeVisible();
+  await expect(shownText(page, 'This file is not a calendar.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Connect', exact: true })).toBeDisabled();
   await chooseFile(page, 'Choose a calendar file', calendarFile(STANDUP));
   await press(page, 'Connect');
@@ -73,7 +73,7 @@ test('a file that is no calendar, or another calendar, changes nothing', async (
 
   await page.goto(`/calendars/${before.calendar?.[0]?.id}`);
   await chooseFile(page, 'Choose the file again', '<html></html>');
-  await expect(page.getByText('This file is not a calendar.')).toBeVisible();
+  await expect(shownText(page, 'This file is not a calendar.')).toBeVisible();
   await chooseFile(page, 'Choose the file again', calendarFile(review('1400')));
   await press(page, 'Cancel');
   expect(await world.stored(me)).toEqual(before);
@@ -93,7 +93,7 @@ test('a calendar is assigned to a child, disconnected and brought back', async (
   const page = await world.open(me, `/calendars/${calendar.id}`);
   await press(page, /Whose events/);
   await page.getByRole('radio', { name: 'Mia’s' }).click();
-  await expect(page.getByText('Every adult in the household sees their titles and places.')).toBeVisible();
+  await expect(shownText(page, 'Every adult in the household sees their titles and places.')).toBeVisible();
   await press(page, 'Assign');
   await expect.poll(async () => (await world.stored(me)).calendar?.[0]?.memberId).toBe(child.id);
 
@@ -114,7 +114,7 @@ test(
     const page = await world.open(me, '/calendars');
     await press(page, 'Connect a calendar');
     await expect(page.getByRole('button', { name: /Start Pro/ })).toBeVisible();
-    await expect(page.getByText('Choose a calendar file')).toBeHidden();
+    await expect(shownText(page, 'Choose a calendar file')).toBeHidden();
     expect((await world.stored(me)).calendar).toHaveLength(1);
   },
 );

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, newRow, test } from './support';
-import { press } from './support/controls';
+import { press, shownText } from './support/controls';
 
 test(
   'Check 09: saving “Year 4 school trip” attaches the school trip checklist',
@@ -10,11 +10,11 @@ test(
     await press(page, 'New template');
     await page.getByLabel('Name').fill('school trip');
     await press(page, 'Save');
-    await expect(page.getByText('Add at least one item.')).toBeVisible();
+    await expect(shownText(page, 'Add at least one item.')).toBeVisible();
     await expectAccessible(page);
     await page.getByLabel('Items, one on each line').fill('Packed lunch\nRaincoat');
     await press(page, 'Save');
-    await expect(page.getByText('2 items · school trip')).toBeVisible();
+    await expect(shownText(page, '2 items · school trip')).toBeVisible();
 
     await page.goto('/event');
     await page.getByLabel('Title').fill('Year 4 school trip');
@@ -25,7 +25,7 @@ test(
       .click();
     await expect(page.getByRole('checkbox', { name: 'Raincoat' })).not.toBeChecked();
     await page.getByRole('checkbox', { name: 'Packed lunch' }).click();
-    await expect(page.getByText('Checklist · 1 of 2')).toBeVisible();
+    await expect(shownText(page, 'Checklist · 1 of 2')).toBeVisible();
     await expect.poll(async () => (await world.stored(me)).tick?.map(({ done }) => done)).toEqual([true]);
   },
 );

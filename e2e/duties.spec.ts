@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { signUpUser } from '../server/src/test';
 import { at, expect, expectAccessible, newChild, newEvent, newTask, test, type World } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 import { block } from './support/timeline';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
@@ -31,7 +31,7 @@ test('an invited adult accepts a weekly duty, which reaches their Up Next and th
   await field(theirs, 'Invite code').fill(code);
   await press(theirs, 'Continue');
   await press(theirs, 'Join Test household');
-  await expect(theirs.getByText('Nothing coming up')).toBeVisible();
+  await expect(shownText(theirs, 'Nothing coming up')).toBeVisible();
   await openTab(theirs, 'Tasks');
 
   await press(mine, 'Add a child');
@@ -50,7 +50,7 @@ test('an invited adult accepts a weekly duty, which reaches their Up Next and th
   await press(mine, 'Save');
 
   await openTab(mine, 'Family');
-  await expect(mine.getByText('2 things to decide today')).toBeVisible();
+  await expect(shownText(mine, '2 things to decide today')).toBeVisible();
   await gap(mine, /^Take Kit to Swimming/).click();
   await expectAccessible(mine);
   await inSheet(mine, /^Ask Sam/);
@@ -59,11 +59,11 @@ test('an invited adult accepts a weekly duty, which reaches their Up Next and th
   await inSheet(mine, /^I’ll do it/);
 
   await openTab(theirs, 'Today');
-  await expect(theirs.getByText(/asks you to take Kit to Swimming/)).toBeVisible();
+  await expect(shownText(theirs, /asks you to take Kit to Swimming/)).toBeVisible();
   await expect(gap(mine, /Asked Sam, seen/)).toBeVisible();
   await press(theirs, 'Answer');
   await press(theirs, 'Accept');
-  await expect(mine.getByText('Today is covered')).toBeVisible();
+  await expect(shownText(mine, 'Today is covered')).toBeVisible();
   await expect(theirs.getByTestId('up-next')).toContainText('Take Kit to Swimming');
   await expect(theirs.getByTestId('up-next')).toContainText('09:40');
 
@@ -99,7 +99,7 @@ test('two adults who claim one duty offline end with one holder, and the other i
   await expect.poll(holders).toEqual([sam.memberId]);
   await second.context().setOffline(false);
   await openTab(second, 'Today');
-  await expect(second.getByText('Sam is already doing this.')).toBeVisible();
+  await expect(shownText(second, 'Sam is already doing this.')).toBeVisible();
   await expect(second.getByTestId('up-next')).not.toContainText('Take Kit');
   expect(await holders()).toEqual([sam.memberId]);
 });
@@ -121,23 +121,23 @@ test('duties are set in the editor, declined, given to a helper, undone and paus
 
   const theirs = await world.open(sam);
   await press(theirs, 'Answer');
-  await expect(theirs.getByText('Busy with Therapy')).toBeVisible();
+  await expect(shownText(theirs, 'Busy with Therapy')).toBeVisible();
   await press(theirs, 'Decline');
-  await expect(page.getByText('Sam can’t take Kit to Swimming')).toBeVisible();
+  await expect(shownText(page, 'Sam can’t take Kit to Swimming')).toBeVisible();
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await press(page, 'Decide');
   await press(page, 'Pass on as a message');
-  await expect(page.getByText('Message copied')).toBeVisible();
+  await expect(shownText(page, 'Message copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     'Could you take Kit to Swimming each time, from Tuesday 2 March at 10:00? It is at Pool.',
   );
   await press(page, 'Decide');
   await inSheet(page, /^A helper/);
   await press(page, 'Done');
-  await expect(page.getByText('Add their name.')).toBeVisible();
+  await expect(shownText(page, 'Add their name.')).toBeVisible();
   await field(page, 'Helper’s name').fill('Gran');
   await press(page, 'Done');
-  await expect(page.getByText('Sam can’t take')).toHaveCount(0);
+  await expect(shownText(page, 'Sam can’t take')).toHaveCount(0);
   await expect.poll(async () => (await world.stored(me)).duty?.some((row) => row.helperName)).toBe(true);
   await press(page, 'Undo');
   await expect.poll(async () => (await world.stored(me)).duty?.some((row) => row.helperName)).toBe(false);

@@ -1,5 +1,5 @@
 import { at, expect, expectAccessible, newEvent, test } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 import { block } from './support/timeline';
 
 test('a weekly event is made, changed for one date, deleted and brought back', async ({ world }) => {
@@ -8,13 +8,13 @@ test('a weekly event is made, changed for one date, deleted and brought back', a
   await press(page, 'Add');
   await press(page, 'New event');
   await press(page, 'Save');
-  await expect(page.getByText('Add a title.')).toBeVisible();
+  await expect(shownText(page, 'Add a title.')).toBeVisible();
   await field(page, 'Title').fill('Choir');
   await page.getByLabel('Start time').fill('09:00');
   await expect(page.getByLabel('End time')).toHaveValue('10:00');
   await press(page, /^Repeat/);
   await page.getByRole('radio', { name: 'Weekly' }).click();
-  await expect(page.getByText('Every week on Tuesday')).toBeVisible();
+  await expect(shownText(page, 'Every week on Tuesday')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Save');
 
@@ -44,7 +44,7 @@ test('the editor warns of a double booking, and guards what was typed', async ({
   await press(page, 'Close');
   await press(page, 'Keep editing');
   await press(page, 'Save');
-  await expect(page.getByText(/You have .?Review.? then/)).toBeVisible();
+  await expect(shownText(page, /You have .?Review.? then/)).toBeVisible();
   await press(page, 'Save anyway');
   await expect(block(page, /^Call, 09:30/)).toBeVisible();
 });
@@ -61,7 +61,7 @@ test('an item moves without dragging, to a valid time only', async ({ world }) =
   await page.mouse.click(x + 100, y - 3);
   await press(page, 'Move');
   await page.getByLabel('New start').fill('09:15');
-  await expect(page.getByText(/You have .?Review.? then/)).toBeVisible();
+  await expect(shownText(page, /You have .?Review.? then/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Move here' })).toBeDisabled();
   await expectAccessible(page);
   await page.getByRole('radio', { name: '12:45' }).click();

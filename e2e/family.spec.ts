@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { EVERY_DATE, checklistItemIdOf, dutyIdOf } from '@family-calendar/shared/model';
 import { at, expect, expectAccessible, newChild, newEvent, newRow, newTask, test } from './support';
+import { shownText } from './support/controls';
 
 const rowOf = (page: Page, name: string) => page.getByTestId('family-rows').getByRole('group', { name });
 
@@ -102,16 +103,16 @@ test('from the evening, Today says when to leave tomorrow, who takes whom and wh
     'Still to do? Put the bins out',
     'Tomorrow: leave at 08:40 · 1 outing to cover · 1 to pack',
   ])
-    await expect(page.getByText(notice)).toBeInViewport({ ratio: 1 });
+    await expect(shownText(page, notice)).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('button', { name: 'See plan' }).click();
-  await expect(page.getByText('09:00 – 10:00 · You take · Nobody collecting yet')).toBeVisible();
+  await expect(shownText(page, '09:00 – 10:00 · You take · Nobody collecting yet')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: 'Towel' }).click();
   await expect.poll(async () => (await world.stored(alex)).tick?.map(({ done }) => done)).toEqual([true]);
   await page.getByRole('button', { name: /Nobody collecting yet/ }).click();
   await page.getByRole('button', { name: /^I’ll do it/ }).click();
-  await expect(page.getByText('09:00 – 10:00 · You take')).not.toContainText('Nobody');
+  await expect(shownText(page, '09:00 – 10:00 · You take')).not.toContainText('Nobody');
 
   await page.getByRole('button', { name: 'See everyone’s day' }).click();
   await expect(rowOf(page, 'Maya')).toContainText('09:00 Swimming');

@@ -1,7 +1,7 @@
 import { TEST_PASSWORD } from '../server/src/test';
 import { expect, expectAccessible, test } from './support';
 import { calendarFile, chooseFile, event } from './support/calendarFile';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 import { block } from './support/timeline';
 
 test('a calendar and one sentence give three slots, and the chosen one reaches a second browser', async ({
@@ -20,7 +20,7 @@ test('a calendar and one sentence give three slots, and the chosen one reaches a
   await field(second, 'Email').fill('ALEX@example.com');
   await field(second, 'Password').fill(TEST_PASSWORD);
   await press(second, 'Sign in');
-  await expect(second.getByText('Nothing coming up')).toBeVisible();
+  await expect(shownText(second, 'Nothing coming up')).toBeVisible();
 
   await page.goto('/calendars');
   await press(page, 'Connect a calendar');

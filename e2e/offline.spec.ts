@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, newRow, newTask, test } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const listed = (page: Page, title: string) => page.getByRole('checkbox', { name: `Done: ${title}` });
@@ -29,12 +29,12 @@ test(
     await rename(phone, 'Call the dentist', 'Book the dentist');
     await openTab(phone, 'Today');
     await press(phone, 'Needs a connection, 1 change waiting');
-    await expect(phone.getByText('1 change is saved on this device')).toBeVisible();
+    await expect(shownText(phone, '1 change is saved on this device')).toBeVisible();
     await expect(listed(second, 'Call the dentist')).toBeVisible();
 
     await phone.context().setOffline(false);
     await expect(listed(second, 'Book the dentist')).toBeVisible();
-    await expect(phone.getByText('Everything is saved')).toBeVisible();
+    await expect(shownText(phone, 'Everything is saved')).toBeVisible();
   },
 );
 
@@ -79,12 +79,12 @@ test('an edit that the server refuses waits on Review with what was typed, and c
 
   await page.goto('/');
   await press(page, '1 change to review');
-  await expect(page.getByText('Bins and recycling')).toBeVisible();
-  await expect(page.getByText('Only Sam can change their tasks.')).toBeVisible();
+  await expect(shownText(page, 'Bins and recycling')).toBeVisible();
+  await expect(shownText(page, 'Only Sam can change their tasks.')).toBeVisible();
   await expectAccessible(page);
 
   await world.save(me, [newRow('task', { memberId: me.memberId, givenBy: null }, task.id)]);
   await press(page, 'Try again');
-  await expect(page.getByText('Everything is saved')).toBeVisible();
+  await expect(shownText(page, 'Everything is saved')).toBeVisible();
   expect((await world.stored(me)).task?.[0]?.title).toBe('Bins and recycling');
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { at, expect, expectAccessible, newEvent, newRow, newTask, test } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 import { block } from './support/timeline';
 
 const HOUR = 3_600_000;
@@ -83,9 +83,9 @@ test(
     await press(page, 'Why not then?');
     await page.getByRole('switch', { name: 'Any time that day' }).click();
     await field(page, 'Starts').fill('16:00');
-    await expect(page.getByText('That is a drained day, so errands end by 12:00.')).toBeVisible();
+    await expect(shownText(page, 'That is a drained day, so errands end by 12:00.')).toBeVisible();
     await field(page, 'Starts').fill('09:00');
-    await expect(page.getByText('You have Work then, 08:00–11:00.')).toBeVisible();
+    await expect(shownText(page, 'You have Work then, 08:00–11:00.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Use this time' })).toBeDisabled();
     await expectAccessible(page);
   },
@@ -134,7 +134,7 @@ test('chips correct a reading, and None fit adds conditions that stay visible an
   await press(page, 'None fit');
   await field(page, 'Or in your own words').fill('purple');
   await press(page, 'Show other times');
-  await expect(page.getByText(/^Try a day, a time or a length/)).toBeVisible();
+  await expect(shownText(page, /^Try a day, a time or a length/)).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Or in your own words').fill('not Wednesday');
   await press(page, 'Show other times');
@@ -157,7 +157,7 @@ test('a useful no names the cause, its offer gives slots, and a stale card is re
   await field(page, 'What needs doing?').fill('paint the gate by tomorrow, 10 hours');
   await expect(page.getByRole('alert')).toContainText(/480|8 hours/);
   await field(page, 'What needs doing?').fill('paint the gate by tomorrow, an hour');
-  await expect(page.getByText(/^Your longest gap is 45 min/)).toBeVisible();
+  await expect(shownText(page, /^Your longest gap is 45 min/)).toBeVisible();
   await expectAccessible(page);
   await press(page, /^Make it due Thursday/);
   await expect(cards(page).first()).toContainText('Tomorrow');
@@ -166,10 +166,10 @@ test('a useful no names the cause, its offer gives slots, and a stale card is re
   await world.save(me, [newEvent(me.memberId, 'Early call', '2027-03-03T08:00', '2027-03-03T08:30')]);
   await press(page, 'Why not then?');
   await page.getByRole('radio', { name: 'Tomorrow' }).click();
-  await expect(page.getByText('There is room, 08:45–09:45.')).toBeVisible();
+  await expect(shownText(page, 'There is room, 08:45–09:45.')).toBeVisible();
   await press(page, 'Close');
   await cards(page).first().click();
-  await expect(page.getByText(/^That time is no longer free/)).toBeVisible();
+  await expect(shownText(page, /^That time is no longer free/)).toBeVisible();
   expect((await offered(page)).map(({ start }) => start)).not.toContain(best?.start);
   expect((await world.stored(me)).block ?? []).toEqual([]);
 });
@@ -217,7 +217,7 @@ test('repairs come one at a time: done, smaller after an event lands on it, and 
 
   await world.save(me, [newEvent(me.memberId, 'Boiler service', '10:30', '11:30')]);
   await press(page, 'Needs a new time Shed');
-  await expect(page.getByText(/You have Boiler service then/)).toBeVisible();
+  await expect(shownText(page, /You have Boiler service then/)).toBeVisible();
   await press(page, /^Make it smaller/);
   await expect(onTimeline(page, 'Shed')).toHaveAccessibleName(/08:00 – 08:30/);
   const tasks = async () =>

@@ -1,28 +1,28 @@
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, newEvent, test } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 
 test('a failed purchase leaves the household on free, and a good one reaches the other adult', async ({
   world,
 }) => {
   const me = await world.organiser();
   const partner = await world.open(await world.adult(me), '/pro');
-  await expect(partner.getByText('Alex can start Pro for the whole household.')).toBeVisible();
+  await expect(shownText(partner, 'Alex can start Pro for the whole household.')).toBeVisible();
 
   const page = await world.open(me, '/pro');
-  await expect(page.getByText('No payment is taken')).toBeVisible();
+  await expect(shownText(page, 'No payment is taken')).toBeVisible();
   await press(page, 'Restore purchase');
-  await expect(page.getByText('There is no purchase to restore.')).toBeVisible();
+  await expect(shownText(page, 'There is no purchase to restore.')).toBeVisible();
   await page.getByRole('radio', { name: /Monthly/ }).click();
   await page.route('**/billing/purchase', (route) => route.abort(), { times: 1 });
   await press(page, 'Start Pro');
-  await expect(page.getByText('You are still on the free plan')).toBeVisible();
+  await expect(shownText(page, 'You are still on the free plan')).toBeVisible();
   await expectAccessible(page);
   expect((await world.stored(me)).entitlement?.some(({ isPro }) => isPro)).toBeFalsy();
 
   await press(page, 'Start Pro');
-  await expect(page.getByText('It runs until 2 Apr 2027.')).toBeVisible();
-  await expect(partner.getByText('Your household has Pro')).toBeVisible();
+  await expect(shownText(page, 'It runs until 2 Apr 2027.')).toBeVisible();
+  await expect(shownText(partner, 'Your household has Pro')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'End Pro');
   await expectAccessible(page);
@@ -41,11 +41,11 @@ test('settings are saved, and a bad value keeps what was typed', async ({ world 
   await page.getByLabel('Peak hours from').fill('10:00');
   await field(page, 'Drain threshold').fill('11');
   await press(page, 'Save');
-  await expect(page.getByText('Enter a whole number from 1 to 10.')).toBeVisible();
+  await expect(shownText(page, 'Enter a whole number from 1 to 10.')).toBeVisible();
   await expect(field(page, 'Drain threshold')).toHaveValue('11');
   await expectAccessible(page);
   await field(page, 'Drain threshold').fill('4');
-  await expect(page.getByText('2 daytime events, or one evening out')).toBeVisible();
+  await expect(shownText(page, '2 daytime events, or one evening out')).toBeVisible();
   await press(page, 'Save');
 
   await press(page, /Name and time zone/);
@@ -74,7 +74,7 @@ test('signing out warns of changes that have not been sent', async ({ world }) =
   await page.getByRole('radio', { name: '30 min' }).click();
   await expect(page.getByRole('button', { name: /^Buffer/ })).toContainText('30 min');
   await press(page, 'Sign out');
-  await expect(page.getByText('1 change is only on this device')).toBeVisible();
+  await expect(shownText(page, '1 change is only on this device')).toBeVisible();
   await press(page, 'Sign out anyway');
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { at, expect, expectAccessible, newTask, test } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 
 async function chooseFor(page: Page, step: number, option: string) {
   await press(page, `Move or delete step ${step}`);
@@ -26,7 +26,7 @@ test(
     await field(page, 'Title of step 4').fill('Wipe it out');
     await field(page, 'Minutes for step 4').fill('4');
     await press(page, 'Schedule all');
-    await expect(page.getByText('Enter a whole number from 5 to 480 minutes.')).toBeVisible();
+    await expect(shownText(page, 'Enter a whole number from 5 to 480 minutes.')).toBeVisible();
     await field(page, 'Minutes for step 4').fill('20');
     await press(page, 'Schedule all');
 
@@ -39,7 +39,7 @@ test(
 
     await page.getByRole('checkbox', { name: /Put gloves/ }).click();
     await page.getByRole('checkbox', { name: /Coat the cold oven/ }).click();
-    await expect(page.getByText(/50%/)).toBeVisible();
+    await expect(shownText(page, /50%/)).toBeVisible();
   },
 );
 
@@ -51,14 +51,14 @@ test('offline, steps are typed by hand, and one that cannot fit is named', async
   await expect(page.getByRole('button', { name: /^Break down/ })).toBeVisible();
   await page.context().setOffline(true);
   await press(page, /^Break down/);
-  await expect(page.getByText('You can write your own.')).toBeVisible();
+  await expect(shownText(page, 'You can write your own.')).toBeVisible();
   await field(page, 'Title of step 1').fill('Low notes');
   await field(page, 'Minutes for step 1').fill('480');
   await press(page, 'Add a step');
   await page.keyboard.type('High notes');
   await field(page, 'Minutes for step 2').fill('480');
   await press(page, 'Schedule all');
-  await expect(page.getByText(/High notes.* does not fit before the due date/)).toBeVisible();
+  await expect(shownText(page, /High notes.* does not fit before the due date/)).toBeVisible();
 
   await press(page, 'Save');
   await page.context().setOffline(false);

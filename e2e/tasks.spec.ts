@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { at, expect, expectAccessible, newChild, newEvent, newTask, test } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 import { timeGrid } from './support/timeline';
 
 const openTasks = (page: Page) => page.getByRole('tab', { name: 'Tasks' }).click();
@@ -16,7 +16,7 @@ test('on the free plan a title makes a task, which can be given a time, ticked a
   await expect(page.getByRole('switch', { name: 'Errand' })).toBeChecked();
   await field(page, 'Takes about').fill('500');
   await press(page, 'Save');
-  await expect(page.getByText('Enter a whole number from 5 to 480 minutes.')).toBeVisible();
+  await expect(shownText(page, 'Enter a whole number from 5 to 480 minutes.')).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Takes about').fill('10');
   await press(page, 'Save');
@@ -29,7 +29,7 @@ test('on the free plan a title makes a task, which can be given a time, ticked a
   await press(page, 'Pick a time');
   await field(page, 'Starts').fill('10:00');
   await press(page, 'Use this time');
-  await expect(page.getByText('Today, 10:00 – 10:10')).toBeVisible();
+  await expect(shownText(page, 'Today, 10:00 – 10:10')).toBeVisible();
   await expectAccessible(page);
   await expect
     .poll(async () => (await world.stored(me)).block?.map(({ start }) => start))
@@ -112,5 +112,5 @@ test('without Pro, a new task goes straight to picking its time', async ({ world
   await field(page, 'Title').fill('Water the plants');
   await press(page, 'Add and pick a time');
   await press(page, 'Use this time');
-  await expect(page.getByText('Today, 08:00 – 08:30')).toBeVisible();
+  await expect(shownText(page, 'Today, 08:00 – 08:30')).toBeVisible();
 });

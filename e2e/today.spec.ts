@@ -1,4 +1,5 @@
 import { at, expect, expectAccessible, newChild, newEvent, newRow, test } from './support';
+import { shownText } from './support/controls';
 import { block, timeGrid } from './support/timeline';
 
 test(
@@ -24,8 +25,8 @@ test(
 
     await page.getByRole('button', { name: 'Suggest slots' }).click();
     await page.getByLabel('What needs doing?').fill('write the report by tomorrow, 30 minutes');
-    await expect(page.getByText('10:15 – 10:45').first()).toBeVisible();
-    await expect(page.getByText('10:00 – 10:30')).toHaveCount(0);
+    await expect(shownText(page, '10:15 – 10:45').first()).toBeVisible();
+    await expect(shownText(page, '10:00 – 10:30')).toHaveCount(0);
   },
 );
 
@@ -47,8 +48,8 @@ test('Today draws trips, the drained day and all-day events, and moves between d
   await expect(trip).toBeVisible();
   expect((await trip.boundingBox())?.height).toBeCloseTo(30, 0);
   await expect(page.getByRole('button', { name: 'Bin day, all day' })).toBeVisible();
-  await expect(page.getByText('Drained day')).toBeVisible();
-  await expect(page.getByText('Times are in London time').filter({ visible: true })).toBeVisible();
+  await expect(shownText(page, 'Drained day')).toBeVisible();
+  await expect(shownText(page, 'Times are in London time')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Timeline' }).getByTestId('now-line')).toContainText('07:0');
   await expectAccessible(page);
 
@@ -66,7 +67,7 @@ test('Today draws trips, the drained day and all-day events, and moves between d
 test('holding empty time starts an event on that quarter hour', async ({ world }) => {
   const me = await world.organiser();
   const page = await world.open(me);
-  await expect(page.getByText('Nothing planned.')).toBeVisible();
+  await expect(shownText(page, 'Nothing planned.')).toBeVisible();
   await timeGrid(page).hover({ position: { x: 200, y: 9.6 * 72 } });
   await page.mouse.down();
   await expect(page.getByTestId('drag-ghost')).toContainText('09:30');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { itemIdOf } from '@family-calendar/shared/model';
 import { MINUTE } from '@family-calendar/shared/time';
 import { at, expect, expectAccessible, newEvent, newRow, test } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 import { block, timeGrid } from './support/timeline';
 
 const band = (page: Page, name: RegExp) => timeGrid(page).getByRole('img', { name });
@@ -15,22 +15,22 @@ test('a new place is asked about once, and its trips follow the event', async ({
   await field(page, 'Title').fill('Swim');
   await field(page, 'Location').fill('Pool');
   await page.getByLabel('Start time').fill('09:00');
-  await expect(page.getByText('How long from home?')).toBeVisible();
+  await expect(shownText(page, 'How long from home?')).toBeVisible();
   await press(page, '20 min');
   await press(page, 'Save');
   await expect(band(page, /Listening time · leave 08:40 for Pool/)).toBeVisible();
   await expect(band(page, /leave 10:00 for home/)).toBeVisible();
 
   await block(page, /^Swim/).click();
-  await expect(page.getByText('Home by 10:20')).toBeVisible();
+  await expect(shownText(page, 'Home by 10:20')).toBeVisible();
   await press(page, /^Leave by 08:40/);
   await page.getByRole('radio', { name: 'Walk' }).click();
   await field(page, 'Minutes').fill('900');
   await press(page, 'Save');
-  await expect(page.getByText('Enter a whole number from 0 to 480 minutes.')).toBeVisible();
+  await expect(shownText(page, 'Enter a whole number from 0 to 480 minutes.')).toBeVisible();
   await expect(field(page, 'Minutes')).toHaveValue('900');
   await field(page, 'Minutes').fill('45');
-  await expect(page.getByText('To be there at 09:00')).toBeVisible();
+  await expect(shownText(page, 'To be there at 09:00')).toBeVisible();
   await page.getByRole('switch', { name: 'Remember for this trip' }).click();
   await expectAccessible(page);
   await press(page, 'Save');
@@ -44,7 +44,7 @@ test('a new place is asked about once, and its trips follow the event', async ({
   await page.goto('/event');
   await field(page, 'Location').fill(' pool ');
   await expect(page.getByRole('button', { name: /^Travel time/ })).toContainText('20 min by car');
-  await expect(page.getByText('How long from home?')).toHaveCount(0);
+  await expect(shownText(page, 'How long from home?')).toHaveCount(0);
 });
 
 test('close stops are chained, and a short trip offers its fix', async ({ world }) => {
@@ -58,11 +58,11 @@ test('close stops are chained, and a short trip offers its fix', async ({ world 
   const page = await world.open(me);
   await expect(band(page, /^15 min short.*leave 09:45 for Park/)).toBeVisible();
   await block(page, /^Picnic/).click();
-  await expect(page.getByText('Needs 25 min; you have 10.')).toBeVisible();
-  await expect(page.getByText('From Pool · 25 min, a guess')).toBeVisible();
+  await expect(shownText(page, 'Needs 25 min; you have 10.')).toBeVisible();
+  await expect(shownText(page, 'From Pool · 25 min, a guess')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Leave Swim 15 min early, at 09:45');
-  await expect(page.getByText('Needs 25 min')).toHaveCount(0);
+  await expect(shownText(page, 'Needs 25 min')).toHaveCount(0);
 });
 
 test('a long address is linked to a saved place, and duplicates are merged', async ({ world }) => {
@@ -77,7 +77,7 @@ test('a long address is linked to a saved place, and duplicates are merged', asy
   await block(page, /^Lesson/).click();
   await press(page, /^Link to a saved place/);
   await page.getByRole('radio', { name: 'Baths' }).click();
-  await expect(page.getByText('Leave by 08:30')).toBeVisible();
+  await expect(shownText(page, 'Leave by 08:30')).toBeVisible();
 
   await page.goto('/places');
   await expectAccessible(page);
@@ -88,7 +88,7 @@ test('a long address is linked to a saved place, and duplicates are merged', asy
   await press(page, /^Baths/);
   await press(page, /^Merge into/);
   await page.getByRole('radio', { name: 'Pool' }).click();
-  await expect(page.getByText('Merged into Pool')).toBeVisible();
+  await expect(shownText(page, 'Merged into Pool')).toBeVisible();
   await page.goto('/?date=2027-03-03');
   await expect(band(page, /leave 08:35 for/)).toBeVisible();
 });
@@ -126,7 +126,7 @@ test('after three timed trips the real time is offered, and changes only when ac
   await expect.poll(async () => (await world.stored(me)).arrival).toHaveLength(3);
   await world.skipTo('08:00');
   await card.getByRole('button', { name: /I.m Here/ }).click();
-  await expect(page.getByText('This takes about 25 min. Use 25?')).toBeVisible();
+  await expect(shownText(page, 'This takes about 25 min. Use 25?')).toBeVisible();
   const savedMin = async () => (await world.stored(me)).place?.[0]?.driveMin;
   expect(await savedMin()).toBe(15);
   await press(page, 'Use 25');
@@ -142,5 +142,5 @@ test('without Pro a stop has one plain trip, of its own minutes', async ({ world
   await press(page, /^Leave by 08:45/);
   await field(page, 'Minutes').fill('30');
   await press(page, 'Save');
-  await expect(page.getByText('Leave by 08:30')).toBeVisible();
+  await expect(shownText(page, 'Leave by 08:30')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { checklistItemIdOf } from '@family-calendar/shared/model';
 import { MINUTE } from '@family-calendar/shared/time';
 import { at, expect, expectAccessible, newEvent, newRow, test, type World } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 
 const card = (page: Page) => page.getByTestId('up-next');
 const nudge = (page: Page) => page.getByTestId('nudge');
@@ -45,7 +45,7 @@ test("Check 03: after I'm Here there is no late alert", { tag: '@acceptance' }, 
   await expectArmed(page, ['getReady', 'late']);
   await press(page, /^Up next: Stand-up/);
   await press(page, "I'm Here");
-  await expect(page.getByText('Arrived at 07:00')).toBeVisible();
+  await expect(shownText(page, 'Arrived at 07:00')).toBeVisible();
   await expect
     .poll(async () => (await world.stored(me)).arrival?.[0]?.arrivedAt)
     .toBeGreaterThan(at('07:00'));
@@ -125,7 +125,7 @@ test('nudges can be turned off, and the listening link is checked and kept', asy
   await page.getByRole('switch', { name: 'Get ready' }).click();
   await field(page, 'Listening link').fill('my podcast');
   await press(page, 'Save');
-  await expect(page.getByText('Enter a link that starts with https://')).toBeVisible();
+  await expect(shownText(page, 'Enter a link that starts with https://')).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Listening link').fill(' https://example.org/show ');
   await press(page, 'Save');

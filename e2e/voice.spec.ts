@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support';
-import { field, press } from './support/controls';
+import { field, press, shownText } from './support/controls';
 
 const CLIP_MS = 5200;
 
@@ -11,7 +11,7 @@ test('holding the button gives the real model’s words, which can be corrected 
   await press(page, 'Add by voice');
   await page.getByRole('button', { name: 'Record' }).hover();
   await page.mouse.down();
-  await expect(page.getByText('Listening. Let go to finish')).toBeVisible();
+  await expect(shownText(page, 'Listening. Let go to finish')).toBeVisible();
   await new Promise((resolve) => setTimeout(resolve, CLIP_MS));
   await page.mouse.up();
   // The fake microphone plays in real time and drops some sound on a busy machine, so any of the words
@@ -39,7 +39,7 @@ test('the keyboard and a screen reader start and stop it, and a refusal is shown
   const button = page.getByRole('button', { name: /record/i });
   for (const activate of [() => button.press('Space'), () => button.dispatchEvent('click')]) {
     await activate();
-    await expect(page.getByText('Listening. Tap to finish')).toBeVisible();
+    await expect(shownText(page, 'Listening. Tap to finish')).toBeVisible();
     await activate();
     await expect(page.getByRole('alert')).toContainText(error.message);
   }
@@ -54,7 +54,7 @@ test('a denied microphone falls back to typing, and unread words are kept for ma
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied', 'NotAllowedError'));
   });
   await press(page, 'Record');
-  await expect(page.getByText('The microphone is off')).toBeVisible();
+  await expect(shownText(page, 'The microphone is off')).toBeVisible();
   await expect(field(page, 'Your words')).toBeFocused();
   await page.keyboard.type('tomorrow at 3');
   await press(page, 'Continue');
@@ -65,7 +65,7 @@ test('offline, voice needs a connection and typing still works', async ({ world 
   const page = await world.open(await world.organiser({ pro: true }), '/voice');
   await field(page, 'Your words').fill('call the vet by Friday');
   await page.context().setOffline(true);
-  await expect(page.getByText('Needs a connection').last()).toBeVisible();
+  await expect(shownText(page, 'Needs a connection').last()).toBeVisible();
   await expect(page.getByRole('button', { name: 'Record' })).toBeDisabled();
   await press(page, 'Continue');
   await expect(page).toHaveURL(/suggest/);

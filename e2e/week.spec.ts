@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { at, expect, expectAccessible, newEvent, newRow, newTask, test } from './support';
+import { shownText } from './support/controls';
 import { block } from './support/timeline';
 
 const HOUR_POINTS = 52;
@@ -104,9 +105,9 @@ test('the week starts as its country’s does, with holidays and drained days ma
     newEvent(me.memberId, 'Party', '2027-06-02T19:00', '2027-06-02T22:00', { drainScore: 2 }),
   ]);
   const page = await world.open(me, '/week?date=2027-06-01');
-  await expect(page.getByText('30 May – 5 Jun')).toBeVisible();
-  await expect(page.getByText('Mon: Memorial Day')).toBeVisible();
-  await expect(page.getByText('Drained: Wed')).toBeVisible();
+  await expect(shownText(page, '30 May – 5 Jun')).toBeVisible();
+  await expect(shownText(page, 'Mon: Memorial Day')).toBeVisible();
+  await expect(shownText(page, 'Drained: Wed')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: /2 June, drained day/ }).click();
   await expect(page.getByRole('button', { name: /^Party, 19:00/ })).toBeInViewport();
