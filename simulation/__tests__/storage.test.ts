@@ -189,6 +189,27 @@ describe('a device’s storage', () => {
     assert.equal((await relaunchOffline()).rows.under('checklistItem', 'old').length, 1);
   });
 
+  for (const isSent of [true, false]) {
+    test(`an old date of a series brings its duty when it is moved ahead, ${isSent ? 'elsewhere' : 'offline'}`, async () => {
+      const { id: memberId } = phone.rows.all('member').find(({ role }) => role === 'child');
+      const date = { eventId: 'swim', occurrenceKey: '2026-03-09' };
+      await phone.save(newEvent('swim', { memberId }, LAST_YEAR, { repeat: 'FREQ=DAILY' }), {
+        entity: 'duty',
+        id: 'swim|2026-03-09|take',
+        fields: { ...date, kind: 'take', cover: 'helper', helperName: 'Gran' },
+      });
+      const helpers = ({ rows }) => rows.under('duty', 'swim').map(({ helperName }) => helperName);
+      assert.deepEqual(helpers(await phone.launch()), []);
+
+      const mover = isSent ? await Handheld.of(stage, alex) : Object.assign(phone, { isOnline: false });
+      const fields = { ...date, start: stage.now, end: stage.now + HOUR };
+      await mover.save({ entity: 'occurrence', id: 'swim|2026-03-09', fields });
+      await phone.store.syncNow();
+      assert.deepEqual(helpers(phone), ['Gran']);
+      assert.deepEqual(helpers(await relaunchOffline()), ['Gran']);
+    });
+  }
+
   test('the saved sample of version 1 opens offline, with its queue and its refusal', async () => {
     const sample = JSON.parse(await readFile(new URL('device-v1.json', import.meta.url), 'utf8'));
     const memory = Object.assign(new Memory(), { secret: sample.secret, values: new Map(sample.values) });

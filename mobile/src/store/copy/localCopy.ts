@@ -8,7 +8,7 @@ import { inSlices } from '../inSlices';
 import { COPY_VERSION, readHead, type CopyHead } from './copyHead';
 import { holdRow, readRecord, type HeldRow } from './heldRow';
 import { HeldRows } from './heldRows';
-import { leaderOf } from './shelfLife';
+import { followersLieAt, leaderOf } from './shelfLife';
 
 /** How far back rows are loaded at start. */
 const RECENT = 35 * DAY;
@@ -73,8 +73,10 @@ export class LocalCopy {
   /** Makes sure that any of these rows that exists is in memory, with the rows that go with it. */
   async loadKeys(keys: readonly string[]): Promise<void> {
     if (this.loadedFrom === -Infinity) return;
-    let earliest = Infinity;
     const absent = keys.filter((key) => !this.rows.get(key));
+    let earliest = Infinity;
+    for (const at of absent.map(followersLieAt))
+      if (at !== null && at < this.loadedFrom) earliest = Math.min(earliest, at);
     await inSlices(this.place.device.timers, absent, async (slice) => {
       for (const record of await this.place.disk.readKeys(slice)) {
         if (readRecord(record).decoded?.row) earliest = Math.min(earliest, record.until, this.loadedFrom);

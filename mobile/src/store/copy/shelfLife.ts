@@ -46,6 +46,12 @@ function afterOccurrence(occurrenceKey: string): Instant {
   return (/^\d{4}-/.test(occurrenceKey) ? Date.parse(occurrenceKey) : Number(occurrenceKey)) + 3 * DAY;
 }
 
+/** Until a date of a series has a row of its own, its duties and ticks lie under that date. */
+export function followersLieAt(key: string): Instant | null {
+  const occurrenceKey = /^occurrence\/.*\|(\d.*)$/.exec(key)?.[1];
+  return occurrenceKey === undefined ? null : afterOccurrence(occurrenceKey);
+}
+
 function taskLife({ doneAt, deadline }: Row<'task'>): Instant {
   return doneAt === null ? ALWAYS : Math.max(doneAt, Date.parse(deadline) + 2 * DAY);
 }
