@@ -236,12 +236,15 @@ class History {
 
     for (const phone of this.phones) {
       await this.assertAgrees(phone);
+      // With no household an app makes no calls, so it hears only at its next launch that its session was ended.
+      const mayHearLate = phone.mayBeSignedOut && phone.apps[0]!.store.getState().status === 'needsHousehold';
       // The same again from what is on its disk.
       phone.isOnline = phone.wasDamaged || phone.lostSession;
       for (const app of phone.apps) app.isAlive = false;
       phone.launch();
       await this.comeToRest();
-      if (phone.lostSession) await this.signIn(phone.apps[0]!, phone.owner).then(() => this.comeToRest());
+      if (phone.lostSession || mayHearLate)
+        await this.signIn(phone.apps[0]!, phone.owner).then(() => this.comeToRest());
       await this.assertAgrees(phone);
     }
   }

@@ -65,11 +65,9 @@ function acceptedWrites(ledger: Ledger): Cell[] {
 function isCertainlyLater(later: Write, earlier: Write, { entity, fields, writes }: Cell): boolean {
   const [a, b] = [earlier.save, later.save];
   if (b.order <= a.order) return false;
-  if (
-    a.launch === b.launch ||
-    (a.phone === b.phone && a.memberId === b.memberId && a.order < b.launchedBefore)
-  )
-    return true;
+  // Each user of a device has a clock of their own, which a change of the device's time can part from the next.
+  const isSameUser = a.phone === b.phone && a.memberId === b.memberId;
+  if (isSameUser && (a.launch === b.launch || a.order < b.launchedBefore)) return true;
   if (a.hadSteadyClock && b.hadSteadyClock && b.at - a.at > CLOCK_DOUBT) return true;
   // Its user was looking at a value that only the earlier write can have put there.
   const defaults: FieldValues = defaultsOf(entity);
