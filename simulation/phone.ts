@@ -22,8 +22,6 @@ export interface World {
   fail(error: unknown): void;
 }
 
-const FOR_EVER = new Promise<never>(() => {});
-
 /** A phone, or a browser with several tabs. */
 export class Phone {
   readonly memory = new Memory();
@@ -168,7 +166,8 @@ export class App {
       this.isAlive = false;
       ledger.count('deaths before a write');
     }
-    if (!this.isAlive) return FOR_EVER;
+    // A promise of its own: a shared one would keep every dead app in memory.
+    if (!this.isAlive) return new Promise<never>(() => {});
     if (use === 'write' && this.phone.full.has(storage)) {
       ledger.count('writes to a full storage');
       throw new Error('database or disk is full');
