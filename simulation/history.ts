@@ -100,8 +100,8 @@ class History {
     const toReview = chance.oneIn(6) ? chance.pick(refused) : undefined;
     if (toReview) {
       for (const edit of toReview.edits) ledger.reviewed.add(JSON.stringify(edit));
-      if (chance.oneIn(2)) return app.record([], () => store.discardRefused(toReview.id));
-      return app.record([], () => store.retryRefused(toReview.id));
+      if (chance.oneIn(2)) return app.record([], () => store.discardRefused(toReview));
+      return app.record([], () => store.retryRefused(toReview));
     }
     const undo = app.undo.splice(0);
     const isUndo = undo.length > 0 && chance.oneIn(8);

@@ -160,7 +160,7 @@ describe('a device and its users', () => {
     );
 
     await organiser.save({ entity: 'member', id: casey.memberId, fields: { role: 'organiser' } });
-    await phone.store.retryRefused(phone.state.refused[0].id);
+    await phone.store.retryRefused(phone.state.refused[0]);
     await phone.store.syncNow();
     await organiser.store.syncNow();
     assert.deepEqual(
@@ -169,6 +169,26 @@ describe('a device and its users', () => {
     );
     assert.deepEqual((await phone.launch()).state.refused, []);
   });
+
+  for (const answer of ['discardRefused', 'retryRefused']) {
+    test(`${answer} leaves a refusal that joined the card after it was shown`, async () => {
+      const household = { entity: 'household', id: phone.state.view.household.id, fields: { name: 'Ours' } };
+      let shown;
+      phone.isOnline = false;
+      await phone.save(household, newTask('party', casey));
+      await (await phone.launch()).save(task('party', { title: 'Plan the party' }));
+      phone.store.subscribe(() => (shown ??= phone.state.refused[0]));
+      await phone.reconnect();
+      assert.deepEqual([shown.edits.length, phone.state.refused[0].edits.length], [2, 3]);
+
+      phone.isOnline = false;
+      await phone.store[answer](shown);
+      assert.deepEqual(
+        (await phone.launch()).state.refused.flatMap(({ edits }) => edits),
+        [task('party', { title: 'Plan the party' })],
+      );
+    });
+  }
 
   test('a tab does not acknowledge a refusal that only another tab can store', async () => {
     const rename = (name) => ({ entity: 'household', id: phone.state.view.household.id, fields: { name } });

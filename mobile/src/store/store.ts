@@ -9,6 +9,7 @@ import type { Device } from './device';
 import { loadDeviceId } from './deviceId';
 import { DeviceValues } from './deviceValues';
 import { HouseholdMirror } from './householdMirror';
+import type { RefusedSave } from './queue/refusedSaves';
 import { Session } from './session';
 import type { StoreState } from './state';
 import { keysUnder, removeKeys, userPrefix } from './stored';
@@ -42,8 +43,9 @@ export interface Store {
   /** Never rejects: `online` tells how it went. */
   syncNow(): Promise<void>;
   /** Saves a refused save's edits again, as new ones. */
-  retryRefused(id: string): Promise<void>;
-  discardRefused(id: string): Promise<void>;
+  retryRefused(shown: RefusedSave): Promise<void>;
+  /** Both take the save as it was shown, since further refusals can join it at any moment. */
+  discardRefused(shown: RefusedSave): Promise<void>;
   /** Stops all work, as closing the app does. */
   stop(): Promise<void>;
 }
@@ -203,11 +205,6 @@ export function createStore(device: Device): Store {
     return open.mirror;
   }
 
-  async function discardRefused(id: string): Promise<void> {
-    const refused = state.refused.find((save) => save.id === id);
-    if (refused) await openMirror().discard(refused.keys);
-  }
-
   const started = Promise.all([loadDeviceId(device), session.reread()]).then(([id]) => {
     deviceId = id;
     return follow();
@@ -242,11 +239,11 @@ export function createStore(device: Device): Store {
     save: async (edits) => ({ undo: await openMirror().save(edits) }),
     loadHistory: async ({ start }) => open?.mirror.loadHistory(start),
     syncNow: () => started.then(() => open?.loop.sync()),
-    async retryRefused(id) {
-      await openMirror().save(state.refused.find((save) => save.id === id)?.edits ?? []);
-      await discardRefused(id);
+    async retryRefused({ edits, keys }) {
+      await openMirror().save(edits);
+      await open?.mirror.discard(keys);
     },
-    discardRefused,
+    discardRefused: async ({ keys }) => open?.mirror.discard(keys),
     async stop() {
       isStopped = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());

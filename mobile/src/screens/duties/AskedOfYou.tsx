@@ -33,7 +33,7 @@ function ClaimLost(): ReactElement | null {
       icon="people"
       title={`${KIND_LABELS[duty.kind]} · ${rows.get('event', duty.eventId)?.title ?? 'An event'}`}
       message={lost.message}
-      onDismiss={() => appStore.discardRefused(lost.id).catch(showProblem)}
+      onDismiss={() => appStore.discardRefused(lost).catch(showProblem)}
     />
   );
 }

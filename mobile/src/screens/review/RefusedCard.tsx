@@ -43,7 +43,8 @@ function Edit({ kind, name, lines }: EditWords): ReactElement {
   );
 }
 
-export function RefusedCard({ id, code, message, edits }: RefusedSave): ReactElement {
+export function RefusedCard({ save }: { save: RefusedSave }): ReactElement {
+  const { code, message, edits } = save;
   const navigation = useNavigation();
   const view = useHousehold();
   const today = useToday();
@@ -54,17 +55,17 @@ export function RefusedCard({ id, code, message, edits }: RefusedSave): ReactEle
     block && view.rows.get('task', block.fields.taskId ?? view.rows.get('block', block.id)?.taskId ?? '');
 
   async function retry(): Promise<void> {
-    await appStore.retryRefused(id);
+    await appStore.retryRefused(save);
     showToast('Trying again');
   }
 
   async function discard(): Promise<void> {
     const question = { title: 'Discard this change?', message: 'What you entered will be gone.' };
-    if (await askToConfirm({ ...question, confirmLabel: 'Discard' })) await appStore.discardRefused(id);
+    if (await askToConfirm({ ...question, confirmLabel: 'Discard' })) await appStore.discardRefused(save);
   }
 
   async function findNewTime(taskId: string): Promise<void> {
-    await appStore.discardRefused(id);
+    await appStore.discardRefused(save);
     navigation.navigate('TaskDetail', { taskId });
   }
 

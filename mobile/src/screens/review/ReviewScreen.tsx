@@ -33,7 +33,7 @@ export function ReviewScreen(): ReactElement {
         </AppText>
       )}
       {refused.map((save) => (
-        <RefusedCard key={save.id} {...save} />
+        <RefusedCard key={save.id} save={save} />
       ))}
       {refused.length === 0 && (
         <EmptyNotice

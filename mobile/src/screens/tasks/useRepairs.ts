@@ -18,7 +18,7 @@ export function useRepairs(): Repair[] {
   const view = useHousehold();
   const now = useNow();
   const { refused } = useSyncStatus();
-  const { repairs, settledIds } = useMemo(() => {
+  const { repairs, settledSaves } = useMemo(() => {
     const { rows, me } = view;
     const clashes = refused
       .map((save) => ({ save, times: lostTimesIn(rows, save) }))
@@ -35,10 +35,10 @@ export function useRepairs(): Repair[] {
     const holdsOnlyTimes = ({ edits }: RefusedSave): boolean =>
       edits.every(({ entity }) => entity === 'block' || entity === 'proposal');
     const settled = clashes.filter(({ save, times }) => holdsOnlyTimes(save) && times.every(isSettled));
-    return { repairs: due, settledIds: settled.map(({ save }) => save.id) };
+    return { repairs: due, settledSaves: settled.map(({ save }) => save) };
   }, [view, now, refused]);
   useEffect(() => {
-    for (const id of settledIds) appStore.discardRefused(id).catch(showProblem);
-  }, [settledIds]);
+    for (const save of settledSaves) appStore.discardRefused(save).catch(showProblem);
+  }, [settledSaves]);
   return repairs;
 }
