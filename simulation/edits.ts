@@ -29,7 +29,8 @@ export function someEdits(
   };
   const members = liveRows(rows, 'member');
   const child = members.find(({ role }) => role === 'child') ?? me;
-  const whose = () => chance.of(child, child, child, me, chance.pick(members) ?? me).id;
+  const anyMember = () => chance.pick(members) ?? me;
+  const whose = () => chance.of(child, child, child, me, anyMember()).id;
 
   function on<Entity extends EntityName>(entity: Entity, build: (row: Row<Entity>) => RowEdit[]): RowEdit[] {
     const all = liveRows(rows, entity);
@@ -261,7 +262,7 @@ export function someEdits(
     ],
     [6, () => change(chance.pick(deletable)!, () => ({ deleted: true }))],
     [2, () => edit('household', household.id, { name: typed() })],
-    [2, () => edit('member', chance.pick(members)!.id, { displayName: typed() })],
+    [2, () => edit('member', anyMember().id, { displayName: typed() })],
     [
       3,
       () =>
@@ -272,9 +273,9 @@ export function someEdits(
             member.role === 'child'
               ? { deleted: chance.oneIn(6) }
               : { role: member.role === 'adult' ? 'organiser' : 'adult' },
-          ))(chance.pick(members)!),
+          ))(anyMember()),
     ],
-    [1, () => (chance.oneIn(3) ? edit('member', chance.pick(members)!.id, { deleted: true }) : [])],
+    [1, () => (chance.oneIn(3) ? edit('member', anyMember().id, { deleted: true }) : [])],
     [
       1,
       () =>
