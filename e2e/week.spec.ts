@@ -112,3 +112,28 @@ test('the week starts as its country’s does, with holidays and drained days ma
   await page.getByRole('button', { name: /2 June, drained day/ }).click();
   await expect(page.getByRole('button', { name: /^Party, 19:00/ })).toBeInViewport();
 });
+
+test('blocks too narrow for a thumb share a target that names them in full, and wider ones open at once', async ({
+  world,
+}) => {
+  const me = await world.organiser();
+  await world.save(me, [
+    newEvent(me.memberId, 'Parents’ morning', '2027-03-03T10:00', '2027-03-03T11:00'),
+    newEvent(me.memberId, 'Plumber', '2027-03-03T10:30', '2027-03-03T11:30'),
+    newEvent(me.memberId, 'Dentist', '2027-03-03T14:00', '2027-03-03T15:00', { location: 'High Street' }),
+  ]);
+  const page = await world.open(me, '/week');
+  await block(page, /^Plumber/).click();
+  const choices = page.getByRole('dialog').getByRole('button', { name: /Parents|Plumber|Dentist/ });
+  await expect(choices).toHaveText(['Parents’ morning', 'Plumber']);
+  await choices.first().click();
+  await expect(page.getByRole('heading', { name: 'Parents’ morning' })).toBeVisible();
+
+  await page.goto('/week');
+  await page.getByRole('img', { name: /leave .* for High Street/ }).click();
+  await expect(page.getByRole('heading', { name: 'Dentist' })).toBeVisible();
+
+  await page.goto('/?date=2027-03-03');
+  await block(page, /^Plumber/).click();
+  await expect(page.getByRole('heading', { name: 'Plumber' })).toBeVisible();
+});

@@ -6,6 +6,6 @@ export {
 } from './appearance';
 export { ThemeRoot, ThemeScope, usePalette, useScheme } from './ThemeRoot';
 export { tintOf, type Tint } from './tint';
-export { TYPE_SIZES, type ColourRole } from './tokens';
+export { THUMB, TYPE_SIZES, type ColourRole } from './tokens';
 export { useCalmMotion } from './useCalmMotion';
 export { useTint } from './useTint';

@@ -62,3 +62,6 @@ export const TYPE_SIZES = {
   '2xl': 24,
   '3xl': 30,
 };
+
+/** The least side of a target, in points. */
+export const THUMB = 44;

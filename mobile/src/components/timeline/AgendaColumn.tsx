@@ -1,14 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { AppText } from '../AppText';
 import { Box } from '../primitives';
-import type { PlacedAgenda } from './dayLayout';
+import type { Piece, PlacedAgenda } from './dayLayout';
 import { ItemBlock, type PieceProps } from './ItemBlock';
 import { TripBand } from './TripBand';
 
 const ROOM_FOR_LABEL = 13;
 
-interface Props extends Omit<PieceProps, 'piece'> {
+interface Props extends Omit<PieceProps, 'piece' | 'onOpen'> {
   layout: PlacedAgenda;
+  onOpen?: (layout: PlacedAgenda, piece: Piece) => void;
 }
 
 function Backdrop({
@@ -52,8 +53,14 @@ function Backdrop({
 }
 
 /** One day of one member: waits and buffers behind, then blocks and trips, then the "no breather" marks. */
-export const AgendaColumn = memo(function AgendaColumn({ layout, ...shared }: Props): ReactElement {
-  const narrow = shared.narrowDay !== undefined;
+export const AgendaColumn = memo(function AgendaColumn({
+  view,
+  layout,
+  narrowDay,
+  onOpen,
+}: Props): ReactElement {
+  const narrow = narrowDay !== undefined;
+  const shared = { view, narrowDay, onOpen: onOpen && ((piece: Piece) => onOpen(layout, piece)) };
   return (
     <Box className="flex-1 web:isolate">
       <Backdrop layout={layout} narrow={narrow} />

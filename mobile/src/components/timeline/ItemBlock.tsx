@@ -2,7 +2,7 @@ import type { HouseholdView } from '@family-calendar/shared/rows';
 import { jointTitle } from '@family-calendar/shared/schedule';
 import type { ReactElement } from 'react';
 import { formatTime, formatTimeRange } from '../../lib/format';
-import { usePalette, useTint } from '../../theme';
+import { THUMB, usePalette, useTint } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Box, Tappable } from '../primitives';
@@ -12,7 +12,6 @@ import { boxOf, colourOfItem, iconOfItem, spokenItem, stateOfItem } from './item
 /** The heights at which a block has room for more lines. */
 const ROOM_FOR = { time: 38, place: 54, secondTitleLine: 76 };
 const NARROW_LINE = 13;
-const THUMB = 44;
 
 export interface PieceProps {
   view: HouseholdView;

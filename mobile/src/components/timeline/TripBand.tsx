@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { usePalette, useTint } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Box, Tappable } from '../primitives';
+import { Tappable } from '../primitives';
 import type { PieceProps } from './ItemBlock';
 import { boxOf, colourOfItem, wordsOfTrip } from './itemLook';
 
@@ -35,12 +35,11 @@ export function TripBand({
     },
   };
   const icon = hasRoom && <Icon name={isShort ? 'alert-circle' : 'headset'} size={10} colour={colour} />;
-  if (narrowDay) return <Box {...band}>{icon}</Box>;
   return (
     // A band is too thin to be a control of its own: it widens the target of its item's block.
     <Tappable {...band} tabIndex={-1} onPress={() => onOpen?.(piece)}>
       {icon}
-      {hasRoom && (
+      {hasRoom && !narrowDay && (
         <AppText variant="tiny" fixed colour={colour} numberOfLines={1} className="shrink leading-3">
           {words}
         </AppText>

@@ -7,6 +7,7 @@ import {
   type Wait,
 } from '@family-calendar/shared/schedule';
 import type { Span } from '@family-calendar/shared/time';
+import { THUMB } from '../../theme';
 import { collide, shareWidth, type Extent, type Share } from './lanes';
 import type { TimeScale } from './scale';
 
@@ -143,4 +144,14 @@ export function blockAt({ pieces }: PlacedAgenda, across: number, top: number): 
       top >= piece.top &&
       top < piece.top + piece.height,
   );
+}
+
+/** What a tap on a piece may mean: one narrower than a thumb cannot be told from the blocks beside it. */
+export function itemsUnderThumb({ pieces }: PlacedAgenda, tapped: Piece, columnWidth: number): Item[] {
+  const isNarrow = tapped.width * columnWidth < THUMB;
+  const meant = pieces.filter(
+    (piece) => piece === tapped || (isNarrow && !piece.trip && collide(piece, tapped)),
+  );
+  const items = meant.flatMap(({ item, others }) => [item, ...others]);
+  return [...new Map(items.map((item) => [item.id, item])).values()];
 }

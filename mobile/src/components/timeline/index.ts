@@ -1,5 +1,12 @@
 export { AgendaColumn } from './AgendaColumn';
-export { blockAt, blockExtent, layOutAgenda, type Piece, type PlacedAgenda } from './dayLayout';
+export {
+  blockAt,
+  blockExtent,
+  itemsUnderThumb,
+  layOutAgenda,
+  type Piece,
+  type PlacedAgenda,
+} from './dayLayout';
 export { HourRules, LABELS_WIDTH } from './HourRules';
 export { colourOfItem, spokenItem } from './itemLook';
 export { lanesOf, shareWidth } from './lanes';

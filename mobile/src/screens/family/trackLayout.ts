@@ -2,12 +2,13 @@ import type { MemberDay } from '@family-calendar/shared/family';
 import type { Item, Trip } from '@family-calendar/shared/schedule';
 import { overlaps, type Instant, type Span } from '@family-calendar/shared/time';
 import { lanesOf } from '../../components/timeline';
+import { THUMB } from '../../theme';
 import type { Axis } from './axis';
 
 const MOST_LANES = 3;
 const LEAST_WIDTH = 3;
 /** A narrower bar has no room for a word or a thumb, so its title goes below it and a tap unfolds the row. */
-export const LEAST_BUTTON_WIDTH = 44;
+export const LEAST_BUTTON_WIDTH = THUMB;
 const LEAST_CAPTION_WIDTH = 52;
 
 export interface Place {

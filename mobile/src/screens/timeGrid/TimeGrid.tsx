@@ -1,8 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, RefreshControl, ScrollView } from 'react-native';
+import { Dimensions, Platform, RefreshControl, ScrollView } from 'react-native';
 import { Box } from '../../components';
-import { AgendaColumn, LABELS_WIDTH, type HourMark, type Piece } from '../../components/timeline';
+import {
+  AgendaColumn,
+  itemsUnderThumb,
+  LABELS_WIDTH,
+  type HourMark,
+  type Piece,
+  type PlacedAgenda,
+} from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
 import { formatDay } from '../../lib/format';
 import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
@@ -44,12 +51,13 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
     setTimeout(() => (justGestured.current = false), CLICK_AFTER_GESTURE_MS);
   };
   const open = useCallback(
-    async ({ item, others }: Piece) => {
+    async (layout: PlacedAgenda, piece: Piece) => {
       if (justGestured.current) return;
-      const chosen = await chooseItem([item, ...others]);
+      const columnWidth = (Dimensions.get('window').width - LABELS_WIDTH) / columns.length;
+      const chosen = await chooseItem(itemsUnderThumb(layout, piece, columnWidth));
       if (chosen) navigation.navigate('ItemDetail', chosen.ref);
     },
-    [navigation],
+    [navigation, columns.length],
   );
 
   const isWeek = columns.length > 1;
