@@ -40,10 +40,9 @@ export async function killUnderLoad(kills: number): Promise<number> {
       while (sent.length < enough) assert.equal(await hasStopped(), false);
       await running.kill('SIGKILL');
       for (const result of await writing) {
-        assert.match(
-          String(result.status === 'rejected' && result.reason.code),
-          /^(ECONNRESET|ECONNREFUSED|EPIPE)$/,
-        );
+        assert.ok(result.status === 'rejected');
+        // supertest moves the code of a failure to connect into the message.
+        assert.match(result.reason.code ?? result.reason.message, /^(ECONNRESET|ECONNREFUSED|EPIPE)\b/);
       }
       running = await startServerProcess(data.env);
       server.url = running.url;
