@@ -23,7 +23,7 @@ import type { TabProps } from '../routeTypes';
 import { DayNotes } from '../timeGrid/DayNotes';
 import { pagesSwiped, sidewaysPan } from '../timeGrid/swipe';
 import { useShownDate } from '../timeGrid/useShownDate';
-import { WeekStrip } from '../timeGrid/WeekStrip';
+import { SwipedDayHeads } from '../timeGrid/SwipedDayHeads';
 import { axisAcross } from './axis';
 import { AxisLabels } from './AxisLabels';
 import { FamilyRow, ROW_INSET } from './FamilyRow';
@@ -92,7 +92,7 @@ export function FamilyScreen(props: TabProps<'Family'>): ReactElement {
           <Decisions />
         </Box>
         <Box className="bg-page">
-          <WeekStrip days={week} holidays={holidays} today={today} chosen={date} onChoose={show} />
+          <SwipedDayHeads days={week} holidays={holidays} today={today} chosen={date} onChoose={show} />
           <DayNotes zone={zone} days={week.filter((day) => day.date === date)} holidays={holidays} />
           <Box className="items-end" style={{ paddingRight: TRACK_MARGIN }}>
             <AxisLabels zone={zone} axis={axis} now={date === today ? now : null} />

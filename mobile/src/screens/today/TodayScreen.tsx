@@ -15,7 +15,7 @@ import { GridButtons } from '../timeGrid/GridButtons';
 import { HoverPill } from '../timeGrid/HoverPill';
 import { TimeGrid } from '../timeGrid/TimeGrid';
 import { useShownDate } from '../timeGrid/useShownDate';
-import { WeekStrip } from '../timeGrid/WeekStrip';
+import { SwipedDayHeads } from '../timeGrid/SwipedDayHeads';
 import { TodayNotices } from './TodayNotices';
 import { useHourOfReturn } from './useHourOfReturn';
 
@@ -71,7 +71,7 @@ export function TodayScreen(props: TabProps<'Today'>): ReactElement {
         </TabHeading>
         <TodayNotices />
         {showsDates && (
-          <WeekStrip days={days} holidays={holidays} today={today} chosen={date} onChoose={show} />
+          <SwipedDayHeads days={days} holidays={holidays} today={today} chosen={date} onChoose={show} />
         )}
         <DayNotes zone={zone} days={days.filter((day) => day.date === date)} holidays={holidays} />
         <AllDayBars view={view} items={items} columns={columns} />

@@ -6,7 +6,7 @@ import { DayHeads } from './DayHeads';
 import { pagesSwiped, sidewaysPan } from './swipe';
 
 /** The dates above a single day. A swipe turns the week. */
-export function WeekStrip(heads: ComponentProps<typeof DayHeads>): ReactElement {
+export function SwipedDayHeads(heads: ComponentProps<typeof DayHeads>): ReactElement {
   const { chosen, onChoose } = heads;
   return (
     <GestureDetector
