@@ -22,23 +22,21 @@ export function TripBand({
   const colour = isShort ? palette.warning : tint.text;
   const words = wordsOfTrip(view.zone, trip);
   const hasRoom = piece.height >= ROOM_FOR_LABEL;
-  const band = {
-    role: 'img' as const,
-    'aria-label': words,
-    accessible: true,
-    className: `absolute flex-row items-center gap-1 overflow-hidden border-r border-r-page ${trip.leg === 'home' ? 'rounded-b-md' : 'rounded-t-md'} ${narrowDay ? 'justify-center border-l-2' : 'border-l-[3px] px-1.5'}`,
-    style: {
-      ...boxOf(piece),
-      ...(isShort
-        ? { backgroundColor: palette['warning-soft'], borderLeftColor: palette.warning }
-        : { backgroundColor: tint.faint, borderLeftColor: tint.faintBar }),
-    },
-  };
-  const icon = hasRoom && <Icon name={isShort ? 'alert-circle' : 'headset'} size={10} colour={colour} />;
+  const ground = isShort
+    ? { backgroundColor: palette['warning-soft'], borderLeftColor: palette.warning }
+    : { backgroundColor: tint.faint, borderLeftColor: tint.faintBar };
   return (
     // A band is too thin to be a control of its own: it widens the target of its item's block.
-    <Tappable {...band} tabIndex={-1} onPress={() => onOpen?.(piece)}>
-      {icon}
+    <Tappable
+      role="img"
+      aria-label={words}
+      accessible
+      tabIndex={-1}
+      onPress={() => onOpen?.(piece)}
+      className={`absolute flex-row items-center gap-1 overflow-hidden border-r border-r-page ${trip.leg === 'home' ? 'rounded-b-md' : 'rounded-t-md'} ${narrowDay ? 'justify-center border-l-2' : 'border-l-[3px] px-1.5'}`}
+      style={{ ...boxOf(piece), ...ground }}
+    >
+      {hasRoom && <Icon name={isShort ? 'alert-circle' : 'headset'} size={10} colour={colour} />}
       {hasRoom && !narrowDay && (
         <AppText variant="tiny" fixed colour={colour} numberOfLines={1} className="shrink leading-3">
           {words}

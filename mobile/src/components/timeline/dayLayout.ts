@@ -7,7 +7,7 @@ import {
   type Wait,
 } from '@family-calendar/shared/schedule';
 import type { Span } from '@family-calendar/shared/time';
-import { THUMB } from '../../theme';
+import { THUMB } from '../../theme/tokens';
 import { collide, shareWidth, type Extent, type Share } from './lanes';
 import type { TimeScale } from './scale';
 

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { AppText, Box, Tappable, type PlainStyle } from '../../components';
 import { colourOfItem } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
-import { tintOf, usePalette, useScheme } from '../../theme';
+import { THUMB, tintOf, usePalette, useScheme } from '../../theme';
 import type { Axis } from './axis';
 import { dutyAtEnd, shortTitle, spokenInFamily } from './familyWords';
 import { PIN_SIZE, pinOfDuty, Pins, type Pin } from './Pins';
-import { layOutTrack, LEAST_BUTTON_WIDTH, type Place } from './trackLayout';
+import { layOutTrack, type Place } from './trackLayout';
 
 const LANE_HEIGHT = 32;
 const LANE_STEP = LANE_HEIGHT + 3;
@@ -78,7 +78,7 @@ export function Track({ view, day, axis, now, onOpen, onUnfold }: Props): ReactE
         </Tappable>
         {bars.map(({ item, ...place }) => {
           const tint = tintOf(colourOfItem(view, item), scheme);
-          const isButton = place.width >= LEAST_BUTTON_WIDTH;
+          const isButton = place.width >= THUMB;
           const look: PlainStyle = item.blocking
             ? {
                 backgroundColor: isButton ? tint.fill : tint.faintBar,

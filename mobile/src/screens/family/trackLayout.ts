@@ -2,13 +2,11 @@ import type { MemberDay } from '@family-calendar/shared/family';
 import type { Item, Trip } from '@family-calendar/shared/schedule';
 import { overlaps, type Instant, type Span } from '@family-calendar/shared/time';
 import { lanesOf } from '../../components/timeline';
-import { THUMB } from '../../theme';
+import { THUMB } from '../../theme/tokens';
 import type { Axis } from './axis';
 
 const MOST_LANES = 3;
 const LEAST_WIDTH = 3;
-/** A narrower bar has no room for a word or a thumb, so its title goes below it and a tap unfolds the row. */
-export const LEAST_BUTTON_WIDTH = THUMB;
 const LEAST_CAPTION_WIDTH = 52;
 
 export interface Place {
@@ -43,7 +41,8 @@ function isHandover(item: Item): boolean {
 /** Each runs up to the next. Where bars crowd, those that are still to come are named first. */
 function captionsOf(bars: TrackLayout['bars'], axis: Axis, now: Instant | null): Caption[] {
   const isPast = ({ item }: { item: Item }): number => Number(now !== null && item.end <= now);
-  const narrow = bars.filter(({ width }) => width < LEAST_BUTTON_WIDTH);
+  // A narrow bar has no room for a word or a thumb, so its title goes below it and a tap unfolds the row.
+  const narrow = bars.filter(({ width }) => width < THUMB);
   const named: Omit<Caption, 'width'>[] = [];
   for (const bar of narrow.sort((a, b) => isPast(a) - isPast(b) || a.left - b.left)) {
     const left = Math.min(bar.left, axis.height - LEAST_CAPTION_WIDTH);

@@ -3,7 +3,7 @@ import { Dimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { LABELS_WIDTH } from '../../components/timeline';
 import type { MyHousehold } from '../../hooks';
-import type { Column } from './column';
+import { columnWidthIn, type Column } from './column';
 import { DragGhost } from './DragGhost';
 import type { GridPoint } from './dragTargets';
 import { gridGesture } from './gridGesture';
@@ -30,7 +30,7 @@ export function DragSurface({
   const [width, setWidth] = useState(Dimensions.get('window').width);
   const drag = useGridDrag(view, columns);
   useScrollLock(surface, drag.isDragging);
-  const columnWidth = (width - LABELS_WIDTH) / columns.length;
+  const columnWidth = columnWidthIn(width, columns.length);
   const pointAt = ({ x, y }: { x: number; y: number }): GridPoint => ({
     across: (x - LABELS_WIDTH) / columnWidth,
     top: y,

@@ -14,7 +14,7 @@ import type { MyHousehold } from '../../hooks';
 import { formatDay } from '../../lib/format';
 import { useRefreshCalendars } from '../calendars/useRefreshCalendars';
 import { chooseItem } from './chooseItem';
-import type { Column } from './column';
+import { columnWidthIn, type Column } from './column';
 import { DragSurface } from './DragSurface';
 import { RuledHours } from './RuledHours';
 
@@ -53,7 +53,7 @@ export function TimeGrid({ view, columns, marks, openingTop, openingKey, onSwipe
   const open = useCallback(
     async (layout: PlacedAgenda, piece: Piece) => {
       if (justGestured.current) return;
-      const columnWidth = (Dimensions.get('window').width - LABELS_WIDTH) / columns.length;
+      const columnWidth = columnWidthIn(Dimensions.get('window').width, columns.length);
       const chosen = await chooseItem(itemsUnderThumb(layout, piece, columnWidth));
       if (chosen) navigation.navigate('ItemDetail', chosen.ref);
     },
