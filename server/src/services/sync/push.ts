@@ -91,7 +91,6 @@ async function applyChange(
   if (typeof read === 'string') return refusedWhole('invalid', read).refusals;
   const { memberId } = queue;
   const stamp = Math.max(clampStamp(read.stamp, write.now, write.head.latestStamp), queue.lastStamp);
-  queue.lastStamp = stamp;
   const isPro = (): boolean => hadPro(write, stamp);
   const { accepted, refusals } = await verdictOn(context, write, {
     memberId,
@@ -100,6 +99,8 @@ async function applyChange(
     isPro,
   });
   await saveRows(write, accepted, memberId);
+  // A device never hears a refused change's stamp, so its next launch could lose to a change lifted that far.
+  queue.lastStamp = Math.min(stamp, write.head.latestStamp);
   return refusals;
 }
 
