@@ -4,7 +4,10 @@ import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { RECORDING_LIMITS } from '@family-calendar/shared/protocol';
 import { SYNC_LIMITS } from '@family-calendar/shared/sync';
-import { newOrganiser } from '../test';
+import { openDatabase } from '../db/database';
+import { saveEntry } from '../db/sync/feed';
+import { lockHead, saveHead } from '../db/sync/heads';
+import { bodyOf, newOrganiser } from '../test';
 import { newEvent } from '../test/family';
 import { recordingPath } from '../test/recordings';
 import { startServerProcess } from '../test/serverProcess';
@@ -102,4 +105,26 @@ capped('a recording that is too large or too long is refused', async () => {
       .attach('audio', file, 'recording')
       .expect(413, /60 seconds/);
   }
+});
+
+/** Straight into the feed, since pushing this much takes ten seconds. */
+async function addLargestTemplates(householdId, count) {
+  const fields = { name: 'Trip', items: Array(100).fill('’'.padEnd(300, 'x')) };
+  const { commitSoon, close } = await openDatabase(data.env);
+  await commitSoon(async (trx) => {
+    const head = await lockHead(trx, householdId);
+    const shared = { householdId, entity: 'template', audience: null, stopKey: null, others: null };
+    for (let n = 1; n <= count; n++) {
+      const whole = JSON.stringify(['template', `t${n}`, fields]);
+      await saveEntry(trx, { ...shared, id: `t${n}`, version: head.version + n, whole });
+    }
+    await saveHead(trx, { ...head, version: head.version + count }, head);
+  }).finally(close);
+}
+
+capped('a household larger than the memory is pulled a page at a time', async () => {
+  const hoarder = await newOrganiser(server);
+  await addLargestTemplates(hoarder.householdId, 2500);
+  const { more, rows, since } = await bodyOf(hoarder.get('/sync'));
+  assert.deepEqual([more, rows.length, since], [true, 250, 250]);
 });

@@ -1,5 +1,4 @@
 import type { EntityName } from '@family-calendar/shared/model';
-import { SYNC_LIMITS } from '@family-calendar/shared/sync';
 import { sql } from 'kysely';
 import type { Database } from '../connection';
 import { chunksOf, prepared, selectBy, writerFor } from '../prepared';
@@ -19,14 +18,19 @@ interface FeedRange {
   upTo: number;
 }
 
-interface FeedLine {
-  version: number;
-  /** A wire row as JSON, or null if this member is not to know of it. */
-  text: string | null;
+/** Few enough to hold in memory, even if each is as large as a row can be. */
+export const ENTRIES_PER_SLICE = 250;
+
+interface FeedSlice {
+  count: number;
+  lastVersion: number | null;
+  /** Wire rows as JSON with commas between them, or null if this member is to know of none. */
+  rows: string | null;
 }
 
-const selectRange = prepared<Omit<FeedRange, 'memberId'> & { pattern: string }, FeedLine>((db, slot) =>
-  db
+// The database joins the rows in half the time that it takes to hand them over one by one.
+const selectSlice = prepared<Omit<FeedRange, 'memberId'> & { pattern: string }, FeedSlice>((db, slot) => {
+  const lines = db
     .selectFrom('syncFeed')
     .select([
       'version',
@@ -39,16 +43,25 @@ const selectRange = prepared<Omit<FeedRange, 'memberId'> & { pattern: string }, 
     .where('version', '<=', slot('upTo'))
     .orderBy('version')
     // SQLite would prepare the statement again for each bound limit.
-    .limit(sql.lit(SYNC_LIMITS.rowsPerPage)),
-);
+    .limit(sql.lit(ENTRIES_PER_SLICE));
+  return db
+    .selectFrom(lines.as('line'))
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.max<number | null>('version').as('lastVersion'),
+      fn.agg<string | null>('string_agg', ['text', sql.lit(',')]).as('rows'),
+    ]);
+});
 
-/** One page of the feed as one member may see it, oldest first. */
-export function readFeed(
+/** The oldest entries of a range of the feed, as one member may see them. */
+export async function readSlice(
   db: Database,
   { householdId, memberId, after, upTo }: FeedRange,
-): Promise<FeedLine[]> {
+): Promise<{ rows: string | null; readUpTo: number }> {
   // `like` would take an id's "_" for a wildcard, and ignores case on SQLite.
-  return selectRange(db, { householdId, after, upTo, pattern: JSON.stringify(memberId) });
+  const [slice] = await selectSlice(db, { householdId, after, upTo, pattern: JSON.stringify(memberId) });
+  const fullUpTo = slice?.count === ENTRIES_PER_SLICE ? slice.lastVersion : null;
+  return { rows: slice?.rows ?? null, readUpTo: fullUpTo ?? upTo };
 }
 
 export async function readEntries(

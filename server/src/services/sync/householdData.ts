@@ -34,9 +34,9 @@ export async function rowsSeenBy(db: Database, householdId: string, memberId: st
   for (let since = 0, more = true; more;) {
     const head = await readHead(db, householdId);
     if (!head) throw notInHousehold();
-    const { envelope, rows } = await readPage(db, head, memberId, since, 0);
-    for (const text of rows) {
-      const decoded = decodeRow(JSON.parse(text) as WireRow);
+    const { envelope, slices } = await readPage(db, head, memberId, since, 0);
+    for (const wire of JSON.parse(`[${slices.join(',')}]`) as WireRow[]) {
+      const decoded = decodeRow(wire);
       if (decoded?.row?.deleted === false) seen.get(decoded.entity)?.set(decoded.id, decoded.row);
       else if (decoded) seen.get(decoded.entity)?.delete(decoded.id);
     }

@@ -2,26 +2,28 @@ import type { PullReply, SyncCursor } from '@family-calendar/shared/protocol';
 import { SYNC_LIMITS } from '@family-calendar/shared/sync';
 import type { Instant } from '@family-calendar/shared/time';
 import type { Database } from '../../db/database';
-import { readFeed } from '../../db/sync/feed';
+import { ENTRIES_PER_SLICE, readSlice } from '../../db/sync/feed';
 import { lastVersionOfEra, readHead } from '../../db/sync/heads';
 import type { SyncHead } from '../../db/tables';
 import { ApiError } from '../apiError';
 import type { MemberCaller, ServerContext } from '../context';
 
-const MOST_PAGE_CHARACTERS = 3_000_000;
+const SLICES_PER_PAGE = SYNC_LIMITS.rowsPerPage / ENTRIES_PER_SLICE;
+const FULL_PAGE_CHARACTERS = 3_000_000;
 
 /** A reply, apart from its rows, which are still the JSON that the feed holds. */
 export interface Page<Reply = PullReply> {
   envelope: Omit<Reply, 'rows'>;
-  rows: string[];
+  /** Each holds one or more rows, with commas between them. */
+  slices: string[];
 }
 
 export function notInHousehold(): ApiError {
   return new ApiError('noHousehold', 'You are no longer in this household.');
 }
 
-export function pageAsJson({ envelope, rows }: Page): string {
-  return `${JSON.stringify(envelope).slice(0, -1)},"rows":[${rows.join(',')}]}`;
+export function pageAsJson({ envelope, slices }: Page): string {
+  return `${JSON.stringify(envelope).slice(0, -1)},"rows":[${slices.join(',')}]}`;
 }
 
 /** Whether the device has read versions that this database does not have. */
@@ -46,7 +48,7 @@ function emptyPage(
   const { householdId, latestStamp } = head;
   return {
     envelope: { householdId, memberId, now, latestStamp, since, era, more: false, restored },
-    rows: [],
+    slices: [],
   };
 }
 
@@ -64,17 +66,21 @@ export async function readPage(
   now: Instant,
 ): Promise<Page> {
   const { householdId, version, era } = head;
-  const page = emptyPage(head, memberId, { since: version, era }, now);
-  if (since === version) return page;
-  const lines = await readFeed(db, { householdId, memberId, after: since, upTo: version });
+  const page = emptyPage(head, memberId, { since, era }, now);
+  const { envelope, slices } = page;
   let characters = 0;
-  for (const [index, line] of lines.entries()) {
-    if (line.text !== null) page.rows.push(line.text);
-    characters += line.text?.length ?? 0;
-    const isFull = index + 1 === SYNC_LIMITS.rowsPerPage || characters > MOST_PAGE_CHARACTERS;
-    if (!isFull) continue;
-    Object.assign(page.envelope, { since: line.version, more: line.version < version });
-    break;
+  for (let read = 0; envelope.since < version; read++) {
+    envelope.more = read >= SLICES_PER_PAGE || characters > FULL_PAGE_CHARACTERS;
+    if (envelope.more) break;
+    const { rows, readUpTo } = await readSlice(db, {
+      householdId,
+      memberId,
+      after: envelope.since,
+      upTo: version,
+    });
+    if (rows !== null) slices.push(rows);
+    characters += rows?.length ?? 0;
+    envelope.since = readUpTo;
   }
   return page;
 }

@@ -131,9 +131,9 @@ async function pushWithin(
   const refusals = (JSON.parse(queue.refusals) as ChangeRefusal[]).filter(
     ({ seq }) => seq > push.acknowledged,
   );
-  const withOutcomes = ({ envelope, rows }: Page): PushPage => ({
+  const withOutcomes = ({ envelope, slices }: Page): PushPage => ({
     envelope: Object.assign(envelope, { handled: queue.handled, refusals }),
-    rows,
+    slices,
   });
   if (await isAheadOfHistory(trx, write.head, push))
     return withOutcomes(restoredPage(write.head, memberId, push, write.now));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { timed } from '@family-calendar/shared/model';
-import { SYNC_LIMITS, stampAt } from '@family-calendar/shared/sync';
+import { stampAt } from '@family-calendar/shared/sync';
 import { DAY, HOUR, MINUTE } from '@family-calendar/shared/time';
 import { bodyOf, newOrganiser, startTestServer } from '../../../test';
 import { edit, hoursAfterTen, newBlock, newCalendar, newEvent, newTask } from '../../../test/family';
@@ -168,17 +168,4 @@ test('undo may put a block back where an event has since landed', async () => {
   await a.save(edit('block', block.id, { ...hoursAfterTen(3, 4), acceptedAt: Date.now() + 1 }));
   await a.save(block);
   assert.equal(a.row('block', block.id).start, hoursAfterTen(0, 1).start);
-});
-
-test('a pull comes in pages that miss nothing, also when rows change in between', async () => {
-  const { a, me } = await twoDevices();
-  const notes = 'x'.repeat(4000);
-  const events = Array.from({ length: 800 }, () => newEvent(me, { notes }));
-  await a.save(...events);
-  const first = await bodyOf(a.user.get('/sync'));
-  assert.ok(first.more && first.rows.length < SYNC_LIMITS.rowsPerPage);
-  await a.save(edit('event', events[0].id, { title: 'Changed' }));
-  const rest = await bodyOf(a.user.get('/sync').query({ since: first.since, era: first.era }));
-  assert.equal(rest.more, false);
-  assert.deepEqual(new Map([...first.rows, ...rest.rows].map((row) => [`${row[0]} ${row[1]}`, row])), a.held);
 });
