@@ -5,8 +5,8 @@ import { dirname, join, resolve } from 'node:path';
 import { sql } from 'kysely';
 import type { Connection, Database } from './connection';
 import { datedFileIn, openDatabase, sqlitePathIn, type DatabaseSettings } from './database';
+import { chunksOf, untyped } from './keyedQueries';
 import { NewerDataError, migrate } from './migrate';
-import { chunksOf, untyped } from './prepared';
 import { connectSqlite, meansDamage } from './sqlite';
 import { beginNewEras } from './sync/heads';
 

@@ -41,7 +41,9 @@ export interface DiaryDay extends Span {
   influenceMin: number;
 }
 
-const FIRST_READ_DAYS = 6;
+const SEARCH_FIRST_READ_DAYS = 6;
+/** A day and its two neighbours. */
+const CHECK_FIRST_READ_DAYS = 3;
 const LONGEST_READ_DAYS = 96;
 
 /** Reads the rows only for the days that are asked for, in ever longer runs as a search goes on. */
@@ -49,12 +51,12 @@ class StoredDays {
   readonly reader: ItemReader;
   readonly profile: Row<'profile'>;
   private readonly days = new Map<DayNumber, DiaryDay>();
-  private readDays = FIRST_READ_DAYS;
 
   constructor(
     readonly view: HouseholdView,
     readonly memberId: string,
     private readonly withoutTaskIds: readonly string[],
+    private readDays: number,
   ) {
     this.reader = new ItemReader(view);
     this.profile = profileOf(view.rows, memberId);
@@ -195,5 +197,10 @@ export function diaryOf(
   memberId: string,
   withoutTaskIds: readonly string[] = [],
 ): Diary {
-  return new Diary(new StoredDays(view, memberId, withoutTaskIds), new Map());
+  return new Diary(new StoredDays(view, memberId, withoutTaskIds, SEARCH_FIRST_READ_DAYS), new Map());
+}
+
+/** For checking one time, which seldom needs more than the days beside it. */
+export function shortDiaryOf(view: HouseholdView, memberId: string): Diary {
+  return new Diary(new StoredDays(view, memberId, [], CHECK_FIRST_READ_DAYS), new Map());
 }

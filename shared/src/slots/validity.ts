@@ -1,7 +1,7 @@
 import type { HouseholdView } from '../rows';
 import { widened, type Trip } from '../schedule';
 import { MINUTE, NOON, dayAt, instantOnDay, overlaps, type Instant, type Span } from '../time';
-import { diaryOf, type Diary, type DiaryDay } from './diary';
+import { shortDiaryOf, type Diary, type DiaryDay } from './diary';
 import { hoursAround, nextStartInside } from './hours';
 import { inquiryOf, type Inquiry } from './inquiry';
 import { brokenLimit, statedHours } from './limits';
@@ -93,5 +93,5 @@ export function checkSlot(
   now: Instant,
   options?: SlotOptions,
 ): Blocker | null {
-  return checkSlotIn(diaryOf(view, task.memberId), task, slot, now, options);
+  return checkSlotIn(shortDiaryOf(view, task.memberId), task, slot, now, options);
 }

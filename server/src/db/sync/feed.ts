@@ -1,13 +1,18 @@
 import type { EntityName } from '@family-calendar/shared/model';
 import { sql } from 'kysely';
 import type { Database } from '../connection';
-import { chunksOf, prepared, selectBy, writerFor } from '../prepared';
+import { selectAmong, writerFor } from '../keyedQueries';
+import { prepared } from '../prepared';
 import type { FeedEntry } from '../tables';
 
 const KEY = ['householdId', 'entity', 'id'] as const;
 const VALUES = ['version', 'audience', 'stopKey', 'whole', 'others'] as const;
 
-const selectOne = selectBy<Pick<FeedEntry, (typeof KEY)[number]>, FeedEntry>('syncFeed', KEY);
+const selectByIds = selectAmong<Pick<FeedEntry, 'householdId' | 'entity'>, FeedEntry>(
+  'syncFeed',
+  ['householdId', 'entity'],
+  'id',
+);
 
 export const saveEntry = writerFor<FeedEntry>('syncFeed', KEY, VALUES);
 
@@ -64,20 +69,13 @@ export async function readSlice(
   return { rows: slice?.rows ?? null, readUpTo: fullUpTo ?? upTo };
 }
 
-export async function readEntries(
+export function readEntries(
   db: Database,
   householdId: string,
   entity: EntityName,
   ids: readonly string[],
 ): Promise<FeedEntry[]> {
-  const [id] = ids;
-  if (id !== undefined && ids.length === 1) return selectOne(db, { householdId, entity, id });
-  const entries: FeedEntry[] = [];
-  for (const chunk of chunksOf(ids)) {
-    const query = db.selectFrom('syncFeed').selectAll().where('householdId', '=', householdId);
-    entries.push(...(await query.where('entity', '=', entity).where('id', 'in', chunk).execute()));
-  }
-  return entries;
+  return selectByIds(db, { householdId, entity, values: ids });
 }
 
 export async function hasSharedItemAt(

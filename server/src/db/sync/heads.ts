@@ -1,15 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { SqliteAdapter } from 'kysely';
 import type { Database } from '../connection';
-import { prepared, selectBy, writerFor } from '../prepared';
+import { selectBy, writerFor } from '../keyedQueries';
 import type { SyncHead } from '../tables';
 
 type Key = Pick<SyncHead, 'householdId'>;
 
 const select = selectBy<Key, SyncHead>('syncHead', ['householdId']);
-const selectForUpdate = prepared<Key, SyncHead>((db, slot) =>
-  db.selectFrom('syncHead').selectAll().where('householdId', '=', slot('householdId')).forUpdate(),
-);
+const selectForUpdate = selectBy<Key, SyncHead>('syncHead', ['householdId'], (head) => head.forUpdate());
 
 const VALUES = ['version', 'era', 'latestStamp', 'coreMark', 'secret', 'proHeldUntil'] as const;
 export const saveHead = writerFor<SyncHead>('syncHead', ['householdId'], VALUES);

@@ -1,5 +1,5 @@
 import type { Database } from '../connection';
-import { selectBy, writerFor } from '../prepared';
+import { selectBy, writerFor } from '../keyedQueries';
 import type { QueueRecord } from '../tables';
 
 const KEY = ['householdId', 'memberId', 'queueId'] as const;

@@ -1,25 +1,35 @@
 import { ENTITY_NAMES, type EntityName } from '@family-calendar/shared/model';
-import type { DatedEntity } from '@family-calendar/shared/rows';
+import { PARENT_FIELDS, type ChildEntity, type DatedEntity } from '@family-calendar/shared/rows';
 import type { StampedRow } from '@family-calendar/shared/sync';
 import type { Span } from '@family-calendar/shared/time';
-import type { SelectQueryBuilder } from 'kysely';
 import { fromRecord, toRecord, valueColumns, type StoredRecord } from '../columns';
 import type { Database } from '../connection';
-import { chunksOf, selectBy, untyped, writerFor, type AnyTables } from '../prepared';
+import { chunksOf, selectAmong, selectBy, untyped, writerFor, type Listing } from '../keyedQueries';
+import type { Statement } from '../prepared';
+
+interface InHousehold {
+  householdId: string;
+}
 
 interface Statements {
-  byId: ReturnType<typeof selectBy<StoredRecord, StoredRecord>>;
-  all: ReturnType<typeof selectBy<StoredRecord, StoredRecord>>;
+  all: Statement<InHousehold, StoredRecord>;
+  byIds: Statement<Listing<InHousehold>, StoredRecord>;
+  byParents: Statement<Listing<InHousehold>, StoredRecord>;
+  near: Statement<InHousehold & Span, StoredRecord>;
   write: ReturnType<typeof writerFor<StoredRecord>>;
 }
 
+/** Each is built when first run, so an entity with no parent or no dates never builds those two. */
 function statementsFor(entity: EntityName): Statements {
-  const key = ['householdId', 'id'];
   const values = valueColumns(entity).map(({ name }) => name);
   return {
-    byId: selectBy(entity, key),
     all: selectBy(entity, ['householdId']),
-    write: writerFor(entity, key, values),
+    byIds: selectAmong(entity, ['householdId'], 'id'),
+    byParents: selectAmong(entity, ['householdId'], PARENT_FIELDS[entity as ChildEntity]),
+    near: selectBy(entity, ['householdId'], (rows, slot) =>
+      rows.where('reachEnd', '>', slot('start')).where('reachStart', '<', slot('end')),
+    ),
+    write: writerFor(entity, ['householdId', 'id'], values),
   };
 }
 
@@ -34,30 +44,28 @@ export class RowTables {
     private readonly householdId: string,
   ) {}
 
-  async all(entity: EntityName): Promise<StampedRow[]> {
-    const records = await STATEMENTS[entity].all(this.db, { householdId: this.householdId });
-    return records.map((record) => fromRecord(entity, record));
+  all(entity: EntityName): Promise<StampedRow[]> {
+    return this.read(entity, STATEMENTS[entity].all, { householdId: this.householdId });
   }
 
-  async whereIn(entity: EntityName, field: string, values: readonly string[]): Promise<StampedRow[]> {
-    const [id] = values;
-    let records: StoredRecord[] = [];
-    if (field === 'id' && id !== undefined && values.length === 1) {
-      records = await STATEMENTS[entity].byId(this.db, { householdId: this.householdId, id });
-    } else {
-      for (const chunk of chunksOf(values))
-        records = records.concat(await this.select(entity).where(field, 'in', chunk).execute());
-    }
-    return records.map((record) => fromRecord(entity, record));
+  withIds(entity: EntityName, values: readonly string[]): Promise<StampedRow[]> {
+    return this.read(entity, STATEMENTS[entity].byIds, { householdId: this.householdId, values });
   }
 
-  async near(entity: DatedEntity, { start, end }: Span): Promise<StampedRow[]> {
-    const query = this.select(entity).where('reachEnd', '>', start).where('reachStart', '<', end);
-    return (await query.execute()).map((record) => fromRecord(entity, record));
+  withParents(entity: ChildEntity, values: readonly string[]): Promise<StampedRow[]> {
+    return this.read(entity, STATEMENTS[entity].byParents, { householdId: this.householdId, values });
   }
 
-  async save(entity: EntityName, stamped: StampedRow, old: StampedRow | undefined): Promise<void> {
-    await STATEMENTS[entity].write(this.db, toRecord(entity, this.householdId, stamped, old?.row), old && {});
+  near(entity: DatedEntity, { start, end }: Span): Promise<StampedRow[]> {
+    return this.read(entity, STATEMENTS[entity].near, { householdId: this.householdId, start, end });
+  }
+
+  save(entity: EntityName, stamped: StampedRow, old: StampedRow | undefined): Promise<unknown> {
+    return STATEMENTS[entity].write(
+      this.db,
+      toRecord(entity, this.householdId, stamped, old?.row),
+      old && {},
+    );
   }
 
   async erase(entity: EntityName, ids: readonly string[]): Promise<void> {
@@ -72,7 +80,11 @@ export class RowTables {
     }
   }
 
-  private select(entity: EntityName): SelectQueryBuilder<AnyTables, string, StoredRecord> {
-    return untyped(this.db).selectFrom(entity).selectAll().where('householdId', '=', this.householdId);
+  private async read<Args>(
+    entity: EntityName,
+    select: Statement<Args, StoredRecord>,
+    args: Args,
+  ): Promise<StampedRow[]> {
+    return (await select(this.db, args)).map((record) => fromRecord(entity, record));
   }
 }

@@ -6,7 +6,7 @@ import {
   type HouseholdRows,
 } from '@family-calendar/shared/rows';
 import type { AnyRow, StampedRow } from '@family-calendar/shared/sync';
-import { DAY, type Span } from '@family-calendar/shared/time';
+import type { Span } from '@family-calendar/shared/time';
 import type { RowTables } from '../../db/sync/rows';
 
 /** Small, and read by nearly every rule: these are loaded whole and kept between requests. */
@@ -18,9 +18,6 @@ export function isCore(entity: EntityName): boolean {
 
 /** Shared between requests, so a table is copied before it is changed. */
 export type CoreTables = Map<EntityName, ReadonlyMap<string, StampedRow>>;
-
-/** Rules ask about neighbouring spans, which one wider read answers. */
-const SPARE_TIME = 3 * DAY;
 
 /** Values of one field, and the rows that have each. An empty list means that there are none. */
 type Lookups = Map<string, StampedRow[]>;
@@ -107,8 +104,8 @@ export class LoadedRows implements HouseholdRows {
     if (found) return live(found.rows);
     const wanted = this.want(entity);
     wanted.span = {
-      start: Math.min(wanted.span?.start ?? Infinity, Math.floor(start) - SPARE_TIME),
-      end: Math.max(wanted.span?.end ?? -Infinity, Math.ceil(end) + SPARE_TIME),
+      start: Math.min(wanted.span?.start ?? Infinity, Math.floor(start)),
+      end: Math.max(wanted.span?.end ?? -Infinity, Math.ceil(end)),
     };
     return [];
   };
@@ -148,9 +145,11 @@ export class LoadedRows implements HouseholdRows {
         loaded.whole = new Map((await this.tables.all(entity)).map((stamped) => [stamped.row.id, stamped]));
         if (isCore(entity)) this.core.set(entity, loaded.whole);
       }
-      if (ids.size > 0) await this.lookUp(entity, 'id', ids, loaded.byId);
-      if (parentIds.size > 0)
-        await this.lookUp(entity, PARENT_FIELDS[entity as ChildEntity], parentIds, loaded.byParent);
+      if (ids.size > 0) {
+        for (const id of ids) loaded.byId.set(id, []);
+        this.remember(entity, await this.tables.withIds(entity, [...ids]));
+      }
+      if (parentIds.size > 0) await this.loadChildren(entity as ChildEntity, parentIds);
       if (span)
         loaded.spans.push({
           span,
@@ -159,11 +158,11 @@ export class LoadedRows implements HouseholdRows {
     }
   }
 
-  private async lookUp(entity: EntityName, field: string, values: Set<string>, into: Lookups): Promise<void> {
-    const found = await this.tables.whereIn(entity, field, [...values]);
-    for (const value of values) into.set(value, []);
-    for (const stamped of found) into.get(String(stamped.row[field]))?.push(stamped);
-    this.remember(entity, found);
+  private async loadChildren(entity: ChildEntity, parentIds: Set<string>): Promise<void> {
+    const { byParent } = this.of(entity);
+    const found = this.remember(entity, await this.tables.withParents(entity, [...parentIds]));
+    for (const id of parentIds) byParent.set(id, []);
+    for (const stamped of found) byParent.get(String(stamped.row[PARENT_FIELDS[entity]]))?.push(stamped);
   }
 
   private remember(entity: EntityName, found: StampedRow[]): StampedRow[] {

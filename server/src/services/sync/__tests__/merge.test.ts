@@ -160,6 +160,17 @@ test('a moved block is checked against a series’ dates and trips, and two bloc
   assert.equal(await a.attempt(move(one, 0, 1), move(other, -2, -1)), undefined);
 });
 
+test('a block is checked against the trip home from a stay that began days before', async () => {
+  const { a, me, ids } = await twoDevices((memberId) => [
+    newTask(memberId),
+    // It opens the visit, so the trip home takes its minutes.
+    newEvent(memberId, { location: 'Camp', travelMin: 120, ...timed(hoursAfterTen(-241, -240)) }),
+    newEvent(memberId, { location: 'Camp', ...timed(hoursAfterTen(-240, 0)) }),
+  ]);
+  assert.match((await a.attempt(newBlock(ids[0], me, 1, 2))).message, /needed for travel/);
+  assert.equal(await a.attempt(newBlock(ids[0], me, 2, 3)), undefined);
+});
+
 test('undo may put a block back where an event has since landed', async () => {
   const { a, me, ids } = await twoDevices((memberId) => [newTask(memberId)]);
   const block = newBlock(ids[0], me, 0, 1);
