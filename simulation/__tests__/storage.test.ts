@@ -189,6 +189,33 @@ describe('a device’s storage', () => {
     assert.equal((await relaunchOffline()).rows.under('checklistItem', 'old').length, 1);
   });
 
+  test('what one tab shelved with an old item comes back when another tab writes it as current', async () => {
+    const towel = { eventId: 'swim', order: 0, text: 'Towel' };
+    const long = { deadline: '2026-03-05' };
+    await phone.save(
+      ...[newEvent('swim', alex, stage.now), { entity: 'checklistItem', id: 'swim|0', fields: towel }],
+      ...[newTask('tax', alex, long), newTask('step', alex, { ...long, parentId: 'tax' })],
+    );
+    const [tab, elsewhere] = [
+      await new Handheld(stage, phone.memory).launch(),
+      await Handheld.of(stage, alex),
+    ];
+    await tab.store.syncNow();
+    const undo = await elsewhere.save(
+      event('swim', { start: LAST_YEAR, end: LAST_YEAR + HOUR }),
+      task('step', { doneAt: LAST_YEAR }),
+    );
+    await tab.store.syncNow();
+    await tab.store.stop();
+    await elsewhere.save(...undo);
+    await phone.store.syncNow();
+    const { rows } = await relaunchOffline();
+    assert.deepEqual(
+      [rows.get('checklistItem', 'swim|0')?.text, titles(rows.all('task'))],
+      ['Towel', ['step', 'synced', 'tax']],
+    );
+  });
+
   for (const isSent of [true, false]) {
     test(`an old date of a series brings its duty when it is moved ahead, ${isSent ? 'elsewhere' : 'offline'}`, async () => {
       const { id: memberId } = phone.rows.all('member').find(({ role }) => role === 'child');

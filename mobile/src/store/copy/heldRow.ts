@@ -5,7 +5,6 @@ import {
   type DecodedRow,
   type WireRow,
 } from '@family-calendar/shared/sync';
-import type { Instant } from '@family-calendar/shared/time';
 import type { DiskRecord } from '../../platform/ports';
 
 /** A confirmed row in memory. */
@@ -15,21 +14,19 @@ export interface HeldRow {
   wire: WireRow;
   /** Null for an entity that only a newer version knows. */
   decoded: DecodedRow | null;
-  /** What the disk has it under; null until it is written. */
-  until: Instant | null;
 }
 
 export function rowKey(entity: string, id: string): string {
   return `${entity}/${id}`;
 }
 
-export function holdRow(wire: WireRow, until: Instant | null = null): HeldRow {
-  return { key: rowKey(wire[0], wire[1]), wire, decoded: decodeRow(wire), until };
+export function holdRow(wire: WireRow): HeldRow {
+  return { key: rowKey(wire[0], wire[1]), wire, decoded: decodeRow(wire) };
 }
 
 /** Throws on a damaged record. The values were checked when they came, so only the shape is checked again. */
-export function readRecord({ key, text, until }: DiskRecord): HeldRow {
-  const held = holdRow(JSON.parse(text) as WireRow, until);
+export function readRecord({ key, text }: DiskRecord): HeldRow {
+  const held = holdRow(JSON.parse(text) as WireRow);
   const { wire, decoded } = held;
   if (held.key !== key || (decoded && isSealed(wire) && missingField(decoded.entity, wire[2]))) {
     throw new Error('A row of the local copy is damaged.');

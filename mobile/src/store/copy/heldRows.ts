@@ -27,10 +27,16 @@ export class HeldRows implements Relatives {
     const leader = leaderOf(held.decoded);
     if (leader !== null)
       this.followers.set(leader, (this.followers.get(leader) ?? new Set<HeldRow>()).add(held));
-    if (held.until === null) this.unwritten.add(held.key);
   }
 
-  /** The unwritten rows, and those of their relatives that are now needed for a different time. */
+  markUnwritten({ key }: HeldRow): void {
+    this.unwritten.add(key);
+  }
+
+  /**
+   * The unwritten rows, and the relatives that are needed for as long as they are. Even if that time
+   * looks unchanged from here, another tab may have stored them under a different one meanwhile.
+   */
   dueForWriting(): HeldRow[] {
     const keys = new Set(this.unwritten);
     for (const key of this.unwritten) {
@@ -39,9 +45,7 @@ export class HeldRows implements Relatives {
     }
     // A set's loop also visits what is added on the way, so this reaches followers of followers.
     for (const key of keys) for (const follower of this.followersOf(key)) keys.add(follower.key);
-    return [...keys]
-      .flatMap((key) => this.byKey.get(key) ?? [])
-      .filter((held) => held.until === null || held.until !== neededUntil(held, this));
+    return [...keys].flatMap((key) => this.byKey.get(key) ?? []);
   }
 
   recordOf(held: HeldRow): DiskRecord {
@@ -49,9 +53,6 @@ export class HeldRows implements Relatives {
   }
 
   markWritten(rows: readonly HeldRow[]): void {
-    for (const held of rows) {
-      held.until = neededUntil(held, this);
-      this.unwritten.delete(held.key);
-    }
+    for (const { key } of rows) this.unwritten.delete(key);
   }
 }

@@ -95,7 +95,10 @@ export class LocalCopy {
       await this.loadKeys(pulled.flatMap(({ key, decoded }) => [key, leaderOf(decoded) ?? key]));
       // Before the rows, so that an edit to one of them is stamped later than it.
       this.clock = hearServer(this.clock, reply, receivedAt);
-      pulled.forEach((held) => this.put(held));
+      for (const held of pulled) {
+        this.rows.markUnwritten(held);
+        this.put(held);
+      }
     });
     this.clock = hearServer(this.clock, reply, receivedAt);
     this.cursor = { since: reply.since, era: reply.era };
