@@ -6,7 +6,7 @@ import { lockHead, readHead } from '../../db/sync/heads';
 import { RowTables } from '../../db/sync/rows';
 import type { ServerContext } from '../context';
 import { LoadedRows } from './loadedRows';
-import { notInHousehold, readPage } from './pull';
+import { notInHousehold, readPage, rowsAsJson } from './pull';
 
 /** Call before reading what the transaction will then change. */
 export async function lockHousehold(trx: Database, householdId: string): Promise<void> {
@@ -34,15 +34,15 @@ export async function rowsSeenBy(db: Database, householdId: string, memberId: st
   for (let since = 0, more = true; more;) {
     const head = await readHead(db, householdId);
     if (!head) throw notInHousehold();
-    const { envelope, slices } = await readPage(db, head, memberId, since, 0);
-    for (const wire of JSON.parse(`[${slices.join(',')}]`) as WireRow[]) {
+    const page = await readPage(db, head, memberId, since, 0);
+    for (const wire of JSON.parse(rowsAsJson(page)) as WireRow[]) {
       const decoded = decodeRow(wire);
       if (decoded?.row?.deleted === false) seen.get(decoded.entity)?.set(decoded.id, decoded.row);
       else if (decoded) seen.get(decoded.entity)?.delete(decoded.id);
     }
     // A row that changed during the reading has moved past the head that the page was read under.
-    since = envelope.since;
-    more = envelope.more || (await readHead(db, householdId))?.version !== since;
+    since = page.envelope.since;
+    more = page.envelope.more || (await readHead(db, householdId))?.version !== since;
   }
   return Object.fromEntries([...seen].map(([entity, rows]) => [entity, [...rows.values()]]));
 }

@@ -22,8 +22,12 @@ export function notInHousehold(): ApiError {
   return new ApiError('noHousehold', 'You are no longer in this household.');
 }
 
-export function pageAsJson({ envelope, slices }: Page): string {
-  return `${JSON.stringify(envelope).slice(0, -1)},"rows":[${slices.join(',')}]}`;
+export function rowsAsJson({ slices }: Page): string {
+  return `[${slices.join(',')}]`;
+}
+
+export function pageAsJson(page: Page): string {
+  return `${JSON.stringify(page.envelope).slice(0, -1)},"rows":${rowsAsJson(page)}}`;
 }
 
 /** Whether the device has read versions that this database does not have. */
